@@ -1,0 +1,30 @@
+import cors from 'cors';
+import express from 'express';
+import { notFound, replyToError } from './middleware/errors.js';
+import { createRateLimits } from './middleware/rateLimits.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
+import { accountRoutes } from './routes/account.js';
+import { authRoutes } from './routes/auth.js';
+import { healthRoutes } from './routes/health.js';
+import { webAppRoutes } from './routes/webApp.js';
+
+// Replies carry tokens, and index.html names the current build. Only hashed files override this.
+function neverCache(req, res, next) {
+  res.set('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp({ settings, services, webRoot, log }) {
+  const limits = createRateLimits(services, settings, log);
+  const app = express();
+  app.set('trust proxy', settings.trustProxy);
+  app.use(securityHeaders(), neverCache, cors({ origin: settings.corsOrigins }));
+
+  app.use('/health', healthRoutes(services));
+  app.use('/auth', limits.address, authRoutes(services, limits), notFound);
+  app.use('/account', limits.address, accountRoutes(services), notFound);
+  if (webRoot) app.use(webAppRoutes(webRoot));
+
+  app.use(notFound, replyToError(log));
+  return app;
+}

@@ -1,0 +1,3 @@
+import { runServer } from './index.js';
+
+await runServer();

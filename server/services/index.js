@@ -1,0 +1,36 @@
+import { createHmac } from 'node:crypto';
+import { openDatabase } from '../config/database.js';
+import { loadSigningSecret } from '../config/signingSecret.js';
+import { createAccounts } from './accounts.js';
+import { createHasher } from './hasher.js';
+import { createMailer } from './mailer.js';
+import { createPasswordResets } from './passwordResets.js';
+import { startSweeper } from './sweeper.js';
+import { createTokens } from './tokens.js';
+
+export async function openServices(settings, log) {
+  const hasher = await createHasher(settings.bcryptCost);
+  const mailer = createMailer(settings, log);
+  const db = await openDatabase(settings, log);
+  const secret = settings.signingSecret ?? (await loadSigningSecret(db));
+  const sweeper = await startSweeper(db, log);
+
+  // Emails and addresses that callers merely mention are stored only in this form. The label
+  // keeps a digest from ever doubling as a token's signature.
+  const digest = (text) => createHmac('sha256', secret).update(`digest ${text}`).digest('hex');
+  const accounts = createAccounts({ db, hasher });
+
+  return {
+    db,
+    digest,
+    accounts,
+    tokens: createTokens(secret),
+    passwordResets: createPasswordResets({ db, accounts, hasher, mailer, digest }),
+
+    async close() {
+      sweeper.close();
+      await mailer.close();
+      await db.destroy();
+    },
+  };
+}
