@@ -1,0 +1,68 @@
+import { addToGroup } from './collections.js';
+
+// An index is built from a collection on first use. A save then patches it for the one record
+// that changed, so its cost does not grow with the books.
+const carriers = [];
+
+function defineIndex(build, patch) {
+  const built = new WeakMap();
+  carriers.push((from, to, before, after) => {
+    if (built.has(from)) built.set(to, patch(new Map(built.get(from)), before, after));
+  });
+  return (records) => {
+    if (!built.has(records)) built.set(records, build(records));
+    return built.get(records);
+  };
+}
+
+export function carryIndexes(from, to, before, after) {
+  for (const carry of carriers) carry(from, to, before, after);
+}
+
+// Product id → total quantity, over the `{ productId, qty }` entries of each record.
+export function quantityIndex(entriesOf) {
+  const add = (totals, record, sign) => {
+    for (const { productId, qty } of entriesOf(record)) {
+      totals.set(productId, (totals.get(productId) ?? 0) + sign * qty);
+    }
+  };
+  return defineIndex(
+    (records) => {
+      const totals = new Map();
+      for (const record of records) add(totals, record, 1);
+      return totals;
+    },
+    (totals, before, after) => {
+      if (before) add(totals, before, -1);
+      if (after) add(totals, after, 1);
+      return totals;
+    },
+  );
+}
+
+// Key → the records that have it, each once.
+export function recordIndex(keysOf) {
+  return defineIndex(
+    (records) => {
+      const groups = new Map();
+      for (const record of records) {
+        for (const key of keysOf(record)) {
+          if (groups.get(key)?.at(-1) !== record) addToGroup(groups, key, record);
+        }
+      }
+      return groups;
+    },
+    (groups, before, after) => {
+      for (const key of new Set(before ? keysOf(before) : [])) {
+        groups.set(
+          key,
+          groups.get(key).filter((record) => record !== before),
+        );
+      }
+      for (const key of new Set(after ? keysOf(after) : [])) {
+        groups.set(key, [...(groups.get(key) ?? []), after]);
+      }
+      return groups;
+    },
+  );
+}

@@ -1,0 +1,71 @@
+import { Unreadable } from './refusal.js';
+
+const LONGEST_NUMBER = 40;
+// The cent sign is left out on purpose: 50¢ is not 50.
+const CURRENCY_SIGN = /^[A-Z]{0,2}[$£¤¥฿₠-₿] ?| ?[$£¤¥฿₠-₿]$/;
+const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
+
+function tidy(text) {
+  return text
+    .replace(/[！-～￡￥￦]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(/’/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+// The text read with `mark` as its decimal point, or null if it cannot be read that way.
+function readWith(text, mark) {
+  const [whole, fraction = '', extra] = text.split(mark);
+  if (extra !== undefined || !WHOLE_PART.test(whole) || !/^\d*$/.test(fraction)) return null;
+  return { whole: whole.replace(/\D/g, ''), fraction };
+}
+
+function chooseReading(text, decimals) {
+  const withPoint = readWith(text, '.');
+  const withComma = readWith(text, ',');
+  if (!withPoint || !withComma || !/[.,]/.test(text)) return withPoint ?? withComma;
+  // Only text like 1,234 or 12.345 reads both ways.
+  const grouped = withPoint.fraction ? withComma : withPoint;
+  if (decimals === 0) return grouped;
+  if (decimals >= 3 && withPoint.fraction) return withPoint;
+  return new Unreadable(
+    `“${text}” could mean two things. Type ${grouped.whole} with no separator, or use ` +
+      (decimals >= 3 ? 'a point before the decimals' : `at most ${decimals} decimals`),
+  );
+}
+
+// Typed text as a whole number of 10^-decimals units. Digits are joined as text, never scaled
+// as a float. Gives undefined for blank text and Unreadable for anything doubtful.
+export function parseDecimal(typed, decimals, currency) {
+  if (typed.trim().length > LONGEST_NUMBER) return new Unreadable('That number is too long');
+  let text = tidy(typed);
+  if (text === '') return undefined;
+  if (currency) {
+    text = text.replace(new RegExp(`^${currency} ?| ?${currency}$`, 'i'), '');
+    text = text.replace(CURRENCY_SIGN, '');
+  }
+  if (/^[-−–(]/.test(text)) return new Unreadable('This cannot be negative');
+  const reading = /\d/.test(text) ? chooseReading(text.replace(/^\+/, ''), decimals) : null;
+  if (!reading) return new Unreadable(`“${typed.trim()}” is not a number`);
+  if (reading instanceof Unreadable) return reading;
+  const fraction = reading.fraction.replace(/0+$/, '');
+  if (fraction.length > decimals) {
+    return new Unreadable(
+      decimals === 0 ? 'Use a whole number, with no decimals' : `Use at most ${decimals} decimals`,
+    );
+  }
+  return Number(reading.whole + fraction.padEnd(decimals, '0'));
+}
+
+// The plain form that fields and CSV files hold: -1400 → "-14.00".
+export function decimalText(units, decimals) {
+  const digits = String(Math.abs(units)).padStart(decimals + 1, '0');
+  const point = digits.length - decimals;
+  const fraction = decimals > 0 ? `.${digits.slice(point)}` : '';
+  return `${units < 0 ? '-' : ''}${digits.slice(0, point)}${fraction}`;
+}
+
+// As decimalText, without trailing zeros: 2990 → "29.9".
+export const shortDecimalText = (units, decimals) =>
+  decimalText(units, decimals).replace(/(\.\d*[1-9])0+$|\.0+$/, '$1');

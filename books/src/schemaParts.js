@@ -1,0 +1,93 @@
+import * as z from 'zod';
+import { FIRST_YEAR, LAST_YEAR } from './days.js';
+import { formatNumber } from './format.js';
+import { MAX_AMOUNT, MAX_LINES, MAX_NOTE_LENGTH, MAX_QUANTITY } from './limits.js';
+import { Unreadable } from './refusal.js';
+
+// Typed text that could not be read brings its own message.
+const otherwise = (message) => ({
+  error: ({ input }) => (input instanceof Unreadable ? input.message : message),
+});
+
+export const id = (message = 'This needs to be a UUID') => z.guid(message);
+export const productId = id('Choose a product');
+export const flag = z.boolean('This needs to be true or false');
+
+export const day = z.iso
+  .date(otherwise('Enter a real date'))
+  .regex(/^(19|20)/, `Enter a year from ${FIRST_YEAR} to ${LAST_YEAR}`);
+
+export const choice = (labels, message) => z.enum(Object.keys(labels), message);
+
+const text = (most, missing) =>
+  z
+    .string(missing)
+    .trim()
+    .max(most, `Use at most ${formatNumber(most)} characters`);
+
+export const requiredText = (most, missing) => text(most, missing).min(1, missing);
+export const optionalText = (most) => text(most, 'This needs to be text').optional();
+export const note = optionalText(MAX_NOTE_LENGTH);
+
+export const wholeNumber = ({ missing, least = 0, tooSmall, most, tooLarge }) =>
+  z
+    .number(otherwise(missing))
+    .min(least, tooSmall ?? 'This cannot be negative')
+    .max(most, tooLarge ?? `The most this can be is ${formatNumber(most)}`)
+    .int('This needs to be a whole number');
+
+const AMOUNT_TOO_LARGE = 'That amount is too large: the limit is 11 digits, decimals included';
+const amountRange = { missing: 'Enter an amount', most: MAX_AMOUNT, tooLarge: AMOUNT_TOO_LARGE };
+
+export const amount = wholeNumber(amountRange);
+export const positiveAmount = wholeNumber({
+  ...amountRange,
+  least: 1,
+  tooSmall: 'Enter an amount above zero',
+});
+export const signedAmount = wholeNumber({
+  ...amountRange,
+  least: -MAX_AMOUNT,
+  tooSmall: AMOUNT_TOO_LARGE,
+});
+
+export const count = wholeNumber({ missing: 'Enter a number', most: MAX_QUANTITY });
+export const quantity = wholeNumber({
+  missing: 'Enter a quantity',
+  least: 1,
+  tooSmall: 'Enter a quantity of at least 1',
+  most: MAX_QUANTITY,
+});
+
+export const direction = z.enum(['in', 'out'], 'Choose in or out');
+
+export const listOf = (shape) =>
+  z
+    .array(z.object(shape), 'This needs to be a list')
+    .max(MAX_LINES, `A record holds at most ${MAX_LINES} lines. Put the rest in another`);
+
+export const linesOf = (shape) => listOf({ id: id(), productId, qty: quantity, ...shape });
+
+export const NO_LINES = 'Add at least one product';
+
+export const totalTooLarge = (...totals) =>
+  totals.some((total) => total > MAX_AMOUNT) &&
+  'The total is too large: the limit is 11 digits, decimals included';
+
+// `problemsOf` maps a field to its message, or to false, for the rules that span fields.
+export function withRules(schema, problemsOf) {
+  return schema.check(({ value, issues }) => {
+    const problems = problemsOf(value);
+    for (const field in problems) {
+      const message = problems[field];
+      if (message) issues.push({ code: 'custom', input: value, path: field.split('.'), message });
+    }
+  });
+}
+
+const createdAt = z.iso.datetime({ offset: true, error: 'This needs to be an ISO time' });
+
+export function record(shape, problemsOf) {
+  const schema = z.object({ id: id(), createdAt, ...shape }, 'This is not a record');
+  return problemsOf ? withRules(schema, problemsOf) : schema;
+}

@@ -1,0 +1,54 @@
+import { FIRST_YEAR, formatDay, LAST_YEAR, yearOf } from '../days.js';
+import { once } from '../memo.js';
+import { decimalText } from '../numbers.js';
+import * as parts from '../schemaParts.js';
+
+// Rates are whole thousandths of the currency's main unit, whatever its own decimals.
+export const RATE_DECIMALS = 3;
+
+const YEAR_RANGE = `Enter a year from ${FIRST_YEAR} to ${LAST_YEAR}`;
+
+const rate = () =>
+  parts.wholeNumber({
+    missing: 'Enter a rate',
+    most: 99_999_999,
+    tooLarge: 'That rate is too large',
+  });
+
+function changeProblems({ year, changeDate, changedRate }) {
+  if (changeDate === undefined) {
+    return { changeDate: changedRate !== undefined && 'Enter the day the new rate starts' };
+  }
+  return {
+    changeDate: yearOf(changeDate) !== year && `Enter a day in ${year}`,
+    changedRate: changedRate === undefined && 'Enter the new rate',
+  };
+}
+
+export function describeRate({ ratePerMile, changeDate, changedRate }) {
+  const first = `${decimalText(ratePerMile, RATE_DECIMALS)} a mile`;
+  if (!changeDate) return first;
+  return `${first}, then ${decimalText(changedRate, RATE_DECIMALS)} from ${formatDay(changeDate)}`;
+}
+
+export const mileageRateType = {
+  label: 'Mileage rate',
+  schema: once(() =>
+    parts.record(
+      {
+        year: parts.wholeNumber({
+          missing: YEAR_RANGE,
+          least: FIRST_YEAR,
+          tooSmall: YEAR_RANGE,
+          most: LAST_YEAR,
+          tooLarge: YEAR_RANGE,
+        }),
+        ratePerMile: rate(),
+        changeDate: parts.day.optional(),
+        changedRate: rate().optional(),
+      },
+      changeProblems,
+    ),
+  ),
+  titleOf: (books, { year }) => `Rate for ${year}`,
+};

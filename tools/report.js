@@ -1,0 +1,42 @@
+#!/usr/bin/env node
+import { readFileSync, statSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { checkFileSize, readBooksFile } from '../books/src/file.js';
+import { ALL_TIME, profitOf } from '../books/src/profit.js';
+import { day } from '../books/src/schemaParts.js';
+import { stockLookup } from '../books/src/stock.js';
+
+const USAGE = 'Usage: node tools/report.js FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]';
+
+function readArguments() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { from: { type: 'string' }, to: { type: 'string' } },
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+  for (const [option, value] of Object.entries(values)) {
+    if (!day.safeParse(value).success) {
+      throw new Error(`--${option} ${value} is not a real date in the form YYYY-MM-DD`);
+    }
+  }
+  const period = { ...ALL_TIME, ...values };
+  if (period.from > period.to) throw new Error('--from is after --to');
+  return { path: positionals[0], period };
+}
+
+function report({ path, period }) {
+  checkFileSize(statSync(path).size);
+  const books = readBooksFile(readFileSync(path, 'utf8'));
+  const stockOf = stockLookup(books);
+  const stock = Object.fromEntries(
+    books.products.map(({ id, name }) => [id, { name, ...stockOf(id) }]),
+  );
+  return { ...profitOf(books, period).totals, stock };
+}
+
+try {
+  console.log(JSON.stringify(report(readArguments()), null, 2));
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}
