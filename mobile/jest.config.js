@@ -1,0 +1,22 @@
+const UNTRANSPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  'color',
+].join('|');
+
+const screens = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/app/**/*.test.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+});
+
+// The store imports nothing native, so its long runs are played once.
+const store = { displayName: 'store', testMatch: ['<rootDir>/test/store/**/*.test.js'] };
+
+module.exports = { projects: [store, screens('ios'), screens('android')], testTimeout: 120000 };

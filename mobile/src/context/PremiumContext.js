@@ -1,0 +1,72 @@
+import { PLANS, statusAt } from '@mlm/books/plans';
+import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { createBilling } from '../services/billing';
+import { readCachedStatus } from '../services/premiumCache';
+import { onTimePassing } from '../services/clock';
+import { useFeedback } from './FeedbackContext';
+
+const PremiumContext = createContext(null);
+
+export const usePremium = () => useContext(PremiumContext);
+
+const approvalPrompt = (plan) => ({
+  title: `Start the ${PLANS[plan].label.toLowerCase()} plan?`,
+  message: `It adds ${PLANS[plan].length} of Premium. No money is taken.`,
+  confirmLabel: 'Start plan',
+});
+
+export function PremiumProvider({ user, children }) {
+  const { ask } = useFeedback();
+  const [billing] = useState(() => createBilling(user, (plan) => ask(approvalPrompt(plan))));
+  const [known, setKnown] = useState(undefined);
+  const [checkFailed, setCheckFailed] = useState(false);
+
+  const accept = useCallback((status) => {
+    setKnown(status);
+    setCheckFailed(false);
+    return status;
+  }, []);
+
+  const check = useCallback(
+    () => billing.getStatus().then(accept, () => setCheckFailed(true)),
+    [billing, accept],
+  );
+
+  // The cached status serves until Billing answers, and for as long as it does not.
+  useEffect(() => {
+    readCachedStatus(user.id)
+      .catch(() => null)
+      .then((cached) => {
+        setKnown(statusAt(cached, new Date()));
+        return check();
+      });
+  }, [user.id, check]);
+
+  useEffect(
+    () =>
+      onTimePassing(() => {
+        if (!known?.premium || statusAt(known, new Date()).premium) return;
+        setKnown(statusAt(known, new Date()));
+        check();
+      }),
+    [known, check],
+  );
+
+  const value = useMemo(
+    () => ({
+      ...statusAt(known, new Date()),
+      checkFailed,
+      check,
+      restore: () => billing.restore().then(accept),
+      manageFamily: (emails) => billing.manageFamily(emails),
+      purchase: async (plan) => {
+        const { outcome, status } = await billing.purchase(plan);
+        if (outcome === 'success') accept(status);
+        return outcome;
+      },
+    }),
+    [known, checkFailed, check, accept, billing],
+  );
+
+  return <PremiumContext value={value}>{children}</PremiumContext>;
+}

@@ -1,0 +1,104 @@
+import { deleting, saving } from '@mlm/books/books';
+import { byId } from '@mlm/books/collections';
+import { formatDay } from '@mlm/books/days';
+import { joinParts } from '@mlm/books/format';
+import { isLoan } from '@mlm/books/loans';
+import { RECORD_TYPES } from '@mlm/books/recordTypes';
+import { isProductUsed } from '@mlm/books/stock';
+import { describeCash } from '@mlm/books/tradeText';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from '../context/StoreContext';
+import { useAction } from './useCommit';
+
+const FORM_ROUTES = {
+  products: 'ProductForm',
+  orders: 'OrderForm',
+  trades: 'TradeForm',
+  adjustments: 'AdjustmentForm',
+  customers: 'CustomerForm',
+  sales: 'SaleForm',
+  commissions: 'CommissionForm',
+  expenses: 'ExpenseForm',
+  trips: 'TripForm',
+  mileageRates: 'RateForm',
+};
+
+// The other types have nothing to show beyond their form.
+const PAGE_ROUTES = {
+  products: 'Product',
+  orders: 'Order',
+  trades: 'Trade',
+  customers: 'Customer',
+};
+
+const formRoute = (type, record) =>
+  record.kind === 'settlement' ? 'SettlementForm' : FORM_ROUTES[type];
+const pageRoute = (type, record) =>
+  isLoan(record) ? 'Loan' : (PAGE_ROUTES[type] ?? FORM_ROUTES[type]);
+
+export const labelOf = (type, record) =>
+  record?.kind === 'settlement' ? 'Settlement' : RECORD_TYPES[type].label;
+
+// Applies `edit` to the record as it stands when the change reaches the queue.
+export const editing = (type, id, edit) => (books) => saving(type, edit(byId(books[type]).get(id)));
+
+function deletePrompt(books, type, record) {
+  const { titleOf, dateOf } = RECORD_TYPES[type];
+  const subject = joinParts(titleOf(books, record), dateOf && formatDay(dateOf(record)));
+  const consequence =
+    (type === 'customers' && 'Their sales stay, under “Deleted customer”.') ||
+    (record.cash && `The ${describeCash(books, record.cash)} comes out of your profit figures.`);
+  return {
+    title: `Delete this ${labelOf(type, record).toLowerCase()}?`,
+    message: [subject, consequence].filter(Boolean).join('\n'),
+    confirmLabel: 'Delete',
+    destructive: true,
+  };
+}
+
+const archivePrompt = (product) => ({
+  title: 'This product cannot be deleted',
+  message: `${product.name} is part of your records. Archive it instead: it leaves the pickers, and stays in your history and totals.`,
+  confirmLabel: 'Archive',
+});
+
+// Add, open, edit and delete, for any record on any screen.
+export function useRecordActions() {
+  const navigation = useNavigation();
+  const store = useStore();
+  const act = useAction();
+
+  return useMemo(() => {
+    const setArchived = (product, archived, prompt) =>
+      act(
+        editing('products', product.id, (latest) => ({ ...latest, archived })),
+        {
+          prompt,
+          done: archived ? 'Product archived' : 'Product restored',
+        },
+      );
+
+    // Resolves to true if the record is gone.
+    async function remove(type, record) {
+      const { books } = store.snapshot();
+      if (type === 'products' && isProductUsed(books, record.id)) {
+        await setArchived(record, true, archivePrompt(record));
+        return false;
+      }
+      return act(() => deleting(type, record.id), {
+        prompt: deletePrompt(books, type, record),
+        done: `${labelOf(type, record)} deleted`,
+        failed: 'Not deleted',
+      });
+    }
+
+    return {
+      add: (type, preset) => navigation.navigate(FORM_ROUTES[type], { preset }),
+      open: (type, record) => navigation.push(pageRoute(type, record), { id: record.id }),
+      edit: (type, record) => navigation.navigate(formRoute(type, record), { id: record.id }),
+      remove,
+      setArchived,
+    };
+  }, [navigation, store, act]);
+}

@@ -1,0 +1,4 @@
+import { useSyncExternalStore } from 'react';
+import { currentDay, onTimePassing } from '../services/clock';
+
+export const useToday = () => useSyncExternalStore(onTimePassing, currentDay);

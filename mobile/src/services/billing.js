@@ -1,0 +1,68 @@
+import { expiryAfterBuying, FAMILY_SIZE, FREE_STATUS, isInForce } from '@mlm/books/plans';
+import { Refusal } from '@mlm/books/refusal';
+import { deviceStorage } from '../storage/device';
+import { readAllPurchases, readPurchase, writePurchase } from '../storage/purchases';
+import { readCachedStatus, removeCachedStatus, writeCachedStatus } from './premiumCache';
+
+// The Billing interface, in its local version: it takes no money and knows only this device.
+//   getStatus(), restore()  → { premium, source: none | own | family, expiresAt }
+//   purchase(plan)          → { outcome: success | cancelled | failed, status? }
+//   manageFamily(emails?)   → the family's emails, after replacing them if some are given
+// `approve(plan)` stands where a store would show its payment sheet.
+export function createBilling(user, approve) {
+  const inForce = (purchase) => isInForce(purchase?.expiresAt, new Date());
+
+  async function remember(source, { expiresAt }) {
+    const status = { premium: true, source, expiresAt };
+    await writeCachedStatus(user.id, status);
+    return status;
+  }
+
+  async function getStatus() {
+    const cached = await readCachedStatus(user.id);
+    if (cached?.source === 'own' && inForce(cached)) return cached;
+    const shared = (await readAllPurchases(deviceStorage)).filter(
+      (purchase) => inForce(purchase) && purchase.family.includes(user.email),
+    );
+    if (shared.length > 0) {
+      return remember(
+        'family',
+        shared.reduce((a, b) => (a.expiresAt > b.expiresAt ? a : b)),
+      );
+    }
+    if (cached?.source === 'family') await removeCachedStatus(user.id);
+    return FREE_STATUS;
+  }
+
+  async function restore() {
+    const own = await readPurchase(deviceStorage, user.id);
+    return inForce(own) ? remember('own', own) : getStatus();
+  }
+
+  async function purchase(plan) {
+    if (!(await approve(plan))) return { outcome: 'cancelled' };
+    try {
+      const last = await readPurchase(deviceStorage, user.id);
+      const expiresAt = expiryAfterBuying(plan, last?.expiresAt, new Date());
+      await writePurchase(deviceStorage, user.id, { family: [], ...last, plan, expiresAt });
+      return { outcome: 'success', status: await remember('own', { expiresAt }) };
+    } catch {
+      return { outcome: 'failed' };
+    }
+  }
+
+  async function manageFamily(emails) {
+    const own = await readPurchase(deviceStorage, user.id);
+    if (!emails) return own?.family ?? [];
+    if (!inForce(own)) throw new Refusal('Choose a plan of your own before sharing it');
+    if (emails.includes(user.email)) throw new Refusal('That is your own email');
+    if (new Set(emails).size < emails.length) throw new Refusal('That email is already listed');
+    if (emails.length > FAMILY_SIZE) {
+      throw new Refusal('A plan can be shared with up to six people. Remove one first');
+    }
+    await writePurchase(deviceStorage, user.id, { ...own, family: emails });
+    return emails;
+  }
+
+  return { getStatus, purchase, restore, manageFamily };
+}

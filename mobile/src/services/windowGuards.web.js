@@ -1,0 +1,26 @@
+const NOTICE_AFTER_MS = 300;
+
+// Two tabs would overwrite each other's pages, so one holds the books until it closes. Resolves
+// once this tab has them, and calls `onWaiting` if another does.
+export function claimBooks(onWaiting) {
+  if (!navigator.locks) {
+    return Promise.reject(
+      new Error('Open this page over HTTPS, or at 127.0.0.1, in a current browser.'),
+    );
+  }
+  const notice = setTimeout(onWaiting, NOTICE_AFTER_MS);
+  return new Promise((resolve, reject) => {
+    const holdForever = () => {
+      clearTimeout(notice);
+      resolve();
+      return new Promise(() => {});
+    };
+    navigator.locks.request('books', holdForever).catch(reject);
+  });
+}
+
+export function guardUnload() {
+  const ask = (event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

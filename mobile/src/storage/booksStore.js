@@ -1,0 +1,132 @@
+import { applyChange } from '@mlm/books/books';
+import { checkChange } from '@mlm/books/rules';
+import { UnreadableBooks } from './errors';
+import { readGeneration, readHead, writeHead } from './generations';
+import { pageKey } from './keys';
+import { rewritePage } from './pages';
+import { enqueue } from './queue';
+import { firstHead, replaceBooks } from './replaceBooks';
+import { writeValue } from './values';
+
+// One user's books in `storage` (AsyncStorage). Memory changes only after a write has succeeded.
+// Each method that changes the books resolves with the new snapshot.
+export function createBooksStore(storage, user) {
+  const stored = { head: null, readable: false };
+  let books = null;
+  let pages = null;
+  let copied = null;
+  let closed = false;
+
+  const queued =
+    (task) =>
+    (...args) =>
+      enqueue(storage, () => {
+        if (closed) throw new Error('This account has been deleted');
+        return task(...args);
+      });
+
+  // `isNew` is true until something is saved: deleting every record still leaves pages behind.
+  const snapshot = () => ({
+    books,
+    isNew: Object.values(pages).every((collection) => collection.length === 0),
+    replaced: stored.head?.replaced,
+  });
+
+  function adopt(generation) {
+    ({ books, pages } = generation);
+    stored.readable = true;
+    return snapshot();
+  }
+
+  // The head goes in before any page, so pages without one always mean damage.
+  async function ensureHead() {
+    if (stored.head) return;
+    const head = firstHead(user);
+    await writeHead(storage, user.id, head);
+    stored.head = head;
+  }
+
+  async function open() {
+    Object.assign(stored, { head: null, readable: false });
+    try {
+      const keys = await storage.getAllKeys();
+      stored.head = await readHead(storage, user.id, keys);
+      const { generation } = stored.head ?? firstHead(user);
+      const read = await readGeneration(storage, user.id, generation, keys);
+      // A full disk must not keep new books from opening. The first save tries again.
+      await ensureHead().catch(() => {});
+      copied = read.books;
+      return adopt(read);
+    } catch (error) {
+      throw error instanceof UnreadableBooks
+        ? error
+        : new UnreadableBooks('The storage on this device did not answer', error);
+    }
+  }
+
+  // `makeChange` gets the latest books, inside the queue.
+  async function change(makeChange, plan) {
+    if (!stored.readable) throw new UnreadableBooks('Nothing can be saved until the books open');
+    const checked = checkChange(books, makeChange(books), plan);
+    const collection = pages[checked.type];
+    const rewrite = rewritePage(collection, checked);
+    if (!rewrite) return snapshot();
+    await ensureHead();
+    const key = pageKey(user.id, stored.head.generation, checked.type, rewrite.number);
+    await writeValue(storage, key, rewrite.json, () =>
+      JSON.stringify(collection[rewrite.number]?.records),
+    );
+    collection[rewrite.number] = rewrite.page;
+    books = applyChange(books, checked);
+    return snapshot();
+  }
+
+  // `restored` has come through readBooksFile, or from another store.
+  async function restore(restored, options) {
+    if (stored.readable) await ensureHead();
+    return adopt({
+      books: restored,
+      pages: await replaceBooks(storage, user, stored, restored, options),
+    });
+  }
+
+  async function readReplaced() {
+    const replaced = stored.head?.replaced;
+    if (!replaced) throw new Error('There is no restore to undo');
+    return readGeneration(storage, user.id, replaced.generation, await storage.getAllKeys());
+  }
+
+  // The two generations trade places, so an undo loses nothing and can itself be undone.
+  async function undoRestore() {
+    const earlier = await readReplaced();
+    const { generation, replaced } = stored.head;
+    const head = {
+      ...stored.head,
+      generation: replaced.generation,
+      replaced: { ...replaced, generation, undone: !replaced.undone },
+    };
+    await writeHead(storage, user.id, head, stored.head);
+    stored.head = head;
+    return adopt(earlier);
+  }
+
+  // Hands the books to `copy` if they have changed since they were opened or last copied.
+  function copyIfChanged(copy) {
+    if (closed || !stored.readable || books === copied) return;
+    copy(books);
+    copied = books;
+  }
+
+  return {
+    snapshot,
+    copyIfChanged,
+    open: queued(open),
+    change: queued(change),
+    restore: queued(restore),
+    undoRestore: queued(undoRestore),
+    replacedBooks: queued(async () => (await readReplaced()).books),
+    close: () => {
+      closed = true;
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readJson, writeJson } from './values';
+
+export const deviceStorage = AsyncStorage;
+
+// A value that the app can start without: one that cannot be read counts as not set.
+const deviceValue = (key) => ({
+  read: () => readJson(AsyncStorage, key).catch(() => null),
+  write: (value) => writeJson(AsyncStorage, key, value),
+  remove: () => AsyncStorage.removeItem(key),
+});
+
+// The user is kept apart from the token, so a locked keychain cannot hide the books.
+export const signedInUser = deviceValue('user');
+export const appearanceChoice = deviceValue('appearance');

@@ -1,0 +1,27 @@
+import { recordCount } from '@mlm/books/books';
+import { readGeneration, readHead } from './generations';
+import { userOfHeadKey } from './keys';
+import { enqueue } from './queue';
+import { wipeKey } from './wipes';
+
+// Books that other accounts with this user's email left on the device, as { userId, books }.
+// The server allows one account an email, so such an account no longer exists.
+export const findEarlierBooks = (storage, user) =>
+  enqueue(storage, async () => {
+    const keys = await storage.getAllKeys();
+    const others = keys
+      .map(userOfHeadKey)
+      .filter((userId) => userId && userId !== user.id && !keys.includes(wipeKey(userId)));
+    const found = [];
+    for (const userId of others) {
+      try {
+        const head = await readHead(storage, userId, keys);
+        if (head.email !== user.email) continue;
+        const { books } = await readGeneration(storage, userId, head.generation, keys);
+        if (recordCount(books) > 0) found.push({ userId, books });
+      } catch {
+        // Another account's damaged books are not this user's problem, and cannot be offered.
+      }
+    }
+    return found;
+  });

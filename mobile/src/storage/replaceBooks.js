@@ -1,0 +1,50 @@
+import { WriteFailure } from './errors';
+import { removeGenerations, STORE_VERSION, writeGeneration, writeHead } from './generations';
+import { listPages } from './keys';
+
+export const firstHead = (user) => ({ version: STORE_VERSION, email: user.email, generation: 1 });
+
+const isUnusedBy = (head) => (generation) =>
+  generation !== head.generation && generation !== head.replaced?.generation;
+
+// Fills a new generation, then flips the head to it, so that the books are replaced whole or not
+// at all. `current.head` is null if it could not be read; nothing old is removed then.
+// `current.readable` says whether the books that it points to could be read.
+export async function replaceBooks(storage, user, current, books, { at, onProgress }) {
+  const tidy = (shouldRemove) => removeGenerations(storage, user.id, shouldRemove).catch(() => {});
+
+  async function attempt() {
+    const { head } = current;
+    if (head) await tidy(isUnusedBy(head));
+    const used = listPages(await storage.getAllKeys(), user.id).map((page) => page.generation);
+    const generation =
+      Math.max(head?.generation ?? 0, head?.replaced?.generation ?? 0, ...used.filter(Boolean)) + 1;
+    const replaced = head ? { generation: head.generation, at, undone: false } : undefined;
+    const next = { ...firstHead(user), generation, replaced };
+    let pages;
+    try {
+      pages = await writeGeneration(storage, user.id, generation, books, onProgress);
+    } catch (error) {
+      await tidy((candidate) => candidate === generation);
+      throw error;
+    }
+    // A head that could not be read is put back as a damaged one, never as a missing one.
+    await writeHead(storage, user.id, next, head ?? {});
+    current.head = next;
+    if (head) await tidy(isUnusedBy(next));
+    return pages;
+  }
+
+  try {
+    return await attempt();
+  } catch (error) {
+    // Three sets of books may not fit. The oldest would go after this restore in any case.
+    const canMakeRoom =
+      error instanceof WriteFailure && error.full && current.readable && current.head?.replaced;
+    if (!canMakeRoom) throw error;
+    const head = { ...current.head, replaced: undefined };
+    await writeHead(storage, user.id, head, current.head);
+    current.head = head;
+    return attempt();
+  }
+}

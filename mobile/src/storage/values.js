@@ -1,0 +1,35 @@
+import { WriteFailure } from './errors';
+
+// iOS keeps values of up to 1,024 characters in a manifest, and deletes a value's file before
+// moving it there. Longer values are replaced atomically.
+const SHORTEST_VALUE = 1025;
+const NUDGE_KEY = 'nudge';
+
+const needsNudge = new WeakSet();
+
+const encode = (json) => json.padEnd(SHORTEST_VALUE);
+
+// Writes one JSON text. `previousJson` gives what the key held, or undefined if it is new.
+export async function writeValue(storage, key, json, previousJson = () => undefined) {
+  try {
+    await storage.setItem(key, encode(json));
+    // After a failure, iOS may not list a retried key until a small value is written too.
+    if (needsNudge.has(storage)) await storage.setItem(NUDGE_KEY, '1');
+    needsNudge.delete(storage);
+  } catch (error) {
+    needsNudge.add(storage);
+    // iOS would go on serving the unsaved value from memory, so put the old one back.
+    const previous = previousJson();
+    const undo = previous ? storage.setItem(key, encode(previous)) : storage.removeItem(key);
+    await undo.catch(() => {});
+    throw new WriteFailure(error);
+  }
+}
+
+export const readJson = async (storage, key) => JSON.parse(await storage.getItem(key));
+
+// For small values outside the books: the signed-in user, appearance, purchases.
+export async function writeJson(storage, key, value) {
+  const previous = await storage.getItem(key);
+  await writeValue(storage, key, JSON.stringify(value), () => previous);
+}

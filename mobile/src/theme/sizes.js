@@ -1,0 +1,23 @@
+export const space = { tiny: 4, small: 8, gap: 12, page: 16, large: 24 };
+export const radius = { control: 8, card: 12, chip: 16, sheet: 20, round: 999 };
+export const TOUCH = 44;
+export const COLUMN_WIDTH = 560;
+export const iconSize = { small: 18, normal: 24, disc: 40, empty: 48, mark: 88 };
+
+export const fonts = { regular: 'InterRegular', bold: 'InterBold' };
+
+const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+
+export const textStyles = {
+  headline: face(fonts.bold, 32, 40),
+  page: face(fonts.bold, 28, 34),
+  figure: face(fonts.bold, 24, 30),
+  section: face(fonts.bold, 18, 24),
+  title: face(fonts.bold, 16, 22),
+  body: face(fonts.regular, 16, 22),
+  strong: face(fonts.bold, 14, 20),
+  small: face(fonts.regular, 14, 20),
+  caption: face(fonts.regular, 13, 18),
+  badge: face(fonts.bold, 12, 16),
+  tiny: face(fonts.regular, 12, 16),
+};

@@ -1,0 +1,72 @@
+import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { darkPalette, lightPalette } from './palette';
+import { fonts, radius } from './sizes';
+
+// Each weight is its own font file, so a numeric weight would thicken it a second time.
+const withOurFonts = (variants) =>
+  Object.fromEntries(
+    Object.entries(variants).map(([name, variant]) => {
+      const fontFamily = /^(title|headline|labelLarge)/.test(name) ? fonts.bold : fonts.regular;
+      return [name, { ...variant, fontFamily, fontWeight: 'normal', letterSpacing: 0 }];
+    }),
+  );
+
+function paperTheme(base, palette) {
+  const { sheet } = palette;
+  return {
+    ...base,
+    palette,
+    roundness: radius.control,
+    fonts: withOurFonts(base.fonts),
+    colors: {
+      ...base.colors,
+      primary: palette.accent,
+      onPrimary: palette.onAccent,
+      primaryContainer: palette.panel,
+      onPrimaryContainer: palette.text,
+      secondaryContainer: palette.panel,
+      onSecondaryContainer: palette.text,
+      background: palette.background,
+      surface: sheet,
+      surfaceVariant: palette.panel,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.muted,
+      outline: palette.outline,
+      outlineVariant: palette.border,
+      error: palette.bad,
+      backdrop: palette.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: sheet,
+        level2: sheet,
+        level3: sheet,
+        level4: sheet,
+        level5: sheet,
+      },
+    },
+  };
+}
+
+export const THEMES = {
+  light: paperTheme(MD3LightTheme, lightPalette),
+  dark: paperTheme(MD3DarkTheme, darkPalette),
+};
+
+export function navigationTheme({ dark, palette }) {
+  const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
+  const bold = { fontFamily: fonts.bold, fontWeight: 'normal' };
+  return {
+    dark,
+    fonts: { regular, medium: regular, bold, heavy: bold },
+    colors: {
+      primary: palette.accent,
+      background: palette.background,
+      card: palette.card,
+      text: palette.text,
+      border: palette.border,
+      notification: palette.bad,
+    },
+  };
+}
+
+export const usePalette = () => useTheme().palette;
