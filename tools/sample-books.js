@@ -1,0 +1,21 @@
+#!/usr/bin/env node
+import { parseArgs } from 'node:util';
+import { writeBooksFile } from '../books/src/file.js';
+import { generateBooks } from './sample-books/generate.js';
+
+const USAGE =
+  'Usage: node tools/sample-books.js [--size usual|large|manyProducts] [--seed 1] [--today YYYY-MM-DD]';
+
+try {
+  const { values } = parseArgs({
+    options: {
+      size: { type: 'string' },
+      seed: { type: 'string', default: '1' },
+      today: { type: 'string' },
+    },
+  });
+  console.log(writeBooksFile(generateBooks({ ...values, seed: Number(values.seed) })));
+} catch (error) {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exitCode = 1;
+}
