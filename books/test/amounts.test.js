@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import { parseAmount } from '../src/currency.js';
+import { formatAmount } from '../src/format.js';
+import { MAX_AMOUNT } from '../src/limits.js';
+import { decimalText, parseDecimal } from '../src/numbers.js';
+import { Unreadable } from '../src/refusal.js';
+import { amount } from '../src/schemaParts.js';
+import { always } from './support/plays.js';
+
+const messageFor = (typed, currency) =>
+  amount.safeParse(parseAmount(typed, currency)).error?.issues[0].message;
+
+test.each([
+  ['8.20', 820],
+  ['19.99', 1999],
+  ['.5', 50],
+  ['1.15', 115],
+  ['5.', 500],
+  ['0', 0],
+  ['12,34', 1234],
+  ['$12.34', 1234],
+  [' 12.34 ', 1234],
+  ['12.34 USD', 1234],
+  ['１２．３４', 1234],
+  ['1,234.56', 123456],
+  ['1.234,56', 123456],
+  ['1 234,56', 123456],
+  ['1\u202f234,56', 123456],
+  ["1'234.56", 123456],
+  ['1,234,567', 123456700],
+  ['1,23,456.78', 12345678],
+  ['999,999,999.99', MAX_AMOUNT],
+])('%j is %i cents', (typed, cents) => {
+  expect(parseAmount(typed, 'USD')).toBe(cents);
+});
+
+test.each([
+  ['1,234', /could mean two things/],
+  ['12.345', /could mean two things/],
+  ['0.125', /at most 2 decimals/],
+  ['1e3', /not a number/],
+  ['12abc', /not a number/],
+  ['0x10', /not a number/],
+  ['Infinity', /not a number/],
+  ['1.2.3', /not a number/],
+  ['12 34', /not a number/],
+  ['1,23.45', /not a number/],
+  ['50¢', /not a number/],
+  ['.', /not a number/],
+  ['$', /not a number/],
+  ['-5', /cannot be negative/],
+  ['$-5', /cannot be negative/],
+  ['(5.00)', /cannot be negative/],
+  ['1000000000', /too large/],
+  ['9'.repeat(41), /too long/],
+  ['', /Enter an amount/],
+  ['  ', /Enter an amount/],
+])('%j gets a message that names the cause', (typed, cause) => {
+  expect(messageFor(typed, 'USD')).toMatch(cause);
+});
+
+test('a currency without a minor unit is stored and shown whole', () => {
+  expect(parseAmount('500000', 'KRW')).toBe(500000);
+  expect(parseAmount('500,000', 'KRW')).toBe(500000);
+  expect(formatAmount(500000, 'KRW')).toBe('₩500,000');
+  expect(messageFor('5.5', 'JPY')).toMatch(/no decimals/);
+});
+
+test('a currency with three decimals takes three', () => {
+  expect(parseAmount('1.234', 'KWD')).toBe(1234);
+  expect(messageFor('1,234', 'KWD')).toMatch(/could mean two things/);
+});
+
+test('a loss is shown with a minus, and zero with no sign', () => {
+  expect(formatAmount(-5200, 'USD')).toBe('−$52.00');
+  expect(formatAmount(-0, 'USD', { signed: true })).toBe('$0.00');
+});
+
+test('any amount reads back the same from a field and from the screen', () => {
+  const currencies = { USD: 2, EUR: 2, JPY: 0, KWD: 3 };
+  const anyAmount = fc.oneof(fc.nat(2000000), fc.integer({ min: 0, max: MAX_AMOUNT }));
+  always(
+    [anyAmount, fc.constantFrom(...Object.entries(currencies))],
+    (units, [currency, decimals]) => {
+      expect(parseAmount(decimalText(units, decimals), currency)).toBe(units);
+      expect(parseAmount(formatAmount(units, currency), currency)).toBe(units);
+    },
+    2000,
+  );
+});
+
+test('any text gives a whole number, a message or nothing', () => {
+  const anyText = fc.string({ unit: fc.constantFrom(..."0159.., '$-+e"), maxLength: 10 });
+  always(
+    [anyText],
+    (typed) => {
+      const read = parseDecimal(typed, 2, 'USD');
+      if (typed.trim() === '') expect(read).toBeUndefined();
+      else expect(read instanceof Unreadable || (Number.isInteger(read) && read >= 0)).toBe(true);
+    },
+    3000,
+  );
+});

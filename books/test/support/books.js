@@ -1,0 +1,40 @@
+import { applyChange, deleting, emptyBooks, saving } from '../../src/books.js';
+import { readBooksFile, writeBooksFile } from '../../src/file.js';
+import { Refusal } from '../../src/refusal.js';
+import { checkChange } from '../../src/rules.js';
+import { stockLookup } from '../../src/stock.js';
+import { shortfallsOf } from '../../src/stockEffects.js';
+import { pink, plum, red } from './records.js';
+
+/** Books that hold Red, Pink and Plum and the given collections, unchecked. */
+export const booksWith = (parts) => ({ ...emptyBooks(), products: [red, pink, plum], ...parts });
+
+export const inCurrency = (currency, books) => ({
+  ...books,
+  settings: { ...books.settings, currency },
+});
+
+export const commit = (books, change, plan) => applyChange(books, checkChange(books, change, plan));
+export const save = (books, type, record, plan) => commit(books, saving(type, record), plan);
+export const remove = (books, type, { id }) => commit(books, deleting(type, id));
+
+export const stockOf = (books, { id }) => stockLookup(books)(id);
+
+export const allStock = (books) =>
+  Object.fromEntries(books.products.map((item) => [item.id, stockOf(books, item)]));
+
+export const warningsOf = (books, change) =>
+  shortfallsOf(books, change).map(({ productId, shortfall }) => ({ productId, ...shortfall }));
+
+export const throughFile = (books) => readBooksFile(writeBooksFile(books));
+
+/** The message that `attempt` is refused with, or null. Any other error is a crash, and is thrown. */
+export function refusalOf(attempt) {
+  try {
+    attempt();
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error.message;
+    throw error;
+  }
+}

@@ -1,0 +1,213 @@
+// Random use of the books. A move is plain data, so that fast-check can shrink a failing run;
+// `changeFor` reads it against the books as they then stand. Some changes are ones to refuse.
+import fc from 'fast-check';
+import { changingSettings, deleting, saving } from '../../src/books.js';
+import { booksWith, commit } from './books.js';
+import { allows } from './oracle.js';
+import * as make from './records.js';
+
+// Few days, so that records collide on them, and all at the edge of a month or a year.
+export const DAYS = [
+  '2025-12-31',
+  '2026-01-01',
+  '2026-01-31',
+  '2026-02-01',
+  '2026-02-28',
+  '2026-03-01',
+  '2026-12-31',
+  '2027-01-01',
+];
+const NAMES = ['Distributor A', 'distributor  a', 'Distributor B'];
+
+export const anyDay = fc.constantFrom(...DAYS);
+export const anyPeriod = fc
+  .tuple(anyDay, anyDay)
+  .map((days) => ({ from: days.sort()[0], to: days[1] }));
+
+const pick = (items, number) => items[number % items.length];
+const later = (a, b) => (a > b ? a : b);
+
+const linesOf = (books, move, lineOf) =>
+  move.lines.map(({ item, qty, price, out }) =>
+    (lineOf ?? (out ? make.given : make.got))(qty, pick(books.products, item), price),
+  );
+
+function exchange(books, move, kind) {
+  const fields = { date: move.day, distributor: pick(NAMES, move.pick), note: move.note };
+  if (kind === 'swap') {
+    const cash = move.flag ? move.amount - 2500 : 0;
+    return make.swap({ ...fields, cash, lines: linesOf(books, move) });
+  }
+  return make[kind]({
+    ...fields,
+    dueDate: move.flag ? DAYS.at(-1) : undefined,
+    lines: linesOf(books, move, kind === 'lend' ? make.given : make.got),
+  });
+}
+
+function settle(books, move, loan) {
+  const back = loan.kind === 'lend' ? make.got : make.given;
+  const clears = move.lines.slice(0, 2).map(({ item, qty }) => ({
+    productId: pick(loan.lines, item).productId,
+    qty: Math.ceil(qty / 4),
+  }));
+  const returned = clears.map(({ productId, qty }) => back(qty, { id: productId }, 1000, 2000));
+  return make.settlement(loan, {
+    date: move.pick % 7 ? later(move.day, loan.date) : move.day,
+    clears,
+    cash: move.flag ? move.amount - 1000 : 0,
+    lines: pick([returned, linesOf(books, move, back), []], move.amount),
+    note: move.note,
+  });
+}
+
+// Each gives a fresh record of its type. `saved` is the record that it will replace, if any.
+const RECORDS = {
+  products: (books, move) =>
+    make.product({ name: `Product ${move.pick}`, defaultCost: move.amount, archived: move.flag }),
+  orders(books, move, saved) {
+    const lines = linesOf(books, move, make.bought);
+    const fields = { shipping: move.amount, note: move.note };
+    return (saved ? saved.status === 'received' : move.flag)
+      ? make.received(move.day, lines, { ...fields, orderDate: DAYS[0] })
+      : make.order({ ...fields, orderDate: move.day, lines });
+  },
+  trades: (books, move, saved) =>
+    saved?.kind === 'settlement'
+      ? settle(
+          books,
+          move,
+          books.trades.find(({ id }) => id === saved.loanId),
+        )
+      : exchange(
+          books,
+          move,
+          saved && move.flag ? saved.kind : pick(['swap', 'lend', 'borrow'], move.amount),
+        ),
+  adjustments: (books, { lines: [{ item, qty, out }], day, note }) =>
+    make.adjustment({
+      ...make.units(qty, pick(books.products, item)),
+      direction: out ? 'out' : 'in',
+      date: day,
+      note,
+    }),
+  customers: (books, move) => make.customer({ name: `Customer ${move.pick}`, notes: move.note }),
+  sales: (books, move) =>
+    make.sale({
+      customerId: pick([...books.customers, undefined], move.pick)?.id,
+      date: move.day,
+      discount: Math.min(move.amount, move.lines[0].price),
+      taxCollected: move.pick,
+      shippingCharged: move.amount % 700,
+      paid: move.flag,
+      lines: linesOf(books, move, make.sold),
+    }),
+  commissions: (books, { day, amount, note }) => make.commission({ date: day, amount, note }),
+  expenses: (books, { day, amount, note }) => make.expense({ date: day, amount, note }),
+  trips: (books, move) => make.trip({ date: move.day, miles: move.amount, roundTrip: move.flag }),
+};
+
+const onSaved = (changeOf) => (books, move) => {
+  const saved = pick(books[move.type], move.pick);
+  return saved && changeOf(saved, books, move);
+};
+
+const onOrder = (fieldsOf) => (books, move) => {
+  const saved = pick(books.orders, move.pick);
+  return saved && saving('orders', { ...saved, ...fieldsOf(saved, move) });
+};
+
+const ACTIONS = {
+  add: (books, move) => saving(move.type, RECORDS[move.type](books, move)),
+  edit: onSaved((saved, books, move) => {
+    const { id, createdAt } = saved;
+    return saving(move.type, { ...RECORDS[move.type](books, move, saved), id, createdAt });
+  }),
+  // The last product stays, since most moves need one.
+  delete: onSaved(({ id }, books, { type }) =>
+    type === 'products' && books.products.length === 1 ? undefined : deleting(type, id),
+  ),
+  receive: onOrder((saved, move) => ({
+    status: 'received',
+    receivedDate: later(saved.orderDate, move.day),
+  })),
+  undoReceipt: onOrder(() => ({ status: 'ordered', receivedDate: undefined })),
+  cancel: onOrder(() => ({ status: 'cancelled', receivedDate: undefined })),
+  settle(books, move) {
+    const loans = books.trades.filter(({ kind }) => kind === 'lend' || kind === 'borrow');
+    return loans.length > 0 && saving('trades', settle(books, move, pick(loans, move.pick)));
+  },
+  settings: (books, move) => changingSettings(books, { lowStockDefault: move.pick }),
+};
+
+export const changeFor = (books, move) =>
+  ACTIONS[move.action](books, move) || ACTIONS.add(books, move);
+
+const weighted = (weights) =>
+  fc.oneof(
+    ...Object.entries(weights).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight })),
+  );
+
+export const anyMove = fc.record({
+  action: weighted({
+    add: 14,
+    edit: 6,
+    delete: 4,
+    settle: 5,
+    receive: 2,
+    undoReceipt: 2,
+    cancel: 1,
+    settings: 1,
+  }),
+  type: weighted({
+    trades: 8,
+    sales: 4,
+    orders: 4,
+    adjustments: 2,
+    products: 1,
+    customers: 1,
+    commissions: 1,
+    expenses: 1,
+    trips: 1,
+  }),
+  pick: fc.nat(999),
+  day: anyDay,
+  amount: fc.integer({ min: 1, max: 5000 }),
+  flag: fc.boolean(),
+  note: fc.constantFrom(undefined, 'Crème, "brûlée"\n💄'),
+  lines: fc.array(
+    fc.record({
+      item: fc.nat(9),
+      qty: fc.integer({ min: 1, max: 6 }),
+      price: fc.nat(3000),
+      out: fc.boolean(),
+    }),
+    { minLength: 1, maxLength: 3 },
+  ),
+});
+
+export const anyMoves = fc.array(anyMove, { minLength: 1, maxLength: 60, size: 'max' });
+
+export const PREMIUM = { premium: true };
+
+/** Plays moves through the rules. `visit` sees each allowed change with the books around it. */
+export function play(moves, visit) {
+  let books = booksWith();
+  for (const move of moves) {
+    const change = changeFor(books, move);
+    if (!allows(books, change)) continue;
+    const before = books;
+    books = commit(before, change, PREMIUM);
+    visit?.({ before, change, after: books });
+  }
+  return books;
+}
+
+export const anyBooks = anyMoves.map((moves) => play(moves));
+
+/** Asserts a property, with a fixed seed so that a failure can be repeated. */
+export const always = (arbitraries, holds, numRuns = 100) =>
+  fc.assert(
+    fc.property(...arbitraries, (...values) => void holds(...values)),
+    { seed: 2026, numRuns },
+  );

@@ -1,0 +1,42 @@
+import { Unreadable } from '../src/refusal.js';
+import { parseDay } from '../src/typedDay.js';
+
+test.each([
+  ['2026-03-05', '2026-03-05'],
+  ['2026/3/5', '2026-03-05'],
+  ['Mar 5, 2026', '2026-03-05'],
+  [' march 5th 2026 ', '2026-03-05'],
+  ['5 March 2026', '2026-03-05'],
+  ['Sept. 1, 2026', '2026-09-01'],
+  ['1st August 2026', '2026-08-01'],
+  ['12/25/2026', '2026-12-25'],
+  ['25.12.2026', '2026-12-25'],
+  ['3/3/2026', '2026-03-03'],
+  ['Feb 29, 2028', '2028-02-29'],
+  ['２０２６／３／５', '2026-03-05'],
+])('%j is %s', (typed, day) => {
+  expect(parseDay(typed)).toBe(day);
+});
+
+test('a date that reads two ways names both and picks neither', () => {
+  expect(parseDay('3/4/2026').message).toMatch(/Mar 4, 2026 or Apr 3, 2026/);
+});
+
+test.each([
+  'Feb 29, 2026',
+  '2026-04-31',
+  '2026-13-01',
+  '3/14/26',
+  'Mar 5',
+  'J 5 2026',
+  '1899-12-31',
+  '2100-01-01',
+  '2026-03-05 x',
+  'soon',
+])('%j is refused', (typed) => {
+  expect(parseDay(typed)).toEqual(new Unreadable(expect.stringMatching(/Enter a real date/)));
+});
+
+test('blank text is no date', () => {
+  expect(parseDay('  ')).toBeUndefined();
+});
