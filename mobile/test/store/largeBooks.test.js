@@ -1,0 +1,55 @@
+import { profitOf } from '@mlm/books/profit';
+import { stockLookup } from '@mlm/books/stock';
+import * as stores from './support/stores';
+
+const { booksOnDisk, booksWith, createFakeAsyncStorage, make, openStore, restore, save } = stores;
+const { many, pink, red, sold } = make;
+
+// The app raises Android's cap on the whole store, but nothing can raise its limit on one value.
+const android = () => createFakeAsyncStorage('android', { capacity: 256 * 2 ** 20 });
+
+const largestValue = (storage) =>
+  Math.max(...Object.values(storage.dump()).map((value) => Buffer.byteLength(value)));
+
+test('20,000 sales restore, take more saves and reopen in pages that Android can read', async () => {
+  const storage = android();
+  const newSale = () => make.sale({ lines: [sold(1, red), sold(2, pink)] });
+  const sales = many(20_000, newSale);
+  const store = await openStore(storage);
+  await restore(store, booksWith({ sales: sales.slice(0, 19_500) }));
+  for (const sale of sales.slice(19_500)) await save(store, 'sales', sale);
+  await save(store, 'sales', { ...sales[0], discount: 500 });
+
+  const books = await booksOnDisk(storage);
+  expect(books.sales.map(({ id }) => id)).toEqual(sales.map(({ id }) => id));
+  expect(profitOf(books).totals.income).toBe(20_000 * 6000 - 500);
+  expect(stockLookup(books)(pink.id).onHand).toBe(-40_000);
+  expect(storage.used()).toBeGreaterThan(6 * 2 ** 20);
+  expect(largestValue(storage)).toBeLessThan(66_000);
+});
+
+test('edits cannot grow a page past what Android can read', async () => {
+  const storage = android();
+  const expenses = many(450, () => make.expense());
+  const store = await openStore(storage);
+  await restore(store, booksWith({ expenses }));
+  // Three bytes a character is the most that UTF-8 takes for one unit of a string's length.
+  const note = '語'.repeat(2000);
+  const edits = await Promise.allSettled(
+    expenses.map((expense) => save(store, 'expenses', { ...expense, note })),
+  );
+  const books = await booksOnDisk(storage);
+  expect(books.expenses.map((expense) => expense.note === note)).toEqual(
+    edits.map(({ status }) => status === 'fulfilled'),
+  );
+  expect(largestValue(storage)).toBeLessThan(2 * 2 ** 20);
+});
+
+test('a record of 500 lines, larger than a page, is stored whole between its neighbours', async () => {
+  const storage = android();
+  const trades = [1, 500, 1].map((lines) =>
+    make.swap({ lines: many(lines, () => make.given(1, red)) }),
+  );
+  await stores.storeHolding(storage, booksWith({ trades }));
+  expect((await booksOnDisk(storage)).trades).toEqual(trades);
+});
