@@ -4,16 +4,21 @@ import { formatCount, formatNumber } from './format.js';
 import { isLoan, returnDirection, settlementsByLoan } from './loans.js';
 import { productName, quantitiesOf } from './names.js';
 
+export const earlySettlementProblem = (loan, { date }) =>
+  date < loan.date &&
+  `A settlement cannot come before its loan. Use ${formatDay(loan.date)} or later`;
+
 // The first way in which a loan and its settlements disagree, worded for both sides: `settlement`
 // for whoever is entering that settlement, `loan` for whoever is editing the loan.
 function findConflict(books, loan, settlements) {
   const owed = quantitiesOf(loan.lines);
   for (const record of settlements) {
     const other = `Change or delete the settlement of ${formatDay(record.date)} first`;
-    if (record.date < loan.date) {
+    const early = earlySettlementProblem(loan, record);
+    if (early) {
       return {
         record,
-        settlement: `A settlement cannot come before its loan. Use ${formatDay(loan.date)} or later`,
+        settlement: early,
         loan: `A loan cannot come after its settlement. ${other}`,
       };
     }

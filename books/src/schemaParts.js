@@ -61,10 +61,10 @@ export const quantity = wholeNumber({
 
 export const direction = z.enum(['in', 'out'], 'Choose in or out');
 
+export const TOO_MANY_LINES = `A record holds at most ${MAX_LINES} lines. Put the rest in another`;
+
 export const listOf = (shape) =>
-  z
-    .array(z.object(shape), 'This needs to be a list')
-    .max(MAX_LINES, `A record holds at most ${MAX_LINES} lines. Put the rest in another`);
+  z.array(z.object(shape), 'This needs to be a list').max(MAX_LINES, TOO_MANY_LINES);
 
 export const linesOf = (shape) => listOf({ id: id(), productId, qty: quantity, ...shape });
 

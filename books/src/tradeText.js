@@ -1,7 +1,7 @@
 import { byId } from './collections.js';
 import { distributorOf } from './distributors.js';
 import { formatAmount, joinParts } from './format.js';
-import { describeLines } from './names.js';
+import { describeLines, productName } from './names.js';
 import { splitSettlement } from './settlements.js';
 import { linesGoing } from './tradeValue.js';
 
@@ -43,4 +43,11 @@ export function tradeSummary(books, trade) {
     return lines.length > 0 && `${verb} ${describeLines(books, lines)}`;
   };
   return joinParts(side('Gave', 'out'), side('Got', 'in'));
+}
+
+export function tradeSearchText(books, trade) {
+  const products = [...trade.lines, ...(trade.clears ?? [])].map((line) =>
+    productName(books, line.productId),
+  );
+  return [distributorOf(books, trade).name, ...products, trade.note].join(' ');
 }

@@ -2,6 +2,9 @@ import { purchasesOf } from '../customers.js';
 import { once } from '../memo.js';
 import * as parts from '../schemaParts.js';
 
+export const customerSearchText = ({ name, phone = '', email = '' }) =>
+  `${name} ${email} ${phone} ${phone.replace(/\D/g, '')}`;
+
 export const customerType = {
   label: 'Customer',
   freeCap: { most: 25, of: 'customers' },

@@ -49,6 +49,8 @@ export const orderType = {
   amountOf: orderTotal,
   profit: { figure: 'costOfGoods', counts: isReceived },
   holdsAmounts: () => true,
+  canEdit: (order) => order.status !== 'cancelled',
+  canDelete: (order) => order.status === 'ordered',
   titleOf: (books, order) => (order.reference ? `Order ${order.reference}` : 'Purchase order'),
   movementTitleOf: (books, order) =>
     order.reference ? `Order ${order.reference} received` : 'Order received',

@@ -1,6 +1,8 @@
 import { once } from '../memo.js';
 import * as parts from '../schemaParts.js';
 
+export const productSearchText = ({ name, sku = '' }) => `${name} ${sku}`;
+
 export const productType = {
   label: 'Product',
   schema: once(() =>

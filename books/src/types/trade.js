@@ -23,13 +23,15 @@ export const tradeLinesSchema = once(() =>
 export const dueDateProblem = ({ date, dueDate }) =>
   dueDate < date && `The due date cannot be before the trade, ${formatDay(date)}`;
 
+export const NOTHING_SETTLED = 'Settle at least one unit';
+
 const ONLY_LOANS_ARE_DUE = 'Only a lend or a borrow has a due date';
 
 const settlementProblems = (trade) => ({
   distributor: trade.distributor !== undefined && 'A settlement takes its loan’s distributor',
   dueDate: trade.dueDate !== undefined && ONLY_LOANS_ARE_DUE,
   loanId: !trade.loanId && 'A settlement needs its loan',
-  clears: !trade.clears?.length && 'Settle at least one unit',
+  clears: !trade.clears?.length && NOTHING_SETTLED,
 });
 
 const exchangeProblems = (trade) => ({

@@ -8,6 +8,7 @@ export const useShownFeedback = () => useContext(ShownContext);
 
 function createActions(setPrompt, setToast) {
   let answerOpenPrompt = null;
+  let toasts = 0;
 
   // A prompt is { title, message?, details?, warning?, confirmLabel, cancelLabel?, destructive? }.
   // Resolves to whether she confirmed.
@@ -29,7 +30,7 @@ function createActions(setPrompt, setToast) {
   return {
     ask,
     tell,
-    notify: (text) => setToast({ text, dismiss: () => setToast(null) }),
+    notify: (text) => setToast({ key: (toasts += 1), text, dismiss: () => setToast(null) }),
     // Runs an action that has no form of its own. A failure stays on screen until dismissed.
     attempt: async (failureTitle, action) => {
       try {

@@ -2,7 +2,6 @@ import { deleting, saving } from '@mlm/books/books';
 import { byId } from '@mlm/books/collections';
 import { formatDay } from '@mlm/books/days';
 import { joinParts } from '@mlm/books/format';
-import { isLoan } from '@mlm/books/loans';
 import { RECORD_TYPES } from '@mlm/books/recordTypes';
 import { isProductUsed } from '@mlm/books/stock';
 import { describeCash } from '@mlm/books/tradeText';
@@ -95,10 +94,25 @@ export function useRecordActions() {
 
     return {
       add: (type, preset) => navigation.navigate(FORM_ROUTES[type], { preset }),
-      open: (type, record) => navigation.push(pageRoute(type, record), { id: record.id }),
+      open: (type, record) =>
+        navigation.push(PAGE_ROUTES[type] ?? FORM_ROUTES[type], { id: record.id }),
       edit: (type, record) => navigation.navigate(formRoute(type, record), { id: record.id }),
       remove,
       setArchived,
     };
   }, [navigation, store, act]);
+}
+
+// Edit and Delete as buttons, where the record allows them. `actions` is useRecordActions().
+export function recordActionsOf(actions, type, record) {
+  const { canEdit = () => true, canDelete = () => true } = RECORD_TYPES[type];
+  return [
+    canEdit(record) && { label: 'Edit', icon: 'pencil', onPress: () => actions.edit(type, record) },
+    canDelete(record) && {
+      label: 'Delete',
+      icon: 'delete',
+      destructive: true,
+      onPress: () => actions.remove(type, record),
+    },
+  ].filter(Boolean);
 }

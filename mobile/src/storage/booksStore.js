@@ -28,7 +28,7 @@ export function createBooksStore(storage, user) {
   // `isNew` is true until something is saved: deleting every record still leaves pages behind.
   const snapshot = () => ({
     books,
-    isNew: Object.values(pages).every((collection) => collection.length === 0),
+    isNew: stored.readable && Object.values(pages).every((collection) => collection.length === 0),
     replaced: stored.head?.replaced,
   });
 

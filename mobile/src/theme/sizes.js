@@ -2,7 +2,7 @@ export const space = { tiny: 4, small: 8, gap: 12, page: 16, large: 24 };
 export const radius = { control: 8, card: 12, chip: 16, sheet: 20, round: 999 };
 export const TOUCH = 44;
 export const COLUMN_WIDTH = 560;
-export const iconSize = { small: 18, normal: 24, disc: 40, empty: 48, mark: 88 };
+export const iconSize = { small: 18, normal: 24, disc: 36, empty: 48, mark: 88 };
 
 export const fonts = { regular: 'InterRegular', bold: 'InterBold' };
 
@@ -17,7 +17,10 @@ export const textStyles = {
   body: face(fonts.regular, 16, 22),
   strong: face(fonts.bold, 14, 20),
   small: face(fonts.regular, 14, 20),
+  control: face(fonts.bold, 13, 18),
   caption: face(fonts.regular, 13, 18),
   badge: face(fonts.bold, 12, 16),
   tiny: face(fonts.regular, 12, 16),
+  tab: face(fonts.regular, 11, 16),
+  tabOn: face(fonts.bold, 11, 16),
 };

@@ -1,0 +1,22 @@
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import AppFrame from './src/components/AppFrame';
+import { AppearanceProvider } from './src/context/AppearanceContext';
+import { FeedbackProvider } from './src/context/FeedbackContext';
+import { SessionProvider } from './src/context/SessionContext';
+import SessionGate from './src/navigation/SessionGate';
+
+export default function App() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SessionProvider>
+        <AppearanceProvider>
+          <FeedbackProvider>
+            <AppFrame>
+              <SessionGate />
+            </AppFrame>
+          </FeedbackProvider>
+        </AppearanceProvider>
+      </SessionProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAppearance } from '../context/AppearanceContext';
+import { useFontsReady } from '../services/fonts';
+import { COLUMN_WIDTH } from '../theme/sizes';
+import CrashBoundary from './CrashBoundary';
+import FeedbackHost from './FeedbackHost';
+import Glyph from './Glyph';
+
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => <Glyph name={name} size={size} color={color} />,
+};
+
+// The theme, the font, and the centred column that the app keeps to on a wide window.
+export default function AppFrame({ children }) {
+  const { theme } = useAppearance();
+  const fontsReady = useFontsReady();
+  return (
+    <SafeAreaView
+      edges={['left', 'right']}
+      style={[styles.window, { backgroundColor: theme.palette.margin }]}
+    >
+      <StatusBar style="light" />
+      <View role="main" style={[styles.column, { backgroundColor: theme.palette.background }]}>
+        {fontsReady && (
+          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+            <CrashBoundary>{children}</CrashBoundary>
+            <FeedbackHost />
+          </PaperProvider>
+        )}
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, overflow: 'hidden' },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/sizes';
+import ActionButton from './ActionButton';
+
+// Buttons that share a line, and wrap when it is too narrow. Falsy entries are left out.
+export default function ButtonRow({ buttons }) {
+  return (
+    <View style={styles.row}>
+      {buttons.filter(Boolean).map((button) => (
+        <ActionButton key={button.label} style={styles.button} {...button} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../theme/sizes';
+import { usePalette } from '../theme/themes';
+import AppText from './AppText';
+
+// A card. `aside` stands at the right of its title.
+export default function Panel({ title, subtitle, aside, tinted, style, children, ...props }) {
+  const palette = usePalette();
+  return (
+    <View
+      style={[styles.panel, { backgroundColor: tinted ? palette.panel : palette.card }, style]}
+      {...props}
+    >
+      {title ? (
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <AppText variant="title" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" tone="muted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {aside}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: radius.card, padding: space.page, gap: space.gap },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  titles: { flex: 1 },
+});

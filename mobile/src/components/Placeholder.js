@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../theme/sizes';
+import { usePalette } from '../theme/themes';
+import Band from './Band';
+
+export default function Placeholder() {
+  const block = [styles.block, { backgroundColor: usePalette().card }];
+  return (
+    <View role="progressbar" aria-label="Opening your books">
+      <Band title=" " subtitle=" " />
+      <View style={styles.blocks}>
+        <View style={block} />
+        <View style={block} />
+        <View style={block} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { padding: space.page, gap: space.gap },
+  block: { height: 96, borderRadius: radius.card },
+});

@@ -1,0 +1,15 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { space } from '../theme/sizes';
+
+export default function Scroll({ contentStyle, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={[styles.content, contentStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.page, gap: space.gap } });

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../theme/sizes';
+import { usePalette } from '../theme/themes';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+// As Pills, for a few short choices that fill one line.
+export default function Segments({ label, options, value, onChange }) {
+  const palette = usePalette();
+  const edge = { borderColor: palette.outline };
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.segments, edge]}>
+      {Object.entries(options).map(([option, text], index) => {
+        const chosen = option === value;
+        return (
+          <Tappable
+            key={option}
+            role="radio"
+            aria-checked={chosen}
+            label={text}
+            onPress={() => onChange(option)}
+            style={[
+              styles.segment,
+              index > 0 && [styles.divided, edge],
+              { backgroundColor: chosen ? palette.band : palette.field },
+            ]}
+          >
+            <AppText
+              variant={chosen ? 'control' : 'caption'}
+              tone={chosen ? 'onBand' : 'text'}
+              style={styles.text}
+            >
+              {text}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderRadius: radius.sheet + 4,
+    overflow: 'hidden',
+  },
+  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.tiny },
+  divided: { borderLeftWidth: 1 },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,75 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '../theme/sizes';
+import { usePalette } from '../theme/themes';
+import AppText from './AppText';
+import Footer from './Footer';
+import IconAction from './IconAction';
+import { useModalFocus } from './useModalFocus';
+
+// A panel that rises over the screen. Render it inside a Portal, together with any state that
+// its fields hold: a field fed from outside the Portal lags a render behind the typing.
+export default function Sheet({ title, onClose, tall, footer, children }) {
+  const palette = usePalette();
+  const { top } = useSafeAreaInsets();
+  const dialog = useModalFocus(title);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.cover, { backgroundColor: palette.backdrop }]}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={[styles.backdrop, { minHeight: top + space.large }]}
+      />
+      <View
+        {...dialog}
+        style={[styles.sheet, tall && styles.tall, { backgroundColor: palette.background }]}
+      >
+        <View style={styles.heading}>
+          <AppText variant="section" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </AppText>
+          <IconAction icon="close" label="Close" tone="muted" onPress={() => onClose()} />
+        </View>
+        {children}
+        <Footer>{footer}</Footer>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { position: 'absolute', inset: 0 },
+  backdrop: { flexGrow: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    outlineWidth: 0,
+  },
+  tall: { height: '100%' },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.page,
+    paddingRight: space.small,
+    paddingTop: space.small,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+import { TOUCH } from '../theme/sizes';
+import { usePalette } from '../theme/themes';
+
+// Any surface that can be tapped: large enough for a thumb, and shaded while pressed.
+export default function Tappable({ label, style, children, ...props }) {
+  const palette = usePalette();
+  return (
+    <Pressable role="button" aria-label={label} style={[styles.target, style]} {...props}>
+      {({ pressed }) => (
+        <>
+          {children}
+          {pressed && <View style={[styles.shade, { backgroundColor: palette.pressed }]} />}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, overflow: 'hidden' },
+  shade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

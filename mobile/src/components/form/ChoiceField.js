@@ -1,0 +1,26 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/sizes';
+import AppText from '../AppText';
+import Notice from '../Notice';
+import Pills from '../Pills';
+import Segments from '../Segments';
+
+// Pills under their label, or with `segmented` one bar whose choices speak for themselves.
+export default function ChoiceField({ name, label, options, segmented }) {
+  const { field, fieldState } = useController({ name });
+  const Choices = segmented ? Segments : Pills;
+  return (
+    <View style={styles.field}>
+      {!segmented && (
+        <AppText variant="caption" tone="muted">
+          {label}
+        </AppText>
+      )}
+      <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Notice message={fieldState.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.tiny } });

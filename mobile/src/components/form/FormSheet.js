@@ -1,0 +1,35 @@
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useFeedback } from '../../context/FeedbackContext';
+import { DISCARD_PROMPT } from '../../hooks/useDiscardGuard';
+import ButtonRow from '../ButtonRow';
+import Notice from '../Notice';
+import Scroll from '../Scroll';
+import Sheet from '../Sheet';
+
+// A short form in a Sheet, for an `editor` from useTypedForm or useRecordForm.
+export default function FormSheet({ editor, title, submitLabel, onClose, children }) {
+  const { ask } = useFeedback();
+  const { isDirty } = useFormState({ control: editor.form.control });
+  const close = async () => (!isDirty || (await ask(DISCARD_PROMPT))) && onClose();
+  return (
+    <FormProvider {...editor.form}>
+      <Sheet
+        title={title}
+        onClose={close}
+        footer={
+          <>
+            <Notice message={editor.failure} />
+            <ButtonRow
+              buttons={[
+                { label: 'Cancel', onPress: close },
+                { label: submitLabel, kind: 'primary', onPress: editor.submit },
+              ]}
+            />
+          </>
+        }
+      >
+        <Scroll>{children}</Scroll>
+      </Sheet>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,35 @@
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '../ActionButton';
+import AppText from '../AppText';
+import IconAction from '../IconAction';
+import Notice from '../Notice';
+
+// A short list of texts that can be removed, under a one-field form (`children`) that adds one.
+export default function NameListEditor({ editor, addLabel, names, onRemove, children }) {
+  return (
+    <FormProvider {...editor.form}>
+      {children}
+      <Notice message={editor.failure} />
+      <ActionButton label={addLabel} icon="plus" disabled={editor.busy} onPress={editor.submit} />
+      <View>
+        {names.map((name) => (
+          <View key={name} style={styles.row}>
+            <AppText style={styles.name}>{name}</AppText>
+            <IconAction
+              icon="trash-can-outline"
+              tone="muted"
+              label={`Remove ${name}`}
+              onPress={() => onRemove(name)}
+            />
+          </View>
+        ))}
+      </View>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});

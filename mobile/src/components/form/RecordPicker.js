@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { useSearch } from '../../hooks/useSearch';
+import { space } from '../../theme/sizes';
+import ButtonRow from '../ButtonRow';
+import CardList from '../lists/CardList';
+import ListRow from '../lists/ListRow';
+import SearchField from '../lists/SearchField';
+import Sheet from '../Sheet';
+import FormSheet from './FormSheet';
+
+function NewRecordSheet({ kind, name, onSaved, onClose }) {
+  const editor = useRecordForm(kind.type, { preset: { name }, onSaved }, kind.form);
+  return (
+    <FormSheet
+      editor={editor}
+      title={`New ${kind.noun}`}
+      submitLabel={`Save ${kind.noun}`}
+      onClose={onClose}
+    >
+      <kind.Fields />
+    </FormSheet>
+  );
+}
+
+// Chooses one of `records`, or makes a new one without leaving the form behind it. `kind` is
+// { type, noun, searchLabel, textOf, form, Fields }. `besideRow` may add a control to each row.
+export default function RecordPicker({
+  kind,
+  records,
+  rowOf,
+  besideRow,
+  doneLabel,
+  onPick,
+  onClose,
+}) {
+  const { query, setQuery, matches, searching } = useSearch(records, kind.textOf);
+  const [creating, setCreating] = useState(false);
+
+  function pick(record) {
+    onPick(record);
+    onClose();
+  }
+
+  if (creating) {
+    return (
+      <NewRecordSheet
+        kind={kind}
+        name={query.trim()}
+        onSaved={pick}
+        onClose={() => setCreating(false)}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      tall
+      title={`Choose a ${kind.noun}`}
+      onClose={onClose}
+      footer={
+        <ButtonRow
+          buttons={[
+            { label: `New ${kind.noun}`, icon: 'plus', onPress: () => setCreating(true) },
+            doneLabel && { label: doneLabel, kind: 'primary', onPress: onClose },
+          ]}
+        />
+      }
+    >
+      <SearchField label={kind.searchLabel} value={query} onChange={setQuery} />
+      <CardList
+        items={matches}
+        view={query}
+        empty={{
+          title: searching ? 'No match' : `No ${kind.noun}s yet`,
+          message: `Tap New ${kind.noun} to add ${searching ? `“${query.trim()}”` : 'one'} without leaving this form.`,
+        }}
+        renderRow={(record) => (
+          <View style={styles.row}>
+            <ListRow
+              title={record.name}
+              {...rowOf(record)}
+              onPress={() => pick(record)}
+              style={styles.choice}
+            />
+            {besideRow?.(record)}
+          </View>
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.tiny },
+  choice: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/sizes';
+import FieldError from './FieldError';
+import Stepper from './Stepper';
+
+// A Stepper beside what it counts, with its error underneath.
+export default function StepperRow({ children, ...stepper }) {
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <View style={styles.subject}>{children}</View>
+        <Stepper {...stepper} />
+      </View>
+      <FieldError name={stepper.name} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.tiny },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.small,
+  },
+  subject: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

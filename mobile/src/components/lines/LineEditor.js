@@ -1,0 +1,93 @@
+import { MAX_LINES } from '@mlm/books/limits';
+import { productName } from '@mlm/books/names';
+import { TOO_MANY_LINES } from '@mlm/books/schemaParts';
+import { useState } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import { Portal } from 'react-native-paper';
+import { useFeedback } from '../../context/FeedbackContext';
+import { amount, optionalAmount, whole } from '../../hooks/formValues';
+import { useBooks } from '../../hooks/useBooks';
+import { newId } from '../../services/ids';
+import ButtonRow from '../ButtonRow';
+import FieldError from '../form/FieldError';
+import Panel from '../Panel';
+import LineRow from './LineRow';
+import ProductPicker from './ProductPicker';
+
+// The lines of an order, a sale or one side of a trade. Each of `prices` is { name, label, from },
+// where `from` is the product's field that fills it in. With `pricesFolded` they wait behind a
+// button. `effects` is the stock preview of the whole record.
+export default function LineEditor({
+  name = 'lines',
+  title = 'Products',
+  prices,
+  pricesFolded,
+  effects,
+}) {
+  const books = useBooks();
+  const { tell } = useFeedback();
+  const { getValues, setValue } = useFormContext();
+  const { fields, append, remove } = useFieldArray({ name, keyName: 'key' });
+  const [picking, setPicking] = useState(false);
+  const [unfolded, setUnfolded] = useState(false);
+
+  function addLine(product) {
+    if (getValues(name).length >= MAX_LINES) {
+      tell('Not added', TOO_MANY_LINES);
+      return false;
+    }
+    // A price in view is left blank if the product has none, so that nothing sells for 0 unseen.
+    const { toText } = pricesFolded ? amount : optionalAmount;
+    const filled = prices.map((price) => [
+      price.name,
+      toText(product[price.from], books.settings.currency),
+    ]);
+    append(
+      { id: newId(), productId: product.id, qty: '1', ...Object.fromEntries(filled) },
+      { shouldFocus: false },
+    );
+    return true;
+  }
+
+  function addOne(product) {
+    const index = getValues(name).findIndex((line) => line.productId === product.id);
+    const qty = index >= 0 && whole.fromText(getValues(`${name}.${index}.qty`));
+    if (typeof qty !== 'number') return addLine(product);
+    setValue(`${name}.${index}.qty`, String(qty + 1), { shouldDirty: true });
+    return true;
+  }
+
+  return (
+    <Panel title={title} role="group" aria-label={title}>
+      {fields.map((line, index) => (
+        <LineRow
+          key={line.key}
+          list={name}
+          index={index}
+          productName={productName(books, line.productId)}
+          effect={effects.get(line.productId)}
+          prices={prices}
+          pricesShown={!pricesFolded || unfolded}
+          onRemove={remove}
+        />
+      ))}
+      <FieldError name={name} />
+      <ButtonRow
+        buttons={[
+          { label: 'Add product', icon: 'plus', kind: 'text', onPress: () => setPicking(true) },
+          pricesFolded &&
+            fields.length > 0 && {
+              label: unfolded ? 'Hide values' : 'Edit values',
+              kind: 'text',
+              onPress: () => setUnfolded(!unfolded),
+            },
+        ]}
+      />
+      {picking && (
+        <Portal>
+          <ProductPicker onPick={addLine} onAddOne={addOne} onClose={() => setPicking(false)} />
+        </Portal>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import { get, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+import AppText from '../AppText';
+import AmountField from '../form/AmountField';
+import StepperRow from '../form/StepperRow';
+import StockChange from './StockChange';
+
+function LineRow({ list, index, productName, effect, prices, pricesShown, onRemove }) {
+  const palette = usePalette();
+  const path = `${list}.${index}`;
+  const errors = get(useFormState({ name: path }).errors, path);
+  const showPrices = pricesShown || prices.some(({ name }) => errors?.[name]);
+  return (
+    <View style={[styles.line, { borderColor: palette.border }]}>
+      <StepperRow
+        name={`${path}.qty`}
+        label={`quantity of ${productName}`}
+        remove={{ label: `Remove ${productName}`, onPress: () => onRemove(index) }}
+      >
+        <AppText>{productName}</AppText>
+        <StockChange effect={effect} />
+      </StepperRow>
+      {showPrices && (
+        <View style={styles.prices}>
+          {prices.map(({ name, label }) => (
+            <AmountField
+              key={name}
+              name={`${path}.${name}`}
+              label={label}
+              spoken={`${label} of ${productName}`}
+              style={styles.price}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+// Effects are worked out afresh at each keystroke. Comparing them by value spares the other lines.
+const sameProps = (a, b) =>
+  Object.keys(a).every((key) =>
+    key === 'effect' ? JSON.stringify(a.effect) === JSON.stringify(b.effect) : a[key] === b[key],
+  );
+
+export default memo(LineRow, sameProps);
+
+const styles = StyleSheet.create({
+  line: { gap: space.tiny, borderTopWidth: 1, paddingTop: space.gap },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  price: { flexGrow: 1, flexBasis: 120 },
+});

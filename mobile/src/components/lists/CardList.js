@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { GestureRoot } from '../../services/gestureRoot';
+import { radius, space } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+import EmptyState from '../EmptyState';
+import LongList from './LongList';
+
+const FAB_CLEARANCE = 88;
+
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'No match',
+  message: 'Check the spelling, or try fewer words.',
+};
+
+const keyOf = (item) => item.record?.id ?? item.id ?? item.code;
+
+// A list of cards, with an optional floating `add` button. A new `view` (a filter, a sort or a
+// search) starts again from the top. `empty` describes the list with nothing in it.
+export default function CardList({ items, renderRow, view, searching, header, empty, add }) {
+  const palette = usePalette();
+  return (
+    <GestureRoot style={styles.root}>
+      <LongList
+        key={view}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <View style={styles.item}>{renderRow(item)}</View>}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={<EmptyState {...(searching ? NO_MATCH : empty)} />}
+        contentContainerStyle={[styles.content, add && styles.aboveFab]}
+      />
+      {add && (
+        <FAB
+          icon="plus"
+          accessibilityLabel={add.label}
+          onPress={() => add.onPress()}
+          color={palette.onBand}
+          style={[styles.fab, { backgroundColor: palette.band }]}
+        />
+      )}
+    </GestureRoot>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  content: { paddingHorizontal: space.page, paddingTop: space.gap },
+  aboveFab: { paddingBottom: FAB_CLEARANCE },
+  header: { gap: space.small, marginBottom: space.gap },
+  item: { marginBottom: space.small + 2 },
+  fab: { position: 'absolute', right: space.page, bottom: space.page, borderRadius: radius.chip },
+});

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+import AppText from '../AppText';
+import Badge from '../Badge';
+import Tappable from '../Tappable';
+
+// A title and up to two lines at the left; a badge, a figure and a note at the right. A `count`
+// stands on one line with its note. It is a card of its own, or with `joined` one line of a history card.
+export default function ListRow({
+  title,
+  subtitle,
+  detail,
+  badge,
+  figure,
+  count,
+  figureTone,
+  note,
+  joined,
+  style,
+  onPress,
+  ...props
+}) {
+  const palette = usePalette();
+  const Container = onPress ? Tappable : View;
+  const label = [
+    title,
+    subtitle,
+    detail,
+    badge?.label,
+    [figure, count, note].filter(Boolean).join(' '),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const caption = (text, textStyle) =>
+    text ? (
+      <AppText variant="caption" tone="muted" numberOfLines={3} style={textStyle}>
+        {text}
+      </AppText>
+    ) : null;
+  return (
+    <Container
+      {...(onPress ? { label, onPress } : { accessible: true, role: 'group', 'aria-label': label })}
+      {...props}
+      style={[
+        styles.row,
+        joined ? styles.joined : styles.card,
+        { backgroundColor: palette.card, borderColor: palette.border },
+        style,
+      ]}
+    >
+      <View style={styles.texts}>
+        <AppText variant={joined ? 'body' : 'title'}>{title}</AppText>
+        {caption(subtitle)}
+        {caption(detail)}
+      </View>
+      <View style={styles.figures}>
+        {badge ? <Badge {...badge} /> : null}
+        {figure ? (
+          <AppText variant="title" tone={figureTone} style={styles.right}>
+            {figure}
+          </AppText>
+        ) : null}
+        {count ? (
+          <AppText variant="caption" tone="muted">
+            <AppText variant="section" tone={figureTone}>
+              {count}
+            </AppText>
+            {` ${note}`}
+          </AppText>
+        ) : (
+          caption(note, styles.right)
+        )}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.page,
+  },
+  card: { minHeight: 64, paddingVertical: space.gap, borderRadius: radius.card, borderWidth: 1 },
+  joined: { paddingVertical: space.small + 2, borderTopWidth: 1 },
+  texts: { flex: 1, gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '62%' },
+  right: { textAlign: 'right' },
+});

@@ -1,0 +1,17 @@
+import { formatDay } from '@mlm/books/days';
+import { formatAmount } from '@mlm/books/format';
+import { RECORD_TYPES } from '@mlm/books/recordTypes';
+
+const UNPAID = { label: 'Unpaid', tone: 'warn' };
+
+// How a dated record reads in a list, from its type's description.
+export function entryRow(books, { type, record, date }) {
+  const { titleOf, detailOf, amountOf } = RECORD_TYPES[type];
+  return {
+    title: titleOf(books, record),
+    subtitle: formatDay(date),
+    detail: detailOf(books, record),
+    figure: amountOf && formatAmount(amountOf(record), books.settings.currency),
+    badge: record.paid === false ? UNPAID : undefined,
+  };
+}

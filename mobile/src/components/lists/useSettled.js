@@ -1,0 +1,31 @@
+import { startTransition, useEffect, useRef, useState } from 'react';
+
+const SETTLE_MS = 400;
+
+// Turns true once a row has stayed on screen for a moment with no finger or focus on it. Gives
+// the handlers that tell it so.
+export function useSettled() {
+  const [settled, setSettled] = useState(false);
+  const inUse = useRef({ press: false, focus: false });
+
+  useEffect(() => {
+    if (settled) return undefined;
+    const timer = setInterval(() => {
+      if (!inUse.current.press && !inUse.current.focus) startTransition(() => setSettled(true));
+    }, SETTLE_MS);
+    return () => clearInterval(timer);
+  }, [settled]);
+
+  const mark = (use, active) => () => {
+    inUse.current[use] = active;
+  };
+  return [
+    settled,
+    {
+      onPressIn: mark('press', true),
+      onPressOut: mark('press', false),
+      onFocus: mark('focus', true),
+      onBlur: mark('focus', false),
+    },
+  ];
+}

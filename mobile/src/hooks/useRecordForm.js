@@ -1,0 +1,48 @@
+import { saving } from '@mlm/books/books';
+import { RECORD_TYPES } from '@mlm/books/recordTypes';
+import { useState } from 'react';
+import { useFeedback } from '../context/FeedbackContext';
+import { newRecordStamp } from '../services/ids';
+import { useBooks, useRecord } from './useBooks';
+import { useCommit } from './useCommit';
+import { labelOf } from './useRecordActions';
+import { useToday } from './useToday';
+import { useTypedForm } from './useTypedForm';
+
+const same = (value) => value;
+
+// The form for one record: the saved one with `id`, or a new one from `blank` and `preset`.
+// A form whose shape differs from the record's gives `schema`, `toDraft` and `toRecord`.
+export function useRecordForm(
+  type,
+  { id, preset, onSaved },
+  { blank, toDraft = same, toRecord = same, schema, ...typed },
+) {
+  const books = useBooks();
+  const today = useToday();
+  const commit = useCommit();
+  const { notify } = useFeedback();
+  const [saved] = useState(useRecord(type, id));
+  // The id is fixed when the form opens, so a second tap on Save stores the same record again.
+  const [original] = useState(
+    () =>
+      saved ?? { ...newRecordStamp(), ...blank({ today, settings: books.settings }), ...preset },
+  );
+  const [initial] = useState(() => toDraft(original));
+  const label = labelOf(type, original);
+
+  const editor = useTypedForm({
+    ...typed,
+    initial,
+    schema: schema ?? RECORD_TYPES[type].schema(),
+    currency: books.settings.currency,
+    onSubmit: async (draft) => {
+      const record = toRecord(draft);
+      if (!(await commit(() => saving(type, record)))) return;
+      notify(`${label} saved`);
+      onSaved(record);
+    },
+  });
+
+  return { ...editor, type, label, saved, toRecord };
+}

@@ -1,0 +1,63 @@
+import { FormProvider } from 'react-hook-form';
+import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import mark from '../../../assets/mark.png';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Footer from '../../components/Footer';
+import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
+import Scroll from '../../components/Scroll';
+import { iconSize, radius, space } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+
+// The frame of sign-in, sign-up and reset: the mark above a panel, and `links` below it.
+export default function AccountForm({ editor, title, submitLabel, notice, links, children }) {
+  const { top } = useSafeAreaInsets();
+  const palette = usePalette();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={{ height: top, backgroundColor: palette.band }} />
+      <Scroll contentStyle={styles.content}>
+        <View style={styles.identity}>
+          <Image source={mark} aria-hidden style={styles.mark} />
+          <AppText variant="figure" role="heading" aria-level={1} style={styles.centred}>
+            MLM Finance Tracker
+          </AppText>
+          <Hint style={styles.centred}>Stock, trades and profit, kept on your phone</Hint>
+        </View>
+        <Panel tinted title={title}>
+          <Notice tone="accent" message={notice} />
+          <FormProvider {...editor.form}>{children}</FormProvider>
+          <Notice message={editor.failure} />
+          <ActionButton
+            kind="primary"
+            label={submitLabel}
+            loading={editor.busy}
+            onPress={editor.submit}
+          />
+        </Panel>
+        <View>
+          {links.map((link) => (
+            <ActionButton key={link.label} kind="text" {...link} />
+          ))}
+        </View>
+      </Scroll>
+      <Footer />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center' },
+  identity: { alignItems: 'center', gap: space.tiny, paddingVertical: space.gap },
+  mark: {
+    width: iconSize.mark,
+    height: iconSize.mark,
+    borderRadius: radius.sheet,
+    marginBottom: space.small,
+  },
+  centred: { textAlign: 'center' },
+});

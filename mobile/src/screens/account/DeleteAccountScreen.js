@@ -1,0 +1,65 @@
+import { FormProvider } from 'react-hook-form';
+import * as z from 'zod';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import TextField from '../../components/form/TextField';
+import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import { useSession } from '../../context/SessionContext';
+import { useStore } from '../../context/StoreContext';
+import { useTypedForm } from '../../hooks/useTypedForm';
+
+const schema = z.object({
+  word: z
+    .string()
+    .trim()
+    .regex(/^delete$/i, 'Type DELETE to confirm'),
+});
+
+export default function DeleteAccountScreen() {
+  const { user, deleteAccount } = useSession();
+  const store = useStore();
+  const editor = useTypedForm({
+    initial: { word: '' },
+    schema,
+    onSubmit: () => deleteAccount(store.close),
+  });
+  return (
+    <Screen
+      title="Delete account"
+      footer={
+        <>
+          <Notice message={editor.failure} />
+          <ActionButton
+            kind="primary"
+            destructive
+            label="Delete account and books"
+            loading={editor.busy}
+            onPress={editor.submit}
+          />
+        </>
+      }
+    >
+      <Scroll>
+        <Panel title="This cannot be undone">
+          <AppText variant="small">{`It deletes the account ${user.email}, and all of its books on this device.`}</AppText>
+          <Hint>
+            You may need these records for your taxes, so back them up first. Deleting needs a
+            connection.
+          </Hint>
+          <FormProvider {...editor.form}>
+            <TextField
+              name="word"
+              label="Type DELETE"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </FormProvider>
+        </Panel>
+      </Scroll>
+    </Screen>
+  );
+}

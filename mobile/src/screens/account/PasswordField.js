@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import TextField from '../../components/form/TextField';
+
+export default function PasswordField({ isNew, ...props }) {
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <TextField
+      name="password"
+      label="Password"
+      secureTextEntry={!revealed}
+      autoCapitalize="none"
+      autoCorrect={false}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      hint={isNew && 'At least 8 characters'}
+      action={{
+        icon: revealed ? 'eye-off' : 'eye',
+        label: revealed ? 'Hide what you typed' : 'Show what you typed',
+        onPress: () => setRevealed(!revealed),
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { resetConfirmSchema } from '@mlm/books/credentials';
+import TextField from '../../components/form/TextField';
+import { useSession } from '../../context/SessionContext';
+import { useTypedForm } from '../../hooks/useTypedForm';
+import AccountForm from './AccountForm';
+import PasswordField from './PasswordField';
+
+export default function ResetCodeScreen({ navigation, route }) {
+  const { email, message } = route.params;
+  const { confirmReset } = useSession();
+  const editor = useTypedForm({
+    initial: { email, code: '', newPassword: '' },
+    schema: resetConfirmSchema,
+    onSubmit: confirmReset,
+  });
+  return (
+    <AccountForm
+      editor={editor}
+      title="Enter your code"
+      submitLabel="Set password"
+      notice={message}
+      links={[
+        { label: 'Ask for a new code', onPress: navigation.goBack },
+        { label: 'Back to sign in', onPress: navigation.popToTop },
+      ]}
+    >
+      <TextField
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        hint={`Mailed to ${email}`}
+      />
+      <PasswordField
+        isNew
+        name="newPassword"
+        label="New password"
+        onSubmitEditing={editor.submit}
+      />
+    </AccountForm>
+  );
+}

@@ -1,0 +1,31 @@
+import { resetRequestSchema } from '@mlm/books/credentials';
+import EmailField from '../../components/form/EmailField';
+import { useSession } from '../../context/SessionContext';
+import { useTypedForm } from '../../hooks/useTypedForm';
+import AccountForm from './AccountForm';
+
+export default function ResetRequestScreen({ navigation, route }) {
+  const { requestReset } = useSession();
+  const editor = useTypedForm({
+    initial: { email: route.params.email },
+    schema: resetRequestSchema,
+    onSubmit: async ({ email }) => {
+      const { message } = await requestReset({ email });
+      navigation.navigate('ResetCode', { email, message });
+    },
+  });
+  return (
+    <AccountForm
+      editor={editor}
+      title="Reset your password"
+      submitLabel="Send code"
+      links={[{ label: 'Back to sign in', onPress: navigation.popToTop }]}
+    >
+      <EmailField
+        autoComplete="email"
+        hint="We mail you a code. Your books are not affected."
+        onSubmitEditing={editor.submit}
+      />
+    </AccountForm>
+  );
+}

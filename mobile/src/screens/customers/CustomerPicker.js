@@ -1,0 +1,28 @@
+import { joinParts } from '@mlm/books/format';
+import { sortedByName } from '@mlm/books/search';
+import { customerSearchText } from '@mlm/books/types/customer';
+import RecordPicker from '../../components/form/RecordPicker';
+import { useBooks } from '../../hooks/useBooks';
+import CustomerFields, { CUSTOMER_FORM } from './CustomerFields';
+
+const KIND = {
+  type: 'customers',
+  noun: 'customer',
+  searchLabel: 'Search customers',
+  textOf: customerSearchText,
+  form: CUSTOMER_FORM,
+  Fields: CustomerFields,
+};
+
+const rowOf = ({ phone, email }) => ({ subtitle: joinParts(phone, email) });
+
+export default function CustomerPicker(props) {
+  return (
+    <RecordPicker
+      kind={KIND}
+      records={sortedByName(useBooks().customers)}
+      rowOf={rowOf}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { purchasesOf } from '@mlm/books/customers';
+import { formatDay } from '@mlm/books/days';
+import { formatCount } from '@mlm/books/format';
+import { sortedByName } from '@mlm/books/search';
+import { customerSearchText } from '@mlm/books/types/customer';
+import CardList from '../../components/lists/CardList';
+import RecordRow from '../../components/lists/RecordRow';
+import SearchField from '../../components/lists/SearchField';
+import TabScreen from '../../components/TabScreen';
+import { useBooks } from '../../hooks/useBooks';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useSearch } from '../../hooks/useSearch';
+
+const EMPTY = {
+  icon: 'account-group-outline',
+  title: 'No customers yet',
+  message: 'Tap + to add someone you sell to.',
+};
+
+export default function CustomersScreen() {
+  const books = useBooks();
+  const actions = useRecordActions();
+  const { query, setQuery, matches, searching } = useSearch(
+    sortedByName(books.customers),
+    customerSearchText,
+  );
+
+  function renderRow(customer) {
+    const { lastDate } = purchasesOf(books, customer.id);
+    const subtitle = lastDate ? `Last purchase ${formatDay(lastDate)}` : 'No purchases yet';
+    return (
+      <RecordRow
+        type="customers"
+        record={customer}
+        actions={actions}
+        title={customer.name}
+        subtitle={subtitle}
+      />
+    );
+  }
+
+  return (
+    <TabScreen title="Customers" subtitle={formatCount(books.customers.length, 'customer')}>
+      <SearchField label="Search customers" value={query} onChange={setQuery} />
+      <CardList
+        items={matches}
+        renderRow={renderRow}
+        view={query}
+        searching={searching}
+        empty={EMPTY}
+        add={{ label: 'Add customer', onPress: () => actions.add('customers') }}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { FIGURES, profitOf } from '@mlm/books/profit';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Glyph from '../../components/Glyph';
+import Tappable from '../../components/Tappable';
+import { useFits } from '../../components/useFits';
+import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { iconSize, radius, space } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+
+const TILES = [
+  { figure: 'income', icon: 'cash-plus', fill: 'goodFill' },
+  { figure: 'costOfGoods', icon: 'truck-check', fill: 'infoFill' },
+  { figure: 'expenses', icon: 'receipt-text', fill: 'warnFill' },
+  { figure: 'tradeCash', icon: 'swap-horizontal', fill: 'band' },
+];
+
+export default function ProfitTiles({ period, onOpen }) {
+  const books = useBooks();
+  const palette = usePalette();
+  const format = useAmountFormat();
+  const { totals, hasTradeCash } = useMemo(() => profitOf(books, period), [books, period]);
+  const tiles = TILES.filter(({ figure }) => figure !== 'tradeCash' || hasTradeCash);
+  const textOf = (figure) => format(totals[figure], { signed: figure === 'tradeCash' });
+  const paired = useFits(
+    tiles.map(({ figure }) => textOf(figure)),
+    { variant: 'figure', columns: 2, inset: 2 * space.page + 5 * space.gap },
+  );
+  const netIsShort = useFits([textOf('net')], {
+    variant: 'headline',
+    columns: 1,
+    inset: 4 * space.page + iconSize.normal,
+  });
+  const opening = (figure) => ({
+    label: `${FIGURES[figure].label}, ${textOf(figure)}`,
+    onPress: () => onOpen(figure),
+  });
+  const card = [styles.card, { backgroundColor: palette.card }];
+
+  return (
+    <View style={styles.tiles}>
+      <Tappable {...opening('net')} style={[card, styles.net]}>
+        <View style={styles.grow}>
+          <AppText variant="small" tone="muted">
+            {FIGURES.net.label}
+          </AppText>
+          <AppText
+            variant={netIsShort ? 'headline' : 'section'}
+            tone={totals.net < 0 ? 'bad' : 'text'}
+          >
+            {textOf('net')}
+          </AppText>
+        </View>
+        <Glyph name="chevron-right" />
+      </Tappable>
+      {tiles.map(({ figure, icon, fill }) => (
+        <Tappable
+          key={figure}
+          {...opening(figure)}
+          style={[card, styles.tile, paired && styles.half]}
+        >
+          <View style={styles.heading}>
+            <View style={[styles.disc, { backgroundColor: palette[fill] }]}>
+              <Glyph name={icon} tone="onFill" size={iconSize.small + 2} />
+            </View>
+            <AppText variant="caption" style={styles.grow}>
+              {FIGURES[figure].label}
+            </AppText>
+          </View>
+          <AppText variant="figure">{textOf(figure)}</AppText>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+  card: { flexGrow: 1, flexBasis: '100%', borderRadius: radius.card },
+  net: { flexDirection: 'row', alignItems: 'center', padding: space.page },
+  tile: { justifyContent: 'space-between', gap: space.small, padding: space.gap },
+  half: { flexBasis: '40%' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  grow: { flex: 1 },
+  disc: {
+    width: iconSize.disc,
+    height: iconSize.disc,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

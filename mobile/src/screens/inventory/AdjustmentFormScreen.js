@@ -1,0 +1,57 @@
+import { productName } from '@mlm/books/names';
+import { ADJUSTMENT_REASONS } from '@mlm/books/types/adjustment';
+import AppText from '../../components/AppText';
+import ChoiceField from '../../components/form/ChoiceField';
+import DateField from '../../components/form/DateField';
+import FormScreen from '../../components/form/FormScreen';
+import NoteField from '../../components/form/NoteField';
+import PickerField from '../../components/form/PickerField';
+import StepperRow from '../../components/form/StepperRow';
+import ProductPicker from '../../components/lines/ProductPicker';
+import RemovedProducts from '../../components/lines/RemovedProducts';
+import StockChange from '../../components/lines/StockChange';
+import Panel from '../../components/Panel';
+import { day, text, whole } from '../../hooks/formValues';
+import { useBooks } from '../../hooks/useBooks';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import { useStockPreview } from '../../hooks/useStockPreview';
+
+const FORM = {
+  fields: { date: day, qty: whole, note: text },
+  blank: ({ today }) => ({ date: today, direction: 'in', qty: 1 }),
+};
+
+export default function AdjustmentFormScreen() {
+  const editor = useFormScreen('adjustments', FORM);
+  const books = useBooks();
+  const { record, effects } = useStockPreview(editor);
+  return (
+    <FormScreen editor={editor}>
+      <Panel>
+        <PickerField
+          name="productId"
+          label="Product"
+          placeholder="Choose"
+          nameOf={(id) => productName(books, id)}
+          Picker={ProductPicker}
+        />
+        <ChoiceField
+          segmented
+          name="direction"
+          label="Direction"
+          options={{ in: 'Into stock', out: 'Out of stock' }}
+        />
+        <StepperRow name="qty" label="quantity">
+          <AppText>Quantity</AppText>
+          <StockChange effect={record.productId && effects.get(record.productId)} />
+        </StepperRow>
+      </Panel>
+      <RemovedProducts effects={effects} lines={[record]} />
+      <Panel>
+        <ChoiceField name="reason" label="Reason" options={ADJUSTMENT_REASONS} />
+        <DateField />
+        <NoteField />
+      </Panel>
+    </FormScreen>
+  );
+}

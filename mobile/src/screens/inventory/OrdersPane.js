@@ -1,0 +1,44 @@
+import { formatNumber } from '@mlm/books/format';
+import { ORDER_STATUSES } from '@mlm/books/types/order';
+import { useMemo } from 'react';
+import TypeList from '../../components/lists/TypeList';
+import Pills from '../../components/Pills';
+import { useBooks } from '../../hooks/useBooks';
+import { orderBadge } from './orderBadge';
+
+export default function OrdersPane({ filter, onFilter }) {
+  const { orders } = useBooks();
+  const listed = useMemo(
+    () => orders.filter((order) => filter === 'all' || order.status === filter),
+    [orders, filter],
+  );
+  const waiting = orders.filter((order) => order.status === 'ordered').length;
+  const filters = { all: 'All', ...ORDER_STATUSES, ordered: `Ordered ${formatNumber(waiting)}` };
+
+  return (
+    <TypeList
+      type="orders"
+      records={listed}
+      view={filter}
+      rowOf={({ record }) => ({ badge: orderBadge(record) })}
+      header={
+        orders.length > 0 && (
+          <Pills label="Filter" options={filters} value={filter} onChange={onFilter} />
+        )
+      }
+      empty={
+        orders.length > 0
+          ? {
+              icon: 'truck-outline',
+              title: 'No such orders',
+              message: 'Tap All to see the others.',
+            }
+          : {
+              icon: 'truck-outline',
+              title: 'No purchase orders yet',
+              message: 'Tap + to enter what you order from the company.',
+            }
+      }
+    />
+  );
+}

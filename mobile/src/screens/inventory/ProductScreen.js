@@ -1,0 +1,83 @@
+import { formatDay } from '@mlm/books/days';
+import { formatNumber } from '@mlm/books/format';
+import { historyOf, movementTitle, stockLookup } from '@mlm/books/stock';
+import { useMemo } from 'react';
+import ActionButton from '../../components/ActionButton';
+import Badge from '../../components/Badge';
+import Fact from '../../components/Fact';
+import HistoryList from '../../components/lists/HistoryList';
+import ListRow from '../../components/lists/ListRow';
+import Panel from '../../components/Panel';
+import { recordPage } from '../../components/RecordPage';
+import Screen from '../../components/Screen';
+import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { recordActionsOf, useRecordActions } from '../../hooks/useRecordActions';
+import { productBadge } from './productBadge';
+import StockButtons from './StockButtons';
+import StockCounts from './StockCounts';
+
+function ProductPage({ record: product }) {
+  const books = useBooks();
+  const actions = useRecordActions();
+  const format = useAmountFormat();
+  const stock = stockLookup(books)(product.id);
+  const history = useMemo(() => historyOf(books, product.id).reverse(), [books, product.id]);
+  const badge = productBadge(product, stock.onHand);
+
+  return (
+    <Screen
+      title="Product"
+      actions={recordActionsOf(actions, 'products', product)}
+      footer={
+        product.archived ? (
+          <ActionButton
+            kind="primary"
+            label="Restore product"
+            onPress={() => actions.setArchived(product, false)}
+          />
+        ) : (
+          <StockButtons product={product} />
+        )
+      }
+    >
+      <HistoryList
+        title="Movements"
+        items={history}
+        keyOf={(move) => move.line.id}
+        emptyText="None yet. Receive an order, or tap Adjust to enter what you already have."
+        renderRow={(move) => (
+          <ListRow
+            joined
+            title={movementTitle(books, move)}
+            subtitle={formatDay(move.date)}
+            figure={formatNumber(move.qty, { signed: true })}
+            note={`${formatNumber(move.balance)} left`}
+            onPress={() => actions.open(move.type, move.record)}
+          />
+        )}
+      >
+        <Panel
+          title={product.name}
+          subtitle={product.sku && `SKU ${product.sku}`}
+          aside={badge && <Badge {...badge} />}
+        >
+          <StockCounts stock={stock} />
+        </Panel>
+        <Panel>
+          <Fact label="Retail price" value={format(product.retailPrice)} />
+          <Fact label="Cost" value={format(product.defaultCost)} />
+          <Fact label="Low stock at" value={formatNumber(product.lowStockAt)} />
+          {!product.archived && (
+            <ActionButton
+              kind="text"
+              label="Archive product"
+              onPress={() => actions.setArchived(product, true)}
+            />
+          )}
+        </Panel>
+      </HistoryList>
+    </Screen>
+  );
+}
+
+export default recordPage('products', ProductPage);

@@ -1,0 +1,119 @@
+import { formatNumber, joinParts } from '@mlm/books/format';
+import { inventoryOf, sortedByOnHand } from '@mlm/books/inventory';
+import { sortedByName } from '@mlm/books/search';
+import { stockLookup } from '@mlm/books/stock';
+import { productSearchText } from '@mlm/books/types/product';
+import { useMemo, useState } from 'react';
+import CardList from '../../components/lists/CardList';
+import RecordRow from '../../components/lists/RecordRow';
+import SearchField from '../../components/lists/SearchField';
+import Pills from '../../components/Pills';
+import { useBooks } from '../../hooks/useBooks';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useSearch } from '../../hooks/useSearch';
+import { productBadge } from './productBadge';
+import StockButtons from './StockButtons';
+
+const EMPTY = {
+  all: {
+    icon: 'package-variant',
+    title: 'No products yet',
+    message: 'Tap + to add the first thing you sell.',
+  },
+  low: {
+    icon: 'check-circle-outline',
+    title: 'Nothing is low',
+    message: 'Tap All to see every product.',
+  },
+  archived: {
+    icon: 'archive-outline',
+    title: 'Nothing is archived',
+    message: 'Tap All to see every product.',
+  },
+};
+
+const countIf = (count, text) => count !== 0 && `${formatNumber(count)} ${text}`;
+
+export default function ProductsPane({ filter, onFilter }) {
+  const books = useBooks();
+  const actions = useRecordActions();
+  const stockOf = stockLookup(books);
+  const { active, low, archived } = inventoryOf(books);
+  const [byOnHand, setByOnHand] = useState(false);
+  // A search covers every product, so that an archived one can be found by name.
+  const { query, setQuery, matches, searching } = useSearch(
+    sortedByName(books.products),
+    productSearchText,
+  );
+  const listed = searching ? matches : { all: active, low, archived }[filter];
+  const products = useMemo(
+    () => (byOnHand ? sortedByOnHand(books, listed) : listed),
+    [books, listed, byOnHand],
+  );
+
+  function renderRow(product) {
+    const { onHand, onOrder, lent, borrowed } = stockOf(product.id);
+    return (
+      <RecordRow
+        type="products"
+        record={product}
+        actions={actions}
+        title={product.name}
+        subtitle={joinParts(
+          `${formatNumber(onOrder)} on order`,
+          countIf(lent, 'lent'),
+          countIf(borrowed, 'borrowed'),
+        )}
+        badge={productBadge(product, onHand)}
+        count={formatNumber(onHand)}
+        note="on hand"
+        figureTone={onHand < 0 ? 'bad' : 'text'}
+      />
+    );
+  }
+
+  const pill = (name, label, { length }) =>
+    (length > 0 || filter === name) && `${label} ${formatNumber(length)}`;
+  const filters = {
+    low: pill('low', 'Low stock', low),
+    archived: pill('archived', 'Archived', archived),
+  };
+
+  return (
+    <>
+      <SearchField
+        label="Search name or SKU"
+        value={query}
+        onChange={setQuery}
+        action={{
+          icon: byOnHand ? 'sort-numeric-ascending' : 'sort-alphabetical-ascending',
+          label: byOnHand ? 'Sort by name' : 'Sort by on hand',
+          onPress: () => setByOnHand(!byOnHand),
+        }}
+      />
+      <CardList
+        items={products}
+        renderRow={renderRow}
+        view={`${filter} ${byOnHand} ${query}`}
+        searching={searching}
+        empty={EMPTY[filter]}
+        add={{ label: 'Add product', onPress: () => actions.add('products') }}
+        header={
+          !searching && (
+            <>
+              <StockButtons />
+              {(filters.low || filters.archived) && (
+                <Pills
+                  label="Filter"
+                  options={{ all: 'All', ...filters }}
+                  value={filter}
+                  onChange={onFilter}
+                />
+              )}
+            </>
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { formatDay } from '@mlm/books/days';
+import { formatNumber } from '@mlm/books/format';
+import { productName } from '@mlm/books/names';
+import {
+  cancelled,
+  orderLineTotal,
+  orderTotal,
+  orderType,
+  receiptUndone,
+} from '@mlm/books/types/order';
+import { useState } from 'react';
+import { Portal } from 'react-native-paper';
+import Badge from '../../components/Badge';
+import ButtonRow from '../../components/ButtonRow';
+import Fact from '../../components/Fact';
+import Hint from '../../components/Hint';
+import HistoryList from '../../components/lists/HistoryList';
+import ListRow from '../../components/lists/ListRow';
+import Panel from '../../components/Panel';
+import { recordPage } from '../../components/RecordPage';
+import Screen from '../../components/Screen';
+import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { useAction } from '../../hooks/useCommit';
+import { editing, recordActionsOf, useRecordActions } from '../../hooks/useRecordActions';
+import { orderBadge } from './orderBadge';
+import ReceiptSheet from './ReceiptSheet';
+
+const CANCELLING = {
+  done: 'Order cancelled',
+  prompt: {
+    title: 'Cancel this order?',
+    message: 'Its products are no longer on order. This cannot be undone.',
+    confirmLabel: 'Cancel order',
+    cancelLabel: 'Keep order',
+    destructive: true,
+  },
+};
+
+const UNDOING = {
+  done: 'Receipt undone',
+  prompt: {
+    title: 'Undo the receipt?',
+    message: 'Its products go back on order, and its cost leaves your totals.',
+    confirmLabel: 'Undo receipt',
+  },
+};
+
+function OrderPage({ record: order }) {
+  const books = useBooks();
+  const actions = useRecordActions();
+  const act = useAction();
+  const format = useAmountFormat();
+  const [receiving, setReceiving] = useState(false);
+  const apply = (edit, wording) => () => act(editing('orders', order.id, edit), wording);
+  const buttons = {
+    ordered: [
+      { label: 'Cancel order', onPress: apply(cancelled, CANCELLING) },
+      { label: 'Mark received', kind: 'primary', onPress: () => setReceiving(true) },
+    ],
+    received: [{ label: 'Undo receipt', onPress: apply(receiptUndone, UNDOING) }],
+  }[order.status];
+
+  return (
+    <Screen
+      title="Purchase order"
+      actions={recordActionsOf(actions, 'orders', order)}
+      footer={buttons && <ButtonRow buttons={buttons} />}
+    >
+      <HistoryList
+        title="Products"
+        items={order.lines}
+        keyOf={(line) => line.id}
+        renderRow={(line) => (
+          <ListRow
+            joined
+            title={productName(books, line.productId)}
+            subtitle={`${formatNumber(line.qty)} × ${format(line.unitCost)}`}
+            figure={format(orderLineTotal(line))}
+            onPress={() => actions.open('products', { id: line.productId })}
+          />
+        )}
+      >
+        <Panel title={orderType.titleOf(books, order)} aside={<Badge {...orderBadge(order)} />}>
+          <Fact label="Order date" value={formatDay(order.orderDate)} />
+          <Fact label="Received date" value={order.receivedDate && formatDay(order.receivedDate)} />
+          <Fact label="Shipping" value={format(order.shipping)} />
+          <Fact strong label="Total" value={format(orderTotal(order))} />
+          {order.note ? <Hint>{order.note}</Hint> : null}
+        </Panel>
+      </HistoryList>
+      {receiving && (
+        <Portal>
+          <ReceiptSheet order={order} onClose={() => setReceiving(false)} />
+        </Portal>
+      )}
+    </Screen>
+  );
+}
+
+export default recordPage('orders', OrderPage);

@@ -1,0 +1,52 @@
+import { changingSettings } from '@mlm/books/books';
+import { CURRENCIES } from '@mlm/books/currency';
+import { useMemo } from 'react';
+import CardList from '../../components/lists/CardList';
+import ListRow from '../../components/lists/ListRow';
+import SearchField from '../../components/lists/SearchField';
+import Screen from '../../components/Screen';
+import { useCurrency } from '../../hooks/useBooks';
+import { useAction } from '../../hooks/useCommit';
+import { useSearch } from '../../hooks/useSearch';
+
+const textOf = ({ code, name }) => `${code} ${name}`;
+
+export default function CurrencyScreen({ navigation }) {
+  const current = useCurrency();
+  const act = useAction();
+  const currencies = useMemo(
+    () => [...CURRENCIES].sort((a, b) => (b.code === current) - (a.code === current)),
+    [current],
+  );
+  const { query, setQuery, matches, searching } = useSearch(currencies, textOf);
+
+  const change = (currency) =>
+    act((books) => changingSettings(books, { currency }), {
+      prompt: {
+        title: `Change to ${currency}?`,
+        message: `Amounts are relabelled, not converted: 10 ${current} becomes 10 ${currency}.`,
+        confirmLabel: 'Change currency',
+      },
+      done: `Currency is now ${currency}`,
+      failed: 'Currency not changed',
+    });
+
+  return (
+    <Screen title="Currency">
+      <SearchField label="Search currencies" value={query} onChange={setQuery} />
+      <CardList
+        items={matches}
+        view={query}
+        searching={searching}
+        renderRow={({ code, name }) => (
+          <ListRow
+            title={code}
+            subtitle={name}
+            badge={code === current && { label: 'In use', tone: 'good' }}
+            onPress={async () => (code === current || (await change(code))) && navigation.goBack()}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { CSV_LISTS, writeCsv } from '@mlm/books/csv';
+import Hint from '../../components/Hint';
+import LinkGroup from '../../components/LinkGroup';
+import LinkRow from '../../components/LinkRow';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import { usePremium } from '../../context/PremiumContext';
+import { useBooks } from '../../hooks/useBooks';
+import { useShareFile } from '../../hooks/useShareFile';
+import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
+
+export default function ExportScreen() {
+  const books = useBooks();
+  const { premium } = usePremium();
+  const share = useShareFile();
+  const offerUpgrade = useUpgradePrompt();
+  const exportList = (list) =>
+    premium
+      ? share(list, 'csv', () => writeCsv(books, list))
+      : offerUpgrade('CSV export comes with Premium. Backups are free.');
+
+  return (
+    <Screen title="CSV export">
+      <Scroll>
+        <Hint>
+          Each file holds every record of its list, for a spreadsheet. It is not a backup.
+        </Hint>
+        <LinkGroup>
+          {Object.entries(CSV_LISTS).map(([list, { label }]) => (
+            <LinkRow
+              key={list}
+              title={label}
+              trailingIcon={premium ? 'export-variant' : 'lock-outline'}
+              onPress={() => exportList(list)}
+            />
+          ))}
+        </LinkGroup>
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { PLANS } from '@mlm/books/plans';
+import { useState } from 'react';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import ButtonRow from '../../components/ButtonRow';
+import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
+import Screen from '../../components/Screen';
+import Scroll from '../../components/Scroll';
+import { usePremium } from '../../context/PremiumContext';
+import { describePlan } from './describePlan';
+import FamilyPanel from './FamilyPanel';
+
+const BENEFITS = [
+  'More than 25 customers and 50 trips',
+  'The monthly net chart',
+  'Comparison between periods',
+  'CSV export of any list',
+  'Sharing with up to six family members',
+];
+
+const RESULTS = {
+  success: { tone: 'good', message: 'Premium is on.' },
+  cancelled: { tone: 'accent', message: 'Purchase cancelled. Nothing has changed.' },
+  restored: { tone: 'good', message: 'Your plan has been restored.' },
+  nothing: { tone: 'accent', message: 'No current purchase was found on this device.' },
+  failed: { message: 'That did not go through. Your plan is as it was.' },
+  unchecked: { message: 'Your plan could not be checked, so the last known one applies.' },
+};
+
+export default function PremiumScreen() {
+  const plan = usePremium();
+  const [last, setLast] = useState(null);
+  const [busy, setBusy] = useState(false);
+
+  async function run(action) {
+    setBusy(true);
+    const outcome = await action().catch(() => 'failed');
+    setLast({ outcome, retry: outcome === 'failed' && (() => run(action)) });
+    setBusy(false);
+  }
+
+  const restore = async () => ((await plan.restore()).source === 'own' ? 'restored' : 'nothing');
+  const { outcome, retry } =
+    last ?? (plan.checkFailed ? { outcome: 'unchecked', retry: plan.check } : {});
+
+  return (
+    <Screen title="Premium">
+      <Scroll>
+        <Panel tinted title={describePlan(plan)}>
+          <AppText variant="small">
+            {['Premium gives you:', ...BENEFITS.map((benefit) => `•  ${benefit}`)].join('\n')}
+          </AppText>
+        </Panel>
+        <Panel title="Plans">
+          <Hint>
+            This version takes no money. A plan runs a month or a year, and is renewed by choosing
+            it again.
+          </Hint>
+          <ButtonRow
+            buttons={Object.entries(PLANS).map(([name, { label }]) => ({
+              label,
+              kind: 'primary',
+              disabled: busy,
+              onPress: () => run(() => plan.purchase(name)),
+            }))}
+          />
+          <Notice {...RESULTS[outcome]} />
+          {retry ? <ActionButton label="Try again" disabled={busy} onPress={retry} /> : null}
+          <ActionButton
+            kind="text"
+            label="Restore purchase"
+            loading={busy}
+            disabled={busy}
+            onPress={() => run(restore)}
+          />
+        </Panel>
+        {plan.source === 'own' && <FamilyPanel />}
+      </Scroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { yearOf } from '@mlm/books/days';
+import { RATE_DECIMALS } from '@mlm/books/types/mileageRate';
+import DateField from '../../components/form/DateField';
+import FormScreen from '../../components/form/FormScreen';
+import TextField from '../../components/form/TextField';
+import Panel from '../../components/Panel';
+import { day, decimal, whole } from '../../hooks/formValues';
+import { useCurrency } from '../../hooks/useBooks';
+import { useFormScreen } from '../../hooks/useFormScreen';
+
+const rate = decimal(RATE_DECIMALS);
+
+const FORM = {
+  fields: { year: whole, ratePerMile: rate, changeDate: day, changedRate: rate },
+  blank: ({ today }) => ({ year: yearOf(today) }),
+};
+
+export default function RateFormScreen() {
+  const hint = `In ${useCurrency()}, not cents, with up to three decimals`;
+  return (
+    <FormScreen editor={useFormScreen('mileageRates', FORM)}>
+      <Panel>
+        <TextField name="year" label="Year" inputMode="numeric" />
+        <TextField
+          name="ratePerMile"
+          label="Rate per mile"
+          inputMode="decimal"
+          placeholder="0.000"
+          hint={hint}
+        />
+      </Panel>
+      <Panel title="If the rate changed during the year" subtitle="Otherwise leave these empty.">
+        <DateField name="changeDate" label="From this date" />
+        <TextField name="changedRate" label="New rate" inputMode="decimal" placeholder="0.000" />
+      </Panel>
+    </FormScreen>
+  );
+}

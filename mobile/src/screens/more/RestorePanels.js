@@ -1,0 +1,62 @@
+import { dayOf, formatDay } from '@mlm/books/days';
+import { usePreventRemove } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Dialog, Portal, ProgressBar } from 'react-native-paper';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Hint from '../../components/Hint';
+import Panel from '../../components/Panel';
+import { useStore } from '../../context/StoreContext';
+import { summarise, useRestore } from '../../hooks/useRestore';
+import { radius, space } from '../../theme/sizes';
+
+// Every way to replace the books: those `found` on the device, a backup file, and undo.
+export default function RestorePanels({ found = [] }) {
+  const { progress, fromFile, fromFound, undo } = useRestore();
+  const { replaced } = useStore().snapshot();
+  const restoredOn = replaced && formatDay(dayOf(new Date(replaced.at)));
+  usePreventRemove(Boolean(progress), () => {});
+
+  return (
+    <>
+      {found.map((offer) => (
+        <Panel key={offer.key} tinted title={offer.title}>
+          <Hint>{`It holds ${summarise(offer.books)}.`}</Hint>
+          <ActionButton kind="primary" label="Use these books" onPress={() => fromFound(offer)} />
+        </Panel>
+      ))}
+      <Panel title="Restore">
+        <Hint>
+          Replaces these books with a backup file. You see what it holds before anything changes.
+        </Hint>
+        <ActionButton label="Restore from a file" onPress={fromFile} />
+      </Panel>
+      {replaced && (
+        <Panel title="Last restore" subtitle={restoredOn}>
+          <Hint>{`The books from ${replaced.undone ? 'that restore' : 'before it'} are kept until the next restore.`}</Hint>
+          <ActionButton
+            label={replaced.undone ? 'Redo last restore' : 'Undo last restore'}
+            onPress={undo}
+          />
+        </Panel>
+      )}
+      {progress && (
+        <Portal>
+          <Dialog visible dismissable={false} style={styles.dialog}>
+            <View style={styles.progress}>
+              <AppText variant="section">{`${progress.label}…`}</AppText>
+              <View>
+                <ProgressBar aria-label={progress.label} progress={progress.share} />
+              </View>
+            </View>
+          </Dialog>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: radius.sheet },
+  progress: { marginTop: 0, padding: space.large, gap: space.page },
+});

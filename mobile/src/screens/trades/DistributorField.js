@@ -1,0 +1,48 @@
+import { distributorKey, recentDistributors } from '@mlm/books/distributors';
+import { createSearch } from '@mlm/books/search';
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import TextField from '../../components/form/TextField';
+import Pills from '../../components/Pills';
+import { useBooks } from '../../hooks/useBooks';
+
+const MOST_SUGGESTIONS = 4;
+
+// The recent distributors are one tap away. Typing narrows them down from all of them.
+export default function DistributorField() {
+  const books = useBooks();
+  const { field } = useController({ name: 'distributor' });
+  const search = useMemo(
+    () => createSearch(recentDistributors(books), ({ name, key }) => `${name} ${key}`),
+    [books],
+  );
+  const typedKey = distributorKey(field.value);
+  const recent = search('').slice(0, MOST_SUGGESTIONS);
+  const suggested = recent.some(({ key }) => key === typedKey)
+    ? recent
+    : search(field.value).slice(0, MOST_SUGGESTIONS);
+  const names = new Map(suggested.map(({ key, name }) => [key, name]));
+
+  return (
+    <>
+      <TextField
+        name="distributor"
+        label="Distributor"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {names.size > 0 && (
+        <Pills
+          label="Recent distributors"
+          options={names}
+          value={typedKey}
+          onChange={(key) => {
+            Keyboard.dismiss();
+            field.onChange(names.get(key));
+          }}
+        />
+      )}
+    </>
+  );
+}

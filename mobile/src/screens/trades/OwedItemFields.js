@@ -1,0 +1,50 @@
+import { formatNumber } from '@mlm/books/format';
+import { overClearing } from '@mlm/books/loanRules';
+import { settledQuantity, WAYS } from '@mlm/books/settlements';
+import { useState } from 'react';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import StepperRow from '../../components/form/StepperRow';
+import StockChange from '../../components/lines/StockChange';
+import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
+
+const LABELS = {
+  returned: 'Returned',
+  replaced: 'Another product instead',
+  paid: 'Paid for',
+  writtenOff: 'Written off',
+};
+
+// How many of one owed product are settled in each way. On a long loan, the ways other than
+// returning it wait behind a button.
+export default function OwedItemFields({ index, name, owed, ways, effect, folded }) {
+  const [unfolded, setUnfolded] = useState(!folded || settledQuantity(ways) > ways.returned);
+  const settled = settledQuantity(ways);
+  const left = Math.max(owed - settled, 0);
+  return (
+    <Panel title={name} subtitle={`Owed ${formatNumber(owed)} → ${formatNumber(left)}`}>
+      {(unfolded ? WAYS : ['returned']).map((way) => (
+        <StepperRow
+          key={way}
+          name={`ways.${index}.${way}`}
+          label={`${LABELS[way].toLowerCase()}: ${name}`}
+          least={0}
+          most={ways[way] + left}
+        >
+          <AppText>{LABELS[way]}</AppText>
+          {way === 'returned' && <StockChange effect={effect} />}
+        </StepperRow>
+      ))}
+      <Notice message={settled > owed && overClearing(name, settled, owed)} />
+      {!unfolded && (
+        <ActionButton
+          kind="text"
+          label="Settle another way"
+          spoken={`Settle another way: ${name}`}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,94 @@
+import { formatDay } from '@mlm/books/days';
+import { joinParts } from '@mlm/books/format';
+import { loanOf } from '@mlm/books/loans';
+import { productName } from '@mlm/books/names';
+import { balanceWithout, cashAtCost } from '@mlm/books/settlements';
+import { stockLookup } from '@mlm/books/stock';
+import { tradeTitle } from '@mlm/books/tradeText';
+import { useState } from 'react';
+import DateField from '../../components/form/DateField';
+import FieldError from '../../components/form/FieldError';
+import FormScreen from '../../components/form/FormScreen';
+import NoteField from '../../components/form/NoteField';
+import LineEditor from '../../components/lines/LineEditor';
+import RemovedProducts from '../../components/lines/RemovedProducts';
+import Panel from '../../components/Panel';
+import { useBooks, useRecord } from '../../hooks/useBooks';
+import { useFormScreen } from '../../hooks/useFormScreen';
+import { useStockPreview } from '../../hooks/useStockPreview';
+import CashFields from './CashFields';
+import OwedItemFields from './OwedItemFields';
+import { settlementForm, uses } from './settlementDraft';
+import { TRADE_PRICES } from './tradeDraft';
+
+const MOST_UNFOLDED = 2;
+
+function Ways({ editor, balance }) {
+  const books = useBooks();
+  const { draft, effects } = useStockPreview(editor);
+  const unmoved = (productId) => {
+    const { onHand } = stockLookup(books)(productId);
+    return { before: onHand, after: onHand };
+  };
+  return (
+    <>
+      <FieldError name="clears" />
+      {balance.owing.map(({ productId, owed }, index) => (
+        <OwedItemFields
+          key={productId}
+          index={index}
+          name={productName(books, productId)}
+          owed={owed}
+          ways={draft.ways[index]}
+          effect={effects.get(productId) ?? unmoved(productId)}
+          folded={balance.owing.length > MOST_UNFOLDED}
+        />
+      ))}
+      {(uses(draft, 'replaced') || draft.instead.length > 0) && (
+        <LineEditor
+          name="instead"
+          title={balance.trade.kind === 'lend' ? 'You get instead' : 'You give instead'}
+          prices={TRADE_PRICES}
+          pricesFolded
+          effects={effects}
+        />
+      )}
+      <RemovedProducts effects={effects} lines={[...balance.owing, ...draft.instead]} />
+      <Panel tinted>
+        <CashFields
+          draft={draft}
+          offer={cashAtCost(balance, draft.ways)}
+          offerName="at cost"
+          followsOffer
+        />
+      </Panel>
+    </>
+  );
+}
+
+// The route names a saved settlement (`id`), or the loan to settle (`loanId`).
+export default function SettlementFormScreen({ route }) {
+  const books = useBooks();
+  const saved = useRecord('trades', route.params.id);
+  const [{ balance, form, subtitle }] = useState(() => {
+    const rest = balanceWithout(loanOf(books, saved?.loanId ?? route.params.loanId), saved?.id);
+    return {
+      balance: rest,
+      form: settlementForm(books, rest, saved),
+      subtitle: joinParts(tradeTitle(books, rest.trade), formatDay(rest.trade.date)),
+    };
+  });
+  const editor = useFormScreen('trades', form);
+
+  return (
+    <FormScreen editor={editor}>
+      <Panel title="Loan" subtitle={subtitle}>
+        <DateField />
+      </Panel>
+      <Ways editor={editor} balance={balance} />
+      <Panel>
+        <NoteField />
+      </Panel>
+    </FormScreen>
+  );
+}
