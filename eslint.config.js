@@ -50,6 +50,9 @@ export default [
       'import/no-unresolved': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-named-as-default': 'off',
+      // These two say what React Compiler could optimise, and the app does not use it.
+      'react-hooks/refs': 'off',
+      'react-hooks/preserve-manual-memoization': 'off',
     },
   },
   { files: ['**/*.test.js', '**/test/**'], languageOptions: { globals: globals.jest } },

@@ -26,7 +26,7 @@ function readArguments() {
 
 function report({ path, period }) {
   checkFileSize(statSync(path).size);
-  const books = readBooksFile(readFileSync(path, 'utf8'));
+  const books = readBooksFile(readFileSync(path).toString());
   const stockOf = stockLookup(books);
   const stock = Object.fromEntries(
     books.products.map(({ id, name }) => [id, { name, ...stockOf(id) }]),

@@ -4,7 +4,7 @@ import { memoize } from './memo.js';
 import { tradeValue } from './tradeValue.js';
 
 // Names that differ only in letter case or spacing are one person.
-export const distributorKey = (name) => name.normalize('NFKC').replace(/\s+/g, '').toLowerCase();
+export const distributorKey = (name) => name.normalize('NFKC').replace(/\s+/g, '').toUpperCase();
 
 const keyOfOwnTrade = memoize((trade) => distributorKey(trade.distributor));
 

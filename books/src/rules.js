@@ -69,6 +69,9 @@ export function checkChange(books, change, { premium = false } = {}) {
   const record = change.record && parsed(RECORD_TYPES[type].schema(), change.record);
   const before = books[type].find((candidate) => candidate.id === id);
   if (record) refuseIf(unknownProductProblem(books, type, record));
+  if (record?.lines && byId(record.lines).size < record.lines.length) {
+    refuseIf('Two lines have the same id');
+  }
   if (record && !before) refuseIf(capProblem(books, type, premium), 'cap');
   if (type === 'orders') refuseIf(orderChangeProblem(before, record));
   if (type === 'trades') refuseIf(tradeChangeProblem(books, id, record));

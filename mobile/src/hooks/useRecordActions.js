@@ -33,8 +33,6 @@ const PAGE_ROUTES = {
 
 const formRoute = (type, record) =>
   record.kind === 'settlement' ? 'SettlementForm' : FORM_ROUTES[type];
-const pageRoute = (type, record) =>
-  isLoan(record) ? 'Loan' : (PAGE_ROUTES[type] ?? FORM_ROUTES[type]);
 
 export const labelOf = (type, record) =>
   record?.kind === 'settlement' ? 'Settlement' : RECORD_TYPES[type].label;

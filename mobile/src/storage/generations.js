@@ -59,9 +59,22 @@ function booksOf(pages) {
   return { ...books, settings: pages.settings[0]?.records[0] ?? books.settings };
 }
 
+// iOS stops listing a key that fails to read, and a lost last page leaves no gap. A generation
+// never loses pages, so their number is noted before any is read, and may not fall.
+async function countedPages(storage, userId, generation, keys) {
+  const countKey = pageKey(userId, generation, 'count', 0);
+  const listed = listPages(keys, userId).filter(
+    (page) => page.generation === generation && page.key !== countKey,
+  );
+  const counted = keys.includes(countKey) ? Number(await storage.getItem(countKey)) : 0;
+  if (listed.length < counted) throw new UnreadableBooks('A page of the books is missing');
+  if (listed.length > counted) await storage.setItem(countKey, `${listed.length}`).catch(() => {});
+  return listed;
+}
+
 // Gives { books, pages }. Records were checked when saved, so only their outline is checked here.
 export async function readGeneration(storage, userId, generation, keys) {
-  const listed = listPages(keys, userId).filter((page) => page.generation === generation);
+  const listed = await countedPages(storage, userId, generation, keys);
   const texts = new Map(
     listed.length > 0 ? await storage.multiGet(listed.map(({ key }) => key)) : [],
   );

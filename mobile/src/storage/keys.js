@@ -1,5 +1,6 @@
 // books/<user id>/head                                 format version and current generation
 // books/<user id>/<generation>/<collection>/<number>   one page of records
+// books/<user id>/<generation>/count/0                 how many pages there were at the last opening
 export const userPrefix = (userId) => `books/${userId}/`;
 export const headKey = (userId) => `${userPrefix(userId)}head`;
 export const pageKey = (userId, generation, collection, number) =>

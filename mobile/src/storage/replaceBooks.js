@@ -1,6 +1,7 @@
 import { WriteFailure } from './errors';
 import { removeGenerations, STORE_VERSION, writeGeneration, writeHead } from './generations';
-import { listPages } from './keys';
+import { headKey, listPages } from './keys';
+import { writeValue } from './values';
 
 export const firstHead = (user) => ({ version: STORE_VERSION, email: user.email, generation: 1 });
 
@@ -29,7 +30,9 @@ export async function replaceBooks(storage, user, current, books, { at, onProgre
       throw error;
     }
     // A head that could not be read is put back as a damaged one, never as a missing one.
-    await writeHead(storage, user.id, next, head ?? {});
+    const key = headKey(user.id);
+    const previous = head ? JSON.stringify(head) : await storage.getItem(key).catch(() => null);
+    await writeValue(storage, key, JSON.stringify(next), () => previous || '{}');
     current.head = next;
     if (head) await tidy(isUnusedBy(next));
     return pages;

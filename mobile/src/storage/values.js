@@ -3,9 +3,6 @@ import { WriteFailure } from './errors';
 // iOS keeps values of up to 1,024 characters in a manifest, and deletes a value's file before
 // moving it there. Longer values are replaced atomically.
 const SHORTEST_VALUE = 1025;
-const NUDGE_KEY = 'nudge';
-
-const needsNudge = new WeakSet();
 
 const encode = (json) => json.padEnd(SHORTEST_VALUE);
 
@@ -13,12 +10,9 @@ const encode = (json) => json.padEnd(SHORTEST_VALUE);
 export async function writeValue(storage, key, json, previousJson = () => undefined) {
   try {
     await storage.setItem(key, encode(json));
-    // After a failure, iOS may not list a retried key until a small value is written too.
-    if (needsNudge.has(storage)) await storage.setItem(NUDGE_KEY, '1');
-    needsNudge.delete(storage);
   } catch (error) {
-    needsNudge.add(storage);
-    // iOS would go on serving the unsaved value from memory, so put the old one back.
+    // iOS would go on serving the unsaved value from memory, and would not list a retried new key
+    // after a restart. Putting the key back as it was mends both.
     const previous = previousJson();
     const undo = previous ? storage.setItem(key, encode(previous)) : storage.removeItem(key);
     await undo.catch(() => {});

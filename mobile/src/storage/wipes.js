@@ -15,11 +15,13 @@ export const unfinishedWipes = async (storage) =>
 // until all of it is gone, so that an interrupted wipe can be finished at the next start.
 export const wipeUser = (storage, userId, removeElsewhere) =>
   enqueue(storage, async () => {
-    // A full disk must not stop the one action that makes room.
-    await storage.setItem(wipeKey(userId), '1').catch(() => {});
+    // A full disk must not stop the one action that makes room, so the marker gets a second try.
+    const mark = () => storage.setItem(wipeKey(userId), '1').catch(() => {});
+    await mark();
     const keys = await storage.getAllKeys();
     const own = keys.filter((key) => key.startsWith(userPrefix(userId)));
     await storage.multiRemove([...own, purchaseKey(userId)]);
+    await mark();
     await removeElsewhere();
     await storage.removeItem(wipeKey(userId));
   });

@@ -1,0 +1,35 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { EXPO_CLI, EXPO_ENV, fromRoot, runStep } from './command.js';
+
+const FOLDERS = ['books/src', 'mobile/src', 'mobile/assets'];
+const FILES = ['App.js', 'index.js', 'app.json', 'babel.config.js', 'metro.config.js'];
+const STAMP = fromRoot('mobile/dist/.sources');
+
+function hashSources() {
+  const paths = [
+    'package-lock.json',
+    ...FILES.map((name) => join('mobile', name)),
+    ...FOLDERS.flatMap((folder) =>
+      readdirSync(fromRoot(folder), { recursive: true }).map((name) => join(folder, name)),
+    ),
+  ];
+  const hash = createHash('sha256');
+  for (const path of paths.sort().filter((name) => statSync(fromRoot(name)).isFile())) {
+    hash.update(path).update(readFileSync(fromRoot(path)));
+  }
+  return hash.digest('hex');
+}
+
+// Exports the web app to mobile/dist, unless that is already built from these sources.
+export function buildWeb() {
+  const sources = hashSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
+  console.error('Building the web app. This takes about a minute.');
+  runStep(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
+    cwd: 'mobile',
+    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+  });
+  writeFileSync(STAMP, sources);
+}
