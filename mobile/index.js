@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 
-// The server's content policy forbids the code that zod would generate. Setting this here, not
-// through z.config, keeps zod itself off the start-up path.
+// The app generates no code at run time, which the server's content policy would refuse. Telling
+// zod so here, not through z.config, keeps zod itself off the start-up path.
 globalThis.__zod_globalConfig = { jitless: true };
 
 registerRootComponent(App);

@@ -1,5 +1,5 @@
 import { carryIndexes } from './indexes.js';
-import { sumOf } from './collections.js';
+import { byId, handOverIds, sumOf } from './collections.js';
 import { TYPE_NAMES } from './recordTypes.js';
 import { DEFAULT_SETTINGS } from './settings.js';
 
@@ -21,8 +21,8 @@ export const changingSettings = (books, fields) => ({
 
 // The same edit serves a whole collection and the stored page that holds the record.
 export function withChange(records, { id, record }) {
-  const index = records.findIndex((candidate) => candidate.id === id);
-  const changed = [...records];
+  const index = records.indexOf(byId(records).get(id));
+  const changed = records.slice();
   if (index >= 0) changed.splice(index, 1, ...(record ? [record] : []));
   else if (record) changed.push(record);
   return { changed, before: records[index] };
@@ -32,6 +32,7 @@ export function applyChange(books, change) {
   const { type, record } = change;
   if (type === 'settings') return { ...books, settings: record };
   const { changed, before } = withChange(books[type], change);
+  handOverIds(books[type], changed, change);
   carryIndexes(books[type], changed, before, record);
   return { ...books, [type]: changed };
 }

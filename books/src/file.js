@@ -51,7 +51,8 @@ function describeIssue({ issues: [{ path, message }] }) {
 
 function parseCollection(type, records) {
   if (!Array.isArray(records)) throw new Refusal(`The file is damaged: it has no list of ${type}`);
-  const schema = RECORD_TYPES[type].schema();
+  const plain = RECORD_TYPES[type].schema();
+  const schema = z.config().jitless ? plain : z.compile(plain);
   return records.map((record, position) => {
     const result = schema.safeParse(record);
     if (!result.success) refuseRecord(type, record, describeIssue(result.error), position);

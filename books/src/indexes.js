@@ -4,10 +4,14 @@ import { addToGroup } from './collections.js';
 // that changed, so its cost does not grow with the books.
 const carriers = [];
 
-function defineIndex(build, patch) {
+function defineIndex(build, patch, { kept = false } = {}) {
   const built = new WeakMap();
   carriers.push((from, to, before, after) => {
-    if (built.has(from)) built.set(to, patch(new Map(built.get(from)), before, after));
+    const index = built.get(from);
+    if (!index) return;
+    // An index that callers keep is copied. Any other moves, and is rebuilt if asked for again.
+    if (!kept) built.delete(from);
+    built.set(to, patch(kept ? new Map(index) : index, before, after));
   });
   return (records) => {
     if (!built.has(records)) built.set(records, build(records));
@@ -37,6 +41,7 @@ export function quantityIndex(entriesOf) {
       if (after) add(totals, after, 1);
       return totals;
     },
+    { kept: true },
   );
 }
 

@@ -67,7 +67,7 @@ export function checkChange(books, change, { premium = false } = {}) {
     return { type, record: settings };
   }
   const record = change.record && parsed(RECORD_TYPES[type].schema(), change.record);
-  const before = books[type].find((candidate) => candidate.id === id);
+  const before = byId(books[type]).get(id);
   if (record) refuseIf(unknownProductProblem(books, type, record));
   if (record?.lines && byId(record.lines).size < record.lines.length) {
     refuseIf('Two lines have the same id');

@@ -1,23 +1,36 @@
 import { byId, compareText, groupBy, sumOf } from './collections.js';
+import { memoize } from './memo.js';
 import { movementsOf, productMovements, STOCK_TYPES } from './stock.js';
 
 const quantityOf = (movement) => movement.qty;
+const byDate = (a, b) => compareText(a.date, b.date);
 
-// The first day that ends below zero, and lower than it would without the change.
-function firstShortfall(before, after) {
-  const days = new Map();
-  const add = (side) => (movement) => {
-    if (!days.has(movement.date)) days.set(movement.date, { before: 0, after: 0 });
-    days.get(movement.date)[side] += movement.qty;
-  };
-  before.forEach(add('before'));
-  after.forEach(add('after'));
-  let was = 0;
-  let balance = 0;
-  for (const date of [...days.keys()].sort(compareText)) {
-    was += days.get(date).before;
-    balance += days.get(date).after;
-    if (balance < 0 && balance < was) return { date, balance };
+const timelinesOf = memoize(() => new Map());
+
+// A product's movements by date, kept while a form previews against the same books.
+function timelineOf(books, productId) {
+  const timelines = timelinesOf(books);
+  if (!timelines.has(productId)) {
+    const moves = productMovements(books, productId).sort(byDate);
+    timelines.set(productId, { moves, onHand: sumOf(moves, quantityOf) });
+  }
+  return timelines.get(productId);
+}
+
+// The first day that ends below zero, and lower than it would without the change. Days before
+// the change cannot, so they are not walked.
+function firstShortfall({ moves, onHand }, differences) {
+  const from = differences.sort(byDate)[0].date;
+  let start = moves.length;
+  while (start > 0 && moves[start - 1].date >= from) start -= 1;
+  const later = moves.slice(start);
+  const steps = [...later, ...differences].sort(byDate);
+  let balance = onHand - sumOf(later, quantityOf);
+  let gain = 0;
+  for (const [index, { date, qty, isDifference }] of steps.entries()) {
+    balance += qty;
+    if (isDifference) gain += qty;
+    if (steps[index + 1]?.date !== date && balance < 0 && gain < 0) return { date, balance };
   }
   return null;
 }
@@ -28,19 +41,21 @@ export function stockEffects(books, { type, id, record }) {
   const effects = new Map();
   if (!STOCK_TYPES.includes(type)) return effects;
   const saved = byId(books[type]).get(id);
-  const added = groupBy(record ? movementsOf(type, record) : [], (move) => move.productId);
-  const removed = saved ? movementsOf(type, saved).map((move) => move.productId) : [];
-  for (const productId of new Set([...added.keys(), ...removed])) {
-    const before = productMovements(books, productId);
-    const after = [
-      ...before.filter((move) => move.record !== saved),
-      ...(added.get(productId) ?? []),
-    ];
+  const differencesOf = (version, sign) =>
+    (version ? movementsOf(type, version) : []).map(({ productId, date, qty }) => ({
+      productId,
+      date,
+      qty: sign * qty,
+      isDifference: true,
+    }));
+  const differences = [...differencesOf(record, 1), ...differencesOf(saved, -1)];
+  for (const [productId, own] of groupBy(differences, (move) => move.productId)) {
+    const timeline = timelineOf(books, productId);
     effects.set(productId, {
       productId,
-      before: sumOf(before, quantityOf),
-      after: sumOf(after, quantityOf),
-      shortfall: firstShortfall(before, after),
+      before: timeline.onHand,
+      after: timeline.onHand + sumOf(own, quantityOf),
+      shortfall: firstShortfall(timeline, own),
     });
   }
   return effects;

@@ -4,16 +4,18 @@ import AppText from './AppText';
 import Fact from './Fact';
 import { useFits } from './useFits';
 
-const INSET = 4 * space.page + 2 * space.tiny;
-
 // Rows of { label, cells } under `columns`, inside a Panel. Where the figures are too wide for a
 // table, each row becomes a short list.
-export default function FigureTable({ columns, rows }) {
+export default function FigureTable({ columns, rows, labelWidth }) {
   const cells = rows.flatMap((row) => row.cells);
-  const fits = useFits(cells, { variant: 'strong', columns: columns.length, inset: INSET });
+  const inset = 4 * space.page + columns.length * space.tiny + labelWidth;
+  const fits = useFits(cells, { variant: 'control', columns: columns.length, inset });
 
-  const cellsOf = (texts, variant, tone) => (
-    <View style={styles.cells}>
+  const line = (label, texts, variant, tone) => (
+    <View style={styles.line}>
+      <AppText variant="caption" style={{ width: labelWidth }}>
+        {label}
+      </AppText>
       {texts.map((text, index) => (
         <AppText key={columns[index]} variant={variant} tone={tone} style={styles.cell}>
           {text}
@@ -22,9 +24,18 @@ export default function FigureTable({ columns, rows }) {
     </View>
   );
 
+  const list = (label, texts) => (
+    <>
+      <AppText variant="strong">{label}</AppText>
+      {texts.map((text, index) => (
+        <Fact key={columns[index]} label={columns[index]} value={text} />
+      ))}
+    </>
+  );
+
   return (
     <View style={styles.table}>
-      {fits && <View aria-hidden>{cellsOf(columns, 'caption', 'muted')}</View>}
+      {fits && <View aria-hidden>{line('', columns, 'tiny', 'muted')}</View>}
       {rows.map(({ label, cells: texts }) => (
         <View
           key={label}
@@ -32,14 +43,7 @@ export default function FigureTable({ columns, rows }) {
           role="group"
           aria-label={`${label}: ${texts.map((text, index) => `${columns[index]} ${text}`).join(', ')}`}
         >
-          <AppText variant={fits ? 'caption' : 'strong'} tone={fits ? 'muted' : 'text'}>
-            {label}
-          </AppText>
-          {fits
-            ? cellsOf(texts, 'strong', 'text')
-            : texts.map((text, index) => (
-                <Fact key={columns[index]} label={columns[index]} value={text} />
-              ))}
+          {fits ? line(label, texts, 'control', 'text') : list(label, texts)}
         </View>
       ))}
     </View>
@@ -48,6 +52,6 @@ export default function FigureTable({ columns, rows }) {
 
 const styles = StyleSheet.create({
   table: { gap: space.small },
-  cells: { flexDirection: 'row', gap: space.tiny },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.tiny },
   cell: { flex: 1, textAlign: 'right' },
 });

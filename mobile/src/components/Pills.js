@@ -5,11 +5,11 @@ import AppText from './AppText';
 import Tappable from './Tappable';
 
 // One choice among `options`, an object of value → label, or a Map where the values are her own
-// text and must keep their order. Falsy labels are left out.
-export default function Pills({ label, options, value, onChange }) {
+// text and must keep their order. Falsy labels are left out. With `spread` they fill one line.
+export default function Pills({ label, options, value, onChange, spread }) {
   const palette = usePalette();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.pills}>
+    <View role="radiogroup" aria-label={label} style={[styles.pills, spread && styles.oneLine]}>
       {(options instanceof Map ? [...options] : Object.entries(options)).map(([option, text]) => {
         const chosen = option === value;
         return text ? (
@@ -19,13 +19,19 @@ export default function Pills({ label, options, value, onChange }) {
             aria-checked={chosen}
             label={text}
             onPress={() => onChange(option)}
-            style={styles.target}
+            style={[styles.target, spread && styles.growing]}
           >
-            <View style={[styles.pill, { backgroundColor: chosen ? palette.band : palette.panel }]}>
+            <View
+              style={[
+                styles.pill,
+                spread && styles.tight,
+                { backgroundColor: chosen ? palette.band : palette.panel },
+              ]}
+            >
               <AppText
-                variant={chosen ? 'strong' : 'small'}
+                variant={chosen ? 'control' : 'caption'}
                 tone={chosen ? 'onBand' : 'text'}
-                numberOfLines={1}
+                style={styles.text}
               >
                 {text}
               </AppText>
@@ -42,7 +48,11 @@ const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.chip },
   pill: {
     borderRadius: radius.round,
-    paddingHorizontal: space.small + 2,
+    paddingHorizontal: space.gap,
     paddingVertical: space.small,
   },
+  text: { textAlign: 'center' },
+  oneLine: { flexWrap: 'nowrap', columnGap: space.tiny },
+  growing: { flexGrow: 1, flexShrink: 1 },
+  tight: { paddingHorizontal: 2 },
 });

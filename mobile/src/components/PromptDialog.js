@@ -5,7 +5,7 @@ import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 import Notice from './Notice';
 import Scroll from './Scroll';
-import { useModalFocus } from './useModalFocus';
+import { useModal } from './useModal';
 
 const Details = ({ lines }) =>
   lines?.length > 0 && <AppText variant="strong">{lines.join('\n')}</AppText>;
@@ -16,7 +16,7 @@ export default function PromptDialog({ prompt }) {
     prompt;
   return (
     <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-      <View {...useModalFocus(title)} style={styles.body}>
+      <View {...useModal(title, () => answer(false))} style={styles.body}>
         <Scroll contentStyle={styles.content}>
           <AppText variant="section" role="heading" aria-level={2}>
             {title}

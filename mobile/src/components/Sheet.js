@@ -1,30 +1,19 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
 import Footer from './Footer';
 import IconAction from './IconAction';
-import { useModalFocus } from './useModalFocus';
+import { useModal } from './useModal';
 
 // A panel that rises over the screen. Render it inside a Portal, together with any state that
 // its fields hold: a field fed from outside the Portal lags a render behind the typing.
 export default function Sheet({ title, onClose, tall, footer, children }) {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const dialog = useModalFocus(title);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  const dialog = useModal(title, onClose, useIsFocused());
 
   return (
     <KeyboardAvoidingView

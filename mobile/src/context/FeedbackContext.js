@@ -27,10 +27,13 @@ function createActions(setPrompt, setToast) {
 
   const tell = (title, message) => ask({ title, message, confirmLabel: 'OK', cancelLabel: null });
 
+  const dismissToast = () => setToast(null);
+
   return {
     ask,
+    dismissToast,
     tell,
-    notify: (text) => setToast({ key: (toasts += 1), text, dismiss: () => setToast(null) }),
+    notify: (text) => setToast({ key: (toasts += 1), text, dismiss: dismissToast }),
     // Runs an action that has no form of its own. A failure stays on screen until dismissed.
     attempt: async (failureTitle, action) => {
       try {
@@ -42,7 +45,7 @@ function createActions(setPrompt, setToast) {
     },
     clear: () => {
       answerOpenPrompt?.(false);
-      setToast(null);
+      dismissToast();
     },
   };
 }

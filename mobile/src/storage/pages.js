@@ -1,4 +1,5 @@
 import { withChange } from '@mlm/books/books';
+import { byId } from '@mlm/books/collections';
 import { Refusal } from '@mlm/books/refusal';
 
 // A page is { records, length }, where length counts the characters of its JSON.
@@ -23,7 +24,7 @@ export function paginate(records) {
 
 function pageNumberFor(pages, { type, id, record }) {
   if (type === 'settings') return 0;
-  const holder = pages.findIndex((page) => page.records.some((stored) => stored.id === id));
+  const holder = pages.findIndex((page) => byId(page.records).has(id));
   if (holder >= 0 || !record) return holder;
   const fits = pages.at(-1)?.length + JSON.stringify(record).length < PAGE_LENGTH;
   return fits ? pages.length - 1 : pages.length;

@@ -1,5 +1,5 @@
 import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/days';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import Sheet from '../Sheet';
 
@@ -8,7 +8,7 @@ registerTranslation('en', en);
 export default function CalendarSheet({ title, day, onPick, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.calendar}>
+      <ScrollView contentContainerStyle={styles.calendar}>
         <Calendar
           locale="en"
           mode="single"
@@ -17,9 +17,10 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
           endYear={LAST_YEAR}
           onChange={({ date }) => onPick(dayOf(date))}
         />
-      </View>
+      </ScrollView>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ calendar: { height: 420, flexShrink: 1 } });
+// Tall enough for a month of six weeks.
+const styles = StyleSheet.create({ calendar: { height: 448 } });

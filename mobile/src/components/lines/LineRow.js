@@ -6,6 +6,7 @@ import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
 import AmountField from '../form/AmountField';
 import StepperRow from '../form/StepperRow';
+import IconAction from '../IconAction';
 import StockChange from './StockChange';
 
 function LineRow({ list, index, productName, effect, prices, pricesShown, onRemove }) {
@@ -13,27 +14,33 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
   const path = `${list}.${index}`;
   const errors = get(useFormState({ name: path }).errors, path);
   const showPrices = pricesShown || prices.some(({ name }) => errors?.[name]);
+  const remove = { label: `Remove ${productName}`, onPress: () => onRemove(index) };
   return (
     <View style={[styles.line, { borderColor: palette.border }]}>
       <StepperRow
         name={`${path}.qty`}
         label={`quantity of ${productName}`}
-        remove={{ label: `Remove ${productName}`, onPress: () => onRemove(index) }}
+        remove={!showPrices && remove}
       >
         <AppText>{productName}</AppText>
         <StockChange effect={effect} />
       </StepperRow>
       {showPrices && (
-        <View style={styles.prices}>
-          {prices.map(({ name, label }) => (
-            <AmountField
-              key={name}
-              name={`${path}.${name}`}
-              label={label}
-              spoken={`${label} of ${productName}`}
-              style={styles.price}
-            />
-          ))}
+        <View style={styles.pricing}>
+          <View style={styles.prices}>
+            {prices.map(({ name, label }) => (
+              <AmountField
+                key={name}
+                name={`${path}.${name}`}
+                label={label}
+                spoken={`${label} of ${productName}`}
+                style={styles.price}
+              />
+            ))}
+          </View>
+          <View style={styles.remove}>
+            <IconAction icon="trash-can-outline" tone="muted" {...remove} />
+          </View>
         </View>
       )}
     </View>
@@ -50,6 +57,8 @@ export default memo(LineRow, sameProps);
 
 const styles = StyleSheet.create({
   line: { gap: space.tiny, borderTopWidth: 1, paddingTop: space.gap },
-  prices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
-  price: { flexGrow: 1, flexBasis: 120 },
+  pricing: { flexDirection: 'row', gap: space.tiny },
+  remove: { paddingTop: space.small + 2 },
+  prices: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  price: { flexGrow: 1, flexBasis: 100 },
 });

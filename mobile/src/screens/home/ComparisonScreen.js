@@ -35,7 +35,7 @@ export default function ComparisonScreen({ route }) {
           ))}
         </Panel>
         <Panel>
-          <FigureTable columns={Object.keys(periods)} rows={rows} />
+          <FigureTable labelWidth={68} columns={Object.keys(periods)} rows={rows} />
         </Panel>
       </Scroll>
     </Screen>

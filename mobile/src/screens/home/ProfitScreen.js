@@ -41,6 +41,7 @@ export default function ProfitScreen({ navigation }) {
     <TabScreen title="Profit & Loss" subtitle={formatPeriod(period)}>
       <Scroll>
         <Pills
+          spread
           label="Period"
           options={PERIOD_LABELS}
           value={name}

@@ -39,7 +39,7 @@ export default function AdjustmentFormScreen() {
           segmented
           name="direction"
           label="Direction"
-          options={{ in: 'Into stock', out: 'Out of stock' }}
+          options={{ in: 'Add to stock', out: 'Take from stock' }}
         />
         <StepperRow name="qty" label="quantity">
           <AppText>Quantity</AppText>

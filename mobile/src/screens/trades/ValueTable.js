@@ -12,6 +12,7 @@ export default function ValueTable({ value }) {
   });
   return (
     <FigureTable
+      labelWidth={54}
       columns={COLUMNS}
       rows={[row('At cost', value.cost), row('At retail', value.retail)]}
     />
