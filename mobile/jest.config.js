@@ -19,4 +19,10 @@ const screens = (platform) => ({
 // The store imports nothing native, so its long runs are played once.
 const store = { displayName: 'store', testMatch: ['<rootDir>/test/store/**/*.test.js'] };
 
-module.exports = { projects: [store, screens('ios'), screens('android')], testTimeout: 120000 };
+// Expo generates the native settings of both platforms in one go.
+const config = { displayName: 'config', testMatch: ['<rootDir>/test/config/**/*.test.js'] };
+
+module.exports = {
+  projects: [store, config, screens('ios'), screens('android')],
+  testTimeout: 120000,
+};

@@ -1,0 +1,132 @@
+import { readBooksFile } from '@mlm/books/file';
+import {
+  addExpense,
+  expectShown,
+  leaveAndReturn,
+  openApp,
+  relaunch,
+  shown,
+  signIn,
+  signOut,
+  tap,
+  title,
+} from '../support/driver';
+import { namesHolding, phone } from '../support/phone';
+import { SELLER_A, storedBooks } from '../support/sellers';
+
+const OFFER = 'Recovery copy of Mar 15, 2026';
+
+const copyNames = () => namesHolding('/recovery/');
+const copiedAmounts = () =>
+  copyNames().map((name) =>
+    readBooksFile(phone.disk.files.get(name)).expenses.map(({ amount }) => amount),
+  );
+
+function cutPageShort() {
+  const values = phone.storage.dump();
+  const key = Object.keys(values).find((name) => name.includes('/expenses/'));
+  phone.storage.load({ ...values, [key]: values[key].slice(0, 40) });
+}
+
+// As Android does with a damaged database. Who was signed in goes with it.
+async function loseStoreDaysLater() {
+  await relaunch(() => {
+    phone.storage.load({});
+    jest.setSystemTime(new Date(2026, 2, 20, 12));
+  });
+  await signIn(SELLER_A);
+}
+
+beforeEach(async () => {
+  await openApp();
+  await addExpense('15');
+  await leaveAndReturn();
+});
+
+test('it is renewed on leaving the foreground after a change, and only then', async () => {
+  const first = copyNames();
+  await leaveAndReturn();
+  expect(copyNames()).toEqual(first);
+
+  await addExpense('7');
+  expect(copiedAmounts()).toEqual([[1500]]);
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500, 700]]);
+});
+
+test('it is renewed on signing out', async () => {
+  await addExpense('7');
+  await signOut();
+  expect(copiedAmounts()).toEqual([[1500, 700]]);
+});
+
+test('it catches up with a change that a crash kept out of it', async () => {
+  await addExpense('7');
+  await relaunch();
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500, 700]]);
+});
+
+test.each(['fail', 'cut'])('a half-written copy (%s) never replaces it', async (fault) => {
+  await addExpense('7');
+  phone.disk.writeFault = fault;
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500]]);
+
+  phone.disk.writeFault = null;
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500, 700]]);
+});
+
+test('emptied books never replace it, and are not taken for lost ones', async () => {
+  await tap(/^Supplies, /, 'Delete', 'Delete');
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500]]);
+  await relaunch();
+  expectShown('No records yet');
+});
+
+test('an empty store offers it with its date, and not what a kill left half written', async () => {
+  const [name] = copyNames();
+  phone.disk.files.set(name.replace(/\d+\.json$/, `${Date.now() + 1}.part`), '{"format":"dir');
+  await loseStoreDaysLater();
+  expect(shown().filter((text) => text.startsWith('Recovery copy'))).toEqual([OFFER]);
+
+  await tap('Use these books', 'Restore');
+  expectShown('Expenses, $15.00');
+  expect((await storedBooks()).expenses).toHaveLength(1);
+});
+
+test('if she starts afresh instead, her new records do not replace it', async () => {
+  await loseStoreDaysLater();
+  await tap('Start with empty books');
+  await addExpense('7');
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500], [700]]);
+  await tap('More', /^Backup and restore/);
+  expectShown(OFFER);
+});
+
+test('an unreadable store offers it with its date, and is not written over meanwhile', async () => {
+  await relaunch(cutPageShort);
+  expect(title()).toBe('Your books could not be opened');
+  expectShown(OFFER, 'Restore from a file');
+  const damaged = phone.storage.dump();
+  await leaveAndReturn();
+  await tap('Try again');
+  expect(phone.storage.dump()).toEqual(damaged);
+
+  await tap('Use these books', 'Restore');
+  expectShown('Expenses, $15.00');
+  await relaunch();
+  expectShown('Expenses, $15.00');
+});
+
+test('an unreadable store with no copy never looks like an empty account', async () => {
+  await relaunch(() => {
+    cutPageShort();
+    phone.disk.files.clear();
+  });
+  expectShown('Your books could not be opened', 'Restore from a file');
+  expect(shown()).not.toContain('Use these books');
+});
