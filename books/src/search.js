@@ -10,9 +10,13 @@ export const foldText = (text) =>
 
 // Gives a function from a query to the items that hold each of its words.
 export function createSearch(items, textOf) {
-  const texts = once(() => items.map((item) => foldText(textOf(item))));
+  const texts = once(() => items.map((item) => foldText(` ${textOf(item)}`)));
   return (query) => {
-    const words = foldText(query).split(/\s+/).filter(Boolean);
+    // A lone letter after another word, as in "Distributor B", must start a word of its own.
+    const words = foldText(query)
+      .split(/\s+/)
+      .filter(Boolean)
+      .map((word, index) => (index > 0 && /^[a-z]$/.test(word) ? ` ${word}` : word));
     if (words.length === 0) return items;
     const folded = texts();
     return items.filter((_, index) => words.every((word) => folded[index].includes(word)));

@@ -38,7 +38,7 @@ function exchange(books, move, kind) {
     const cash = move.flag ? move.amount - 2500 : 0;
     return make.swap({ ...fields, cash, lines: linesOf(books, move) });
   }
-  return make[kind]({
+  return (kind === 'lend' ? make.lend : make.borrow)({
     ...fields,
     dueDate: move.flag ? DAYS.at(-1) : undefined,
     lines: linesOf(books, move, kind === 'lend' ? make.given : make.got),

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { radius, space, TOUCH } from '../theme/sizes';
+import { radius, space, textStyles, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
 const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
@@ -11,6 +11,7 @@ export default function ActionButton({
   spoken,
   kind = 'outlined',
   destructive,
+  narrow,
   onPress,
   style,
   ...props
@@ -27,7 +28,7 @@ export default function ActionButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
       contentStyle={styles.content}
-      labelStyle={!props.icon && styles.label}
+      labelStyle={narrow ? styles.narrowLabel : !props.icon && styles.label}
       {...colors}
       {...props}
     >
@@ -39,5 +40,6 @@ export default function ActionButton({
 const styles = StyleSheet.create({
   button: { borderRadius: radius.round, maxWidth: '100%' },
   content: { minHeight: TOUCH },
+  narrowLabel: { ...textStyles.control, marginHorizontal: space.tiny },
   label: { marginHorizontal: space.gap },
 });

@@ -3,11 +3,11 @@ import { space } from '../theme/sizes';
 import ActionButton from './ActionButton';
 
 // Buttons that share a line, and wrap when it is too narrow. Falsy entries are left out.
-export default function ButtonRow({ buttons }) {
+export default function ButtonRow({ buttons, narrow }) {
   return (
     <View style={styles.row}>
       {buttons.filter(Boolean).map((button) => (
-        <ActionButton key={button.label} style={styles.button} {...button} />
+        <ActionButton key={button.label} narrow={narrow} style={styles.button} {...button} />
       ))}
     </View>
   );

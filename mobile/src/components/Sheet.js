@@ -28,7 +28,11 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
       />
       <View
         {...dialog}
-        style={[styles.sheet, tall && styles.tall, { backgroundColor: palette.background }]}
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          { backgroundColor: palette.background, borderColor: palette.border },
+        ]}
       >
         <View style={styles.heading}>
           <AppText variant="section" role="heading" aria-level={2} style={styles.title}>
@@ -48,6 +52,7 @@ const styles = StyleSheet.create({
   backdrop: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     outlineWidth: 0,

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../context/FeedbackContext';
-import { guardUnload } from '../services/windowGuards';
+import { guardUnload, swallowSecondTap } from '../services/windowGuards';
 
 export const DISCARD_PROMPT = {
   title: 'Discard your changes?',
@@ -27,6 +27,7 @@ export function useDiscardGuard(form) {
   return () => {
     if (finished.current) return;
     finished.current = true;
+    swallowSecondTap();
     navigation.goBack();
   };
 }

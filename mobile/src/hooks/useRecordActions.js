@@ -92,7 +92,9 @@ export function useRecordActions() {
 
     return {
       add: (type, preset) => navigation.navigate(FORM_ROUTES[type], { preset }),
+      // A second tap finds this screen already covered.
       open: (type, record) =>
+        navigation.isFocused() &&
         navigation.push(PAGE_ROUTES[type] ?? FORM_ROUTES[type], { id: record.id }),
       edit: (type, record) => navigation.navigate(formRoute(type, record), { id: record.id }),
       remove,

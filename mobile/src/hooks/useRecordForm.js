@@ -1,6 +1,6 @@
 import { saving } from '@mlm/books/books';
 import { RECORD_TYPES } from '@mlm/books/recordTypes';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
 import { newRecordStamp } from '../services/ids';
 import { useBooks, useRecord } from './useBooks';
@@ -31,6 +31,15 @@ export function useRecordForm(
   const [initial] = useState(() => toDraft(original));
   const label = labelOf(type, original);
 
+  // A slow save can land after the form has closed, or after someone else has signed in.
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+
   const editor = useTypedForm({
     ...typed,
     initial,
@@ -38,7 +47,7 @@ export function useRecordForm(
     currency: books.settings.currency,
     onSubmit: async (draft) => {
       const record = toRecord(draft);
-      if (!(await commit(() => saving(type, record)))) return;
+      if (!(await commit(() => saving(type, record))) || !isOpen.current) return;
       notify(`${label} saved`);
       onSaved(record);
     },

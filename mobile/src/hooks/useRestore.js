@@ -9,6 +9,7 @@ import { pickFileText } from '../services/files';
 import { eraseUser } from '../services/session';
 import { useStoreWrite } from './useBooks';
 import { FOUND_BOOKS_KEY } from './useFoundBooks';
+import { useOneAtATime } from './useOneAtATime';
 
 const PROGRESS_STEPS = 20;
 
@@ -27,6 +28,7 @@ export function useRestore() {
   const write = useStoreWrite();
   const queryClient = useQueryClient();
   const { ask, attempt, notify } = useFeedback();
+  const alone = useOneAtATime();
   const [progress, setProgress] = useState(null);
 
   async function showing(label, work) {
@@ -68,7 +70,7 @@ export function useRestore() {
   const orExplain =
     (action) =>
     (...args) =>
-      attempt('Your books were not changed', () => action(...args));
+      alone(() => attempt('Your books were not changed', () => action(...args)));
 
   return {
     progress,

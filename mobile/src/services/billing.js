@@ -14,7 +14,8 @@ export function createBilling(user, approve) {
 
   async function remember(source, { expiresAt }) {
     const status = { premium: true, source, expiresAt };
-    await writeCachedStatus(user.id, status);
+    // The purchase stands even if it cannot be cached, and restore() finds it again.
+    await writeCachedStatus(user.id, status).catch(() => {});
     return status;
   }
 

@@ -21,6 +21,7 @@ export function renewRecoveryCopy(userId, books) {
   const existing = filesOf(userId);
   const time = Math.max(Date.now(), ...existing.map((copy) => copy.time + 1).filter(Boolean));
   const text = writeBooksFile(books);
+  if (existing.some(({ file, state }) => state === 'json' && file.textSync() === text)) return;
   const draft = new File(folderOf(userId), `${time}.part`);
   try {
     draft.create({ intermediates: true });

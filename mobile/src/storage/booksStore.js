@@ -111,8 +111,8 @@ export function createBooksStore(storage, user) {
   }
 
   // Hands the books to `copy` if they have changed since they were opened or last copied.
-  function copyIfChanged(copy) {
-    if (closed || !stored.readable || books === copied) return;
+  function copyIfChanged(copy, { evenIfUnchanged } = {}) {
+    if (closed || !stored.readable || (books === copied && !evenIfUnchanged)) return;
     copy(books);
     copied = books;
   }

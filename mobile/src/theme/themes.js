@@ -27,7 +27,7 @@ function paperTheme(base, palette) {
       secondaryContainer: palette.panel,
       onSecondaryContainer: palette.text,
       background: palette.background,
-      surface: sheet,
+      surface: palette.background,
       surfaceVariant: palette.panel,
       onSurface: palette.text,
       onSurfaceVariant: palette.muted,

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useFeedback } from '../../context/FeedbackContext';
 import { DISCARD_PROMPT } from '../../hooks/useDiscardGuard';
@@ -11,6 +12,8 @@ export default function FormSheet({ editor, title, submitLabel, onClose, childre
   const { ask } = useFeedback();
   const { isDirty } = useFormState({ control: editor.form.control });
   const close = async () => (!isDirty || (await ask(DISCARD_PROMPT))) && onClose();
+  // iOS's swipe back would take the screen, and this sheet with it.
+  usePreventRemove(isDirty, close);
   return (
     <FormProvider {...editor.form}>
       <Sheet

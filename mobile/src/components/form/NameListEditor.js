@@ -31,5 +31,5 @@ export default function NameListEditor({ editor, addLabel, names, onRemove, chil
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -6,6 +6,7 @@ export default function StockButtons({ product }) {
   const { add } = useRecordActions();
   return (
     <ButtonRow
+      narrow
       buttons={[
         { label: 'New purchase order', onPress: () => add('orders') },
         { label: 'New trade', onPress: () => add('trades') },

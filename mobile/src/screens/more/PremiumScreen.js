@@ -1,14 +1,17 @@
 import { PLANS } from '@mlm/books/plans';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ButtonRow from '../../components/ButtonRow';
+import Glyph from '../../components/Glyph';
 import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { usePremium } from '../../context/PremiumContext';
+import { iconSize, space } from '../../theme/sizes';
 import { describePlan } from './describePlan';
 import FamilyPanel from './FamilyPanel';
 
@@ -49,9 +52,15 @@ export default function PremiumScreen() {
     <Screen title="Premium">
       <Scroll>
         <Panel tinted title={describePlan(plan)}>
-          <AppText variant="small">
-            {['Premium gives you:', ...BENEFITS.map((benefit) => `•  ${benefit}`)].join('\n')}
-          </AppText>
+          <Hint>Premium gives you:</Hint>
+          {BENEFITS.map((benefit) => (
+            <View key={benefit} style={styles.benefit}>
+              <Glyph name="check" tone="accent" size={iconSize.small} />
+              <AppText variant="small" style={styles.text}>
+                {benefit}
+              </AppText>
+            </View>
+          ))}
         </Panel>
         <Panel title="Plans">
           <Hint>
@@ -71,7 +80,6 @@ export default function PremiumScreen() {
           <ActionButton
             kind="text"
             label="Restore purchase"
-            loading={busy}
             disabled={busy}
             onPress={() => run(restore)}
           />
@@ -81,3 +89,8 @@ export default function PremiumScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  benefit: { flexDirection: 'row', gap: space.small },
+  text: { flex: 1 },
+});

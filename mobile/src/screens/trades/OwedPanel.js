@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   item: { gap: space.tiny },
   line: { flexDirection: 'row', justifyContent: 'space-between', columnGap: space.gap },
   wrapping: { flexWrap: 'wrap' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   bar: { height: 6, borderRadius: radius.round },
 });

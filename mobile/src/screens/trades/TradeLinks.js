@@ -15,7 +15,7 @@ export default function TradeLinks({ trade, noun }) {
       <LinkRow
         icon="account-outline"
         title={`All trades with ${name}`}
-        onPress={() => navigation.push('Distributor', { person: key })}
+        onPress={() => navigation.isFocused() && navigation.push('Distributor', { person: key })}
       />
       <ActionButton
         kind="text"

@@ -39,6 +39,8 @@ export const TRADE_FORM = {
   }),
   prepare: (draft) => ({
     ...draft,
+    // Blank, not absent, so that the form's other rules are still checked.
+    distributor: draft.distributor ?? '',
     ...shownCash(draft.kind === 'swap' ? draft : { cashWay: 'none' }),
     dueDate: draft.kind === 'swap' ? undefined : draft.dueDate,
     give: draft.kind === 'borrow' ? [] : going(draft.give, 'out'),
