@@ -27,6 +27,8 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
 // The library's buttons are 40 points, so the calendar is drawn larger. Its height holds six weeks.
 const SCALE = 1.125;
 const HEIGHT = 448;
+// The outer days are wider than their columns on a narrow phone.
+const WIDTH_PERCENT = 97.5;
 
 const styles = StyleSheet.create({
   frame: {
@@ -35,5 +37,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  calendar: { width: `${100 / SCALE}%`, height: HEIGHT, transform: [{ scale: SCALE }] },
+  calendar: { width: `${WIDTH_PERCENT / SCALE}%`, height: HEIGHT, transform: [{ scale: SCALE }] },
 });
