@@ -2,36 +2,43 @@ import { dayOf, formatDay } from '@mlm/books/days';
 import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { findRecoveryCopies } from '../services/recoveryCopies';
+import { eraseUser } from '../services/session';
 import { deviceStorage } from '../storage/device';
 import { findEarlierBooks } from '../storage/earlierBooks';
 
-async function findBooks(user, storeLost) {
-  const [copies, earlier] = await Promise.allSettled([
-    findRecoveryCopies(user.id, { storeLost }),
-    findEarlierBooks(deviceStorage, user),
-  ]);
-  return [
-    ...(copies.value ?? []).map(({ savedAt, books }) => ({
-      key: savedAt.toISOString(),
-      title: `Recovery copy of ${formatDay(dayOf(savedAt))}`,
-      books,
-    })),
-    ...(earlier.value ?? []).map(({ userId, books }) => ({
-      key: userId,
-      title: 'Books from your earlier account',
-      books,
-      earlierUserId: userId,
-    })),
-  ];
+async function copyOffers(user, storeLost) {
+  return findRecoveryCopies(user.id, { storeLost }).map(({ savedAt, books, remove }) => ({
+    key: savedAt.toISOString(),
+    title: `Recovery copy of ${formatDay(dayOf(savedAt))}`,
+    books,
+    remove,
+  }));
 }
 
-export const FOUND_BOOKS_KEY = 'found books';
+async function earlierOffers(user) {
+  const copyOf = (userId) =>
+    findRecoveryCopies(userId, { storeLost: true }).find((copy) => copy.books)?.books;
+  return (await findEarlierBooks(deviceStorage, user)).map(({ userId, books }) => ({
+    key: userId,
+    title: 'Books from your earlier account',
+    books: books ?? copyOf(userId),
+    remove: () => eraseUser(userId),
+  }));
+}
 
-// Books of hers on this device other than the ones in use, or undefined while it looks.
+async function findBooks(user, storeLost) {
+  const searches = await Promise.allSettled([copyOffers(user, storeLost), earlierOffers(user)]);
+  return searches.flatMap((search) => search.value ?? []);
+}
+
+export const foundBooksKey = (storeLost) => ['found books', storeLost];
+
+// Books of hers on this device other than the ones in use, or undefined while it looks. Each is
+// { key, title, books, remove }, with no `books` if they cannot be read.
 export function useFoundBooks({ storeLost }) {
   const { user } = useSession();
   return useQuery({
-    queryKey: [FOUND_BOOKS_KEY, storeLost],
+    queryKey: foundBooksKey(storeLost),
     queryFn: () => findBooks(user, storeLost),
     gcTime: 0,
   }).data;

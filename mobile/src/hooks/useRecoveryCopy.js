@@ -9,12 +9,9 @@ export function useRecoveryCopy() {
   const store = useStore();
   const userId = useSession().user.id;
   useEffect(() => {
-    // A crash may have kept the last run's changes out of the copy, so the first time always looks.
-    let evenIfUnchanged = true;
     const renew = () => {
       try {
-        store.copyIfChanged((books) => renewRecoveryCopy(userId, books), { evenIfUnchanged });
-        evenIfUnchanged = false;
+        store.copyIfChanged((books, opened) => renewRecoveryCopy(userId, books, opened));
       } catch {
         // The last copy stands, and the next time she leaves the app tries again.
       }

@@ -1,17 +1,30 @@
+import { recordCount } from '@mlm/books/books';
 import { describeContents, lastEntered } from '@mlm/books/contents';
 import { dayOf, formatDay } from '@mlm/books/days';
 import { checkFileSize, readBooksFile } from '@mlm/books/file';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
+import { useSession } from '../context/SessionContext';
 import { useStore } from '../context/StoreContext';
 import { pickFileText } from '../services/files';
-import { eraseUser } from '../services/session';
+import { renewRecoveryCopy } from '../services/recoveryCopies';
 import { useStoreWrite } from './useBooks';
-import { FOUND_BOOKS_KEY } from './useFoundBooks';
+import { foundBooksKey } from './useFoundBooks';
 import { useOneAtATime } from './useOneAtATime';
 
 const PROGRESS_STEPS = 20;
+
+const RESTORE_PROMPT = { title: 'Restore these books?', confirmLabel: 'Restore' };
+const SWITCH_PROMPT = { title: 'Switch to these books?', confirmLabel: 'Switch' };
+const DISCARD_PROMPT = { title: 'Delete these books?', confirmLabel: 'Delete', destructive: true };
+const MAKE_ROOM_PROMPT = {
+  title: 'Storage is full',
+  message:
+    'Giving up Undo for your last restore may make room. It is lost even if this fails again.',
+  confirmLabel: 'Make room',
+  destructive: true,
+};
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -25,6 +38,7 @@ export function summarise(books) {
 // restore. `progress` is { label, share } while one is under way.
 export function useRestore() {
   const store = useStore();
+  const { user } = useSession();
   const write = useStoreWrite();
   const queryClient = useQueryClient();
   const { ask, attempt, notify } = useFeedback();
@@ -41,18 +55,29 @@ export function useRestore() {
     }
   }
 
-  function confirm(title, incoming, confirmLabel) {
+  function confirm(incoming, prompt) {
     const { books } = store.snapshot();
     const replaced = books ? summarise(books) : 'the books that cannot be read';
     return ask({
-      title,
-      message: `You get: ${summarise(incoming)}.\n\nThis replaces: ${replaced}.`,
-      confirmLabel,
+      ...prompt,
+      message: `You get: ${summarise(incoming)}.
+
+This replaces: ${replaced}.`,
     });
   }
 
-  async function restore(books) {
-    if (!(await confirm('Restore these books?', books, 'Restore'))) return false;
+  // Only one set of books is kept for Undo, so a restore is the end of the set before it.
+  async function undoWarning() {
+    if (!store.snapshot().replaced) return null;
+    const books = await store.replacedBooks().catch(() => null);
+    if (books && recordCount(books) === 0) return null;
+    return {
+      title: 'The books set aside by your last restore are deleted for good',
+      details: books ? [`They hold ${summarise(books)}.`] : [],
+    };
+  }
+
+  function replaceWith(books) {
     let shown = 0;
     const onProgress = async (share) => {
       if (share - shown < 1 / PROGRESS_STEPS) return;
@@ -60,11 +85,29 @@ export function useRestore() {
       setProgress({ label: 'Restoring', share });
       await letScreenDraw();
     };
-    await showing('Restoring', () =>
+    return showing('Restoring', () =>
       write(() => store.restore(books, { at: new Date().toISOString(), onProgress })),
     );
+  }
+
+  async function restore(books) {
+    const warning = await undoWarning();
+    if (!(await confirm(books, { ...RESTORE_PROMPT, warning }))) return false;
+    try {
+      await replaceWith(books);
+    } catch (error) {
+      if (!error.full || !store.snapshot().replaced) throw error;
+      if (!(await ask({ ...MAKE_ROOM_PROMPT, warning }))) return false;
+      await write(() => store.forgetReplaced());
+      await replaceWith(books);
+    }
     notify('Books restored');
     return true;
+  }
+
+  async function removeFound(offer) {
+    await offer.remove();
+    await queryClient.invalidateQueries({ queryKey: foundBooksKey(false) });
   }
 
   const orExplain =
@@ -79,14 +122,22 @@ export function useRestore() {
       if (text !== null)
         await restore(await showing('Checking the file', () => readBooksFile(text)));
     }),
-    fromFound: orExplain(async ({ books, earlierUserId }) => {
-      if (!(await restore(books)) || !earlierUserId) return;
-      // The books have moved. If their old place cannot be cleared now, the next start does it.
-      await eraseUser(earlierUserId).catch(() => {});
-      queryClient.invalidateQueries({ queryKey: [FOUND_BOOKS_KEY] });
+    fromFound: orExplain(async (offer) => {
+      if (!(await restore(offer.books))) return;
+      try {
+        renewRecoveryCopy(user.id, offer.books);
+        await removeFound(offer);
+      } catch {
+        // The books have moved. Their old place stays on offer, where she can delete it.
+      }
+    }),
+    discardFound: orExplain(async (offer) => {
+      if (await ask({ ...DISCARD_PROMPT, message: `${offer.title}. This cannot be undone.` })) {
+        await removeFound(offer);
+      }
     }),
     undo: orExplain(async () => {
-      if (!(await confirm('Switch to these books?', await store.replacedBooks(), 'Switch'))) return;
+      if (!(await confirm(await store.replacedBooks(), SWITCH_PROMPT))) return;
       await write(() => store.undoRestore());
       notify('Books switched');
     }),

@@ -1,10 +1,11 @@
-import { recordCount } from '@mlm/books/books';
+import { byId } from '@mlm/books/collections';
 import { readBooksFile, writeBooksFile } from '@mlm/books/file';
+import { TYPE_NAMES } from '@mlm/books/recordTypes';
 import { Directory, File, Paths } from 'expo-file-system';
 
 // Android deletes a damaged AsyncStorage without a word, so the books are also kept as a file.
 // Files are named <time>.<state>: "part" while being written, "json" when whole, and "kept" once
-// the store has been found without them. A kept copy is never replaced.
+// the store has been found without some of its records. Only she removes a kept copy.
 const folderOf = (userId) => new Directory(Paths.document, 'recovery', userId);
 
 function filesOf(userId) {
@@ -15,13 +16,32 @@ function filesOf(userId) {
   });
 }
 
-// File writes are not atomic, so the old copy goes only after the new one reads back whole.
-export function renewRecoveryCopy(userId, books) {
-  if (recordCount(books) === 0) return;
+const keep = ({ file, time }) => file.rename(`${time}.kept`);
+
+function orElse(fallback, attempt) {
+  try {
+    return attempt();
+  } catch {
+    return fallback;
+  }
+}
+
+// What cannot be read today may be all that is left of her books, so it counts as more.
+const holdsMoreThan = (books, file) =>
+  orElse(true, () => {
+    const copy = JSON.parse(file.textSync());
+    return TYPE_NAMES.some((type) => copy[type].some(({ id }) => !byId(books[type]).has(id)));
+  });
+
+// File writes are not atomic, so the old copy goes only after the new one reads back whole. With
+// `opened`, it stays if it has records that those books lacked.
+export function renewRecoveryCopy(userId, books, opened) {
   const existing = filesOf(userId);
   const time = Math.max(Date.now(), ...existing.map((copy) => copy.time + 1).filter(Boolean));
   const text = writeBooksFile(books);
-  if (existing.some(({ file, state }) => state === 'json' && file.textSync() === text)) return;
+  const isSame = ({ file, state }) =>
+    state === 'json' && orElse('', () => file.textSync()) === text;
+  if (existing.some(isSame)) return;
   const draft = new File(folderOf(userId), `${time}.part`);
   try {
     draft.create({ intermediates: true });
@@ -32,23 +52,27 @@ export function renewRecoveryCopy(userId, books) {
     if (draft.exists) draft.delete();
     throw error;
   }
-  for (const { file, state } of existing) if (state !== 'kept') file.delete();
+  for (const copy of existing.filter(({ state }) => state !== 'kept')) {
+    if (copy.state === 'json' && opened && holdsMoreThan(opened, copy.file)) keep(copy);
+    else copy.file.delete();
+  }
 }
 
-// Whole copies, newest first, as { savedAt, books }. With `storeLost`, the latest copy is among
-// them, and is set aside so that whatever she enters next cannot replace it.
-export async function findRecoveryCopies(userId, { storeLost }) {
-  const copies = [];
-  for (const { file, time, state } of filesOf(userId).sort((a, b) => b.time - a.time)) {
-    if (state !== 'kept' && !(storeLost && state === 'json')) continue;
-    try {
-      copies.push({ savedAt: new Date(time), books: readBooksFile(await file.text()) });
-      if (state === 'json') file.rename(`${time}.kept`);
-    } catch {
-      // A damaged copy is passed over for the next.
-    }
-  }
-  return copies;
+// Kept copies, newest first, as { savedAt, books, remove }, where `books` is null if it cannot be
+// read. With `storeLost` the latest copy joins them, so that nothing she enters can replace it.
+export function findRecoveryCopies(userId, { storeLost }) {
+  return filesOf(userId)
+    .filter(({ state }) => state === 'kept' || (storeLost && state === 'json'))
+    .sort((a, b) => b.time - a.time)
+    .map((copy) => {
+      // A copy that cannot be renamed is still offered, and the next renewal keeps it.
+      if (copy.state === 'json') orElse(null, () => keep(copy));
+      return {
+        savedAt: new Date(copy.time),
+        books: orElse(null, () => readBooksFile(copy.file.textSync())),
+        remove: () => copy.file.delete(),
+      };
+    });
 }
 
 export function removeRecoveryCopies(userId) {

@@ -1,4 +1,4 @@
-import { applyChange } from '@mlm/books/books';
+import { applyChange, emptyBooks, recordCount } from '@mlm/books/books';
 import { checkChange } from '@mlm/books/rules';
 import { UnreadableBooks } from './errors';
 import { readGeneration, readHead, writeHead } from './generations';
@@ -14,6 +14,7 @@ export function createBooksStore(storage, user) {
   const stored = { head: null, readable: false };
   let books = null;
   let pages = null;
+  let opened = emptyBooks();
   let copied = null;
   let closed = false;
 
@@ -38,12 +39,14 @@ export function createBooksStore(storage, user) {
     return snapshot();
   }
 
+  async function setHead(head) {
+    await writeHead(storage, user.id, head, stored.head);
+    stored.head = head;
+  }
+
   // The head goes in before any page, so pages without one always mean damage.
   async function ensureHead() {
-    if (stored.head) return;
-    const head = firstHead(user);
-    await writeHead(storage, user.id, head);
-    stored.head = head;
+    if (!stored.head) await setHead(firstHead(user));
   }
 
   async function open() {
@@ -55,7 +58,7 @@ export function createBooksStore(storage, user) {
       const read = await readGeneration(storage, user.id, generation, keys);
       // A full disk must not keep new books from opening. The first save tries again.
       await ensureHead().catch(() => {});
-      copied = read.books;
+      opened = read.books;
       return adopt(read);
     } catch (error) {
       throw error instanceof UnreadableBooks
@@ -84,10 +87,9 @@ export function createBooksStore(storage, user) {
   // `restored` has come through readBooksFile, or from another store.
   async function restore(restored, options) {
     if (stored.readable) await ensureHead();
-    return adopt({
-      books: restored,
-      pages: await replaceBooks(storage, user, stored, restored, options),
-    });
+    const written = await replaceBooks(storage, user, stored.head, restored, options);
+    stored.head = written.head;
+    return adopt({ books: restored, pages: written.pages });
   }
 
   async function readReplaced() {
@@ -100,20 +102,25 @@ export function createBooksStore(storage, user) {
   async function undoRestore() {
     const earlier = await readReplaced();
     const { generation, replaced } = stored.head;
-    const head = {
+    await setHead({
       ...stored.head,
       generation: replaced.generation,
       replaced: { ...replaced, generation, undone: !replaced.undone },
-    };
-    await writeHead(storage, user.id, head, stored.head);
-    stored.head = head;
+    });
     return adopt(earlier);
   }
 
-  // Hands the books to `copy` if they have changed since they were opened or last copied.
-  function copyIfChanged(copy, { evenIfUnchanged } = {}) {
-    if (closed || !stored.readable || (books === copied && !evenIfUnchanged)) return;
-    copy(books);
+  // Gives up the undo. The next restore then starts by clearing those pages.
+  async function forgetReplaced() {
+    await setHead({ ...stored.head, replaced: undefined });
+    return snapshot();
+  }
+
+  // Hands the books to `copy`, unless it has had them or they are empty. The first time, it also
+  // gets the books as they opened, to hold against what an earlier run copied.
+  function copyIfChanged(copy) {
+    if (closed || !stored.readable || books === copied || recordCount(books) === 0) return;
+    copy(books, copied ? null : opened);
     copied = books;
   }
 
@@ -124,6 +131,7 @@ export function createBooksStore(storage, user) {
     change: queued(change),
     restore: queued(restore),
     undoRestore: queued(undoRestore),
+    forgetReplaced: queued(forgetReplaced),
     replacedBooks: queued(async () => (await readReplaced()).books),
     close: () => {
       closed = true;

@@ -5,7 +5,8 @@ import { enqueue } from './queue';
 import { wipeKey } from './wipes';
 
 // Books that other accounts with this user's email left on the device, as { userId, books }.
-// The server allows one account an email, so such an account no longer exists.
+// The server allows one account an email, so such an account no longer exists. `books` is null
+// if they are damaged.
 export const findEarlierBooks = (storage, user) =>
   enqueue(storage, async () => {
     const keys = await storage.getAllKeys();
@@ -14,14 +15,11 @@ export const findEarlierBooks = (storage, user) =>
       .filter((userId) => userId && userId !== user.id && !keys.includes(wipeKey(userId)));
     const found = [];
     for (const userId of others) {
-      try {
-        const head = await readHead(storage, userId, keys);
-        if (head.email !== user.email) continue;
-        const { books } = await readGeneration(storage, userId, head.generation, keys);
-        if (recordCount(books) > 0) found.push({ userId, books });
-      } catch {
-        // Another account's damaged books are not this user's problem, and cannot be offered.
-      }
+      const head = await readHead(storage, userId, keys).catch(() => null);
+      if (head?.email !== user.email) continue;
+      const read = await readGeneration(storage, userId, head.generation, keys).catch(() => null);
+      const books = read?.books ?? null;
+      if (!books || recordCount(books) > 0) found.push({ userId, books });
     }
     return found;
   });

@@ -26,8 +26,8 @@ async function pick(file) {
 }
 
 // A restore pauses to draw its progress.
-async function confirmRestore() {
-  await tap('Restore');
+async function confirmRestore(label = 'Restore') {
+  await tap(label);
   await wait(100);
 }
 
@@ -119,6 +119,36 @@ describe('backup and restore', () => {
     await confirmRestore();
     expect(title()).toBe('Your books were not changed');
     expect(await storedBooks()).toEqual(booksOf(records));
+  });
+
+  describe('a second restore', () => {
+    beforeEach(async () => {
+      await pick({ text: YEAR });
+      await confirmRestore();
+      await pick({ text: YEAR });
+    });
+
+    test('names the books that Undo would have brought back', () => {
+      expectShown('The books set aside by your last restore are deleted for good');
+      expect(shown()).toContainEqual(expect.stringMatching(/^They hold 1 expense/));
+    });
+
+    test('that runs out of room asks before it gives them up', async () => {
+      phone.storage.fill(3000);
+      await confirmRestore();
+      expect(title()).toBe('Storage is full');
+      await tap('Cancel', 'Undo last restore', 'Switch');
+      expect(await storedBooks()).toEqual(booksOf(records));
+    });
+
+    test('goes ahead once she has made room', async () => {
+      phone.storage.fill(3000);
+      await confirmRestore();
+      phone.storage.heal();
+      await confirmRestore('Make room');
+      await tap('Undo last restore', 'Switch');
+      expect(await storedBooks()).toEqual(readBooksFile(YEAR));
+    });
   });
 
   test('records over the free caps are kept', async () => {

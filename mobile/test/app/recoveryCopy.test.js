@@ -1,7 +1,9 @@
 import { readBooksFile } from '@mlm/books/file';
+import { createAccountsStandIn } from '../support/accountsStandIn';
 import {
   addExpense,
   expectShown,
+  fill,
   leaveAndReturn,
   openApp,
   relaunch,
@@ -95,6 +97,9 @@ test('an empty store offers it with its date, and not what a kill left half writ
   await tap('Use these books', 'Restore');
   expectShown('Expenses, $15.00');
   expect((await storedBooks()).expenses).toHaveLength(1);
+  expect(copiedAmounts()).toEqual([[1500]]);
+  await tap('More', /^Backup and restore/);
+  expect(shown()).not.toContain('Use these books');
 });
 
 test('if she starts afresh instead, her new records do not replace it', async () => {
@@ -105,6 +110,42 @@ test('if she starts afresh instead, her new records do not replace it', async ()
   expect(copiedAmounts()).toEqual([[1500], [700]]);
   await tap('More', /^Backup and restore/);
   expectShown(OFFER);
+  await tap('Delete these books', 'Delete');
+  expect(copiedAmounts()).toEqual([[700]]);
+});
+
+test('one that fails to read is reported, outlives her next records, and is offered later', async () => {
+  phone.disk.readFails = true;
+  await loseStoreDaysLater();
+  expect(shown()).toContainEqual(expect.stringMatching(/^It could not be read/));
+  phone.disk.readFails = false;
+  await tap('Start with empty books');
+  await addExpense('7');
+  await leaveAndReturn();
+  await tap('More', /^Backup and restore/, 'Use these books', 'Restore', 'Back', 'Home');
+  expectShown('Expenses, $15.00');
+});
+
+test('it is kept if the books open without some of its records', async () => {
+  await tap('Commissions', 'Add commission');
+  await fill({ Amount: '40' });
+  await tap('Save commission');
+  await relaunch(() => {
+    const values = Object.entries(phone.storage.dump());
+    phone.storage.load(Object.fromEntries(values.filter(([key]) => !key.includes('/expenses/'))));
+  });
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500], []]);
+});
+
+test('it stands in for an earlier account’s damaged books', async () => {
+  await signOut();
+  cutPageShort();
+  phone.server = createAccountsStandIn();
+  await tap('New here? Sign up');
+  await fill({ Email: SELLER_A.email, Password: SELLER_A.password });
+  await tap('Sign up', 'Use these books', 'Restore');
+  expectShown('Expenses, $15.00');
 });
 
 test('an unreadable store offers it with its date, and is not written over meanwhile', async () => {

@@ -113,11 +113,11 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
     });
 
     test.each([
-      ['half wiped', wipeKey(SELLER_A.id)],
-      ['damaged', pageKey(SELLER_A.id, 1, 'expenses', 0)],
-    ])('are not offered if %s', async (_, key) => {
+      ['half wiped', wipeKey(SELLER_A.id), []],
+      ['damaged', pageKey(SELLER_A.id, 1, 'expenses', 0), [{ userId: SELLER_A.id, books: null }]],
+    ])('are not handed over if %s', async (_, key, found) => {
       await storage.setItem(key, '1');
-      expect(await findEarlierBooks(storage, signedUpAgain)).toEqual([]);
+      expect(await findEarlierBooks(storage, signedUpAgain)).toEqual(found);
     });
   });
 });

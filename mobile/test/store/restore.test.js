@@ -96,18 +96,19 @@ describe('a browser with room for two sets of books but not three', () => {
     return { storage, store };
   }
 
-  test('drops the oldest to make room, and can still undo', async () => {
+  test('a restore that does not fit keeps the books in use and the undo', async () => {
     const { storage, store } = await holdingTwo();
+    await expect(restore(store, third)).rejects.toMatchObject({ full: true });
+    expect(await booksOnDisk(storage)).toEqual(second);
+    expect((await store.undoRestore()).books).toEqual(first);
+  });
+
+  test('giving up the undo makes room, and the new restore can be undone', async () => {
+    const { storage, store } = await holdingTwo();
+    await store.forgetReplaced();
     await restore(store, third);
     expect(await booksOnDisk(storage)).toEqual(third);
     expect((await store.undoRestore()).books).toEqual(second);
-  });
-
-  test('keeps the books in use when even that is not enough', async () => {
-    const { storage, store } = await holdingTwo();
-    await expect(restore(store, booksOfPages(6))).rejects.toMatchObject({ full: true });
-    expect(store.snapshot().books).toEqual(second);
-    expect(await booksOnDisk(storage)).toEqual(second);
   });
 
   test('opens whole, with a whole undo or none, if killed at any write while making room', async () => {
@@ -119,7 +120,7 @@ describe('a browser with room for two sets of books but not three', () => {
       const storage = disk.clone();
       const store = await openStore(storage);
       storage.kill({ after });
-      done = await stores.succeeds(restore(store, third));
+      done = await stores.succeeds(store.forgetReplaced().then(() => restore(store, third)));
       const reopened = await openStore(storage.clone());
       const { books, replaced } = reopened.snapshot();
       seen.add(

@@ -111,13 +111,17 @@ test('a page emptied by deletes leaves no gap', async () => {
   expect((await booksOnDisk(storage)).expenses).toEqual(books.expenses.slice(65));
 });
 
-test('books are handed over for a recovery copy only when they have changed', async () => {
+test('books are handed over for a recovery copy once for each change', async () => {
   const { storage } = await setUp();
   const store = await openStore(storage);
+  const { books: opened } = store.snapshot();
   const copy = jest.fn();
   store.copyIfChanged(copy);
   const { books } = await save(store, 'expenses', make.expense());
   store.copyIfChanged(copy);
   store.copyIfChanged(copy);
-  expect(copy.mock.calls).toEqual([[books]]);
+  expect(copy.mock.calls).toEqual([
+    [opened, opened],
+    [books, null],
+  ]);
 });

@@ -7,6 +7,7 @@ export function createDisk() {
     // What the next writes do: 'fail' (part lands, then an error) or 'cut' (part lands, silently).
     writeFault: null,
     deleteFails: false,
+    readFails: false,
     // Files handed to the share sheet, and what the picker returns: { text, size? }, or a cancel.
     shared: [],
     picked: null,
@@ -51,6 +52,7 @@ export function fakeFileSystem(disk) {
     }
     textSync() {
       if (!this.exists) throw new Error('No such file');
+      if (disk().readFails) throw new Error('Unable to read');
       return disk().files.get(this.uri);
     }
     text() {
@@ -59,7 +61,7 @@ export function fakeFileSystem(disk) {
     rename(name) {
       const uri = this.uri.replace(/[^/]+$/, name);
       if (disk().files.has(uri)) throw new Error('Unable to rename: it already exists');
-      disk().files.set(uri, this.textSync());
+      disk().files.set(uri, disk().files.get(this.uri));
       disk().files.delete(this.uri);
       this.uri = uri;
     }

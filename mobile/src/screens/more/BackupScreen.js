@@ -28,7 +28,7 @@ export default function BackupScreen() {
             onPress={() => share('books', 'json', () => writeBooksFile(books))}
           />
         </Panel>
-        <RestorePanels found={useFoundBooks({ storeLost: false })} />
+        <RestorePanels canDiscard found={useFoundBooks({ storeLost: false })} />
       </Scroll>
     </Screen>
   );

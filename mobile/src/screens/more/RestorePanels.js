@@ -5,14 +5,15 @@ import { Dialog, Portal, ProgressBar } from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import { useStore } from '../../context/StoreContext';
 import { summarise, useRestore } from '../../hooks/useRestore';
 import { radius, space } from '../../theme/sizes';
 
 // Every way to replace the books: those `found` on the device, a backup file, and undo.
-export default function RestorePanels({ found = [] }) {
-  const { progress, fromFile, fromFound, undo } = useRestore();
+export default function RestorePanels({ found = [], canDiscard }) {
+  const { progress, fromFile, fromFound, discardFound, undo } = useRestore();
   const { replaced } = useStore().snapshot();
   const restoredOn = replaced && formatDay(dayOf(new Date(replaced.at)));
   usePreventRemove(Boolean(progress), () => {});
@@ -21,8 +22,26 @@ export default function RestorePanels({ found = [] }) {
     <>
       {found.map((offer) => (
         <Panel key={offer.key} tinted title={offer.title}>
-          <Hint>{`It holds ${summarise(offer.books)}.`}</Hint>
-          <ActionButton kind="primary" label="Use these books" onPress={() => fromFound(offer)} />
+          {offer.books ? (
+            <>
+              <Hint>{`It holds ${summarise(offer.books)}.`}</Hint>
+              <ActionButton
+                kind="primary"
+                label="Use these books"
+                onPress={() => fromFound(offer)}
+              />
+            </>
+          ) : (
+            <Notice message="It could not be read. Close the app fully and open it to try again." />
+          )}
+          {canDiscard && (
+            <ActionButton
+              kind="text"
+              destructive
+              label="Delete these books"
+              onPress={() => discardFound(offer)}
+            />
+          )}
         </Panel>
       ))}
       <Panel title="Restore">
