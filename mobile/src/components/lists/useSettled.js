@@ -3,7 +3,7 @@ import { startTransition, useEffect, useRef, useState } from 'react';
 const SETTLE_MS = 400;
 
 // Turns true once a row has stayed on screen for a moment with no finger or focus on it. Gives
-// the handlers that tell it so.
+// the props that tell it so. Settling replaces the row, which would lose a tap that is under way.
 export function useSettled() {
   const [settled, setSettled] = useState(false);
   const inUse = useRef({ press: false, focus: false });
@@ -18,10 +18,13 @@ export function useSettled() {
 
   const mark = (use, active) => () => {
     inUse.current[use] = active;
+    // Calls off a settling that has begun, but is not yet drawn.
+    setSettled(settled);
   };
   return [
     settled,
     {
+      delayPressIn: 0,
       onPressIn: mark('press', true),
       onPressOut: mark('press', false),
       onFocus: mark('focus', true),
