@@ -2,7 +2,7 @@
 // where no time zone or clock change can move it.
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2099;
-export const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 

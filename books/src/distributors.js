@@ -39,7 +39,7 @@ export function standingWith(books, { trades }) {
     .filter((loan) => loan.open);
   const side = (kind) => {
     const own = loans.filter((loan) => loan.trade.kind === kind);
-    return { loans: own, lines: owedLines(own, kind), cost: sumOf(own, (loan) => loan.owedCost) };
+    return { lines: owedLines(own, kind), cost: sumOf(own, (loan) => loan.owedCost) };
   };
   return {
     theyOwe: side('lend'),

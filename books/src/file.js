@@ -24,8 +24,9 @@ function parseEnvelope(text) {
   try {
     file = JSON.parse(json);
   } catch {
-    if (json.includes(FORMAT))
+    if (json.startsWith('{') || json.includes(FORMAT)) {
       throw new Refusal('The file is damaged or cut short: it is not valid JSON');
+    }
   }
   if (file?.format !== FORMAT) throw new Refusal('The file is not a backup from this app');
   if (Number.isInteger(file.version) && file.version > VERSION) {
@@ -33,7 +34,8 @@ function parseEnvelope(text) {
       `The file is from a newer version of the app (format ${file.version}). Update the app first`,
     );
   }
-  if (file.version !== VERSION) throw new Refusal('The file is damaged: it has no valid version');
+  if (file.version !== VERSION)
+    throw new Refusal('The file is damaged: it has no valid version number');
   return file;
 }
 

@@ -1,22 +1,11 @@
-import { decimalsOf } from './currency.js';
+import { decimalsOf, formatOf } from './currency.js';
 import { shortDecimalText } from './numbers.js';
 
 const MINUS = '−';
 const signOf = (value, signed) => (value < 0 ? MINUS : signed && value > 0 ? '+' : '');
 
-// Building a NumberFormat is slow, so each currency keeps its own.
-const amountFormats = new Map();
-
 export function formatAmount(amount, currency, { signed = false } = {}) {
-  const decimals = decimalsOf(currency);
-  if (!amountFormats.has(currency)) {
-    const digits = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-    amountFormats.set(
-      currency,
-      new Intl.NumberFormat('en-US', { style: 'currency', currency, ...digits }),
-    );
-  }
-  const magnitude = amountFormats.get(currency).format(Math.abs(amount) / 10 ** decimals);
+  const magnitude = formatOf(currency).format(Math.abs(amount) / 10 ** decimalsOf(currency));
   return signOf(amount, signed) + magnitude;
 }
 

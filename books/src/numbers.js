@@ -2,7 +2,8 @@ import { Unreadable } from './refusal.js';
 
 const LONGEST_NUMBER = 40;
 // The cent sign is left out on purpose: 50¢ is not 50.
-const CURRENCY_SIGN = /^[A-Z]{0,2}[$£¤¥฿₠-₿] ?| ?[$£¤¥฿₠-₿]$/;
+const SIGN = /[$£¤¥฿₠-₿]/;
+const CURRENCY_SIGN = new RegExp(`^[A-Z]{0,2}${SIGN.source} ?| ?${SIGN.source}$`);
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 
 function tidy(text) {
@@ -13,6 +14,8 @@ function tidy(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+export const currencySignIn = (text) => SIGN.exec(tidy(text))?.[0];
 
 // The text read with `mark` as its decimal point, or null if it cannot be read that way.
 function readWith(text, mark) {

@@ -5,7 +5,7 @@ export const PLANS = {
   monthly: { label: 'Monthly', months: 1, length: 'one month' },
   yearly: { label: 'Yearly', months: 12, length: 'one year' },
 };
-export const GRACE_DAYS = 7;
+const GRACE_DAYS = 7;
 export const FAMILY_SIZE = 6;
 export const FREE_STATUS = { premium: false, source: 'none', expiresAt: null };
 

@@ -33,7 +33,7 @@ function orderChangeProblem(before, after) {
   );
 }
 
-export function currencyChangeProblem(books, code) {
+function currencyChangeProblem(books, code) {
   const { currency } = books.settings;
   if (decimalsOf(code) === decimalsOf(currency)) return null;
   const holdsAmounts = typesWith('holdsAmounts').some((type) =>

@@ -13,8 +13,14 @@ export const id = (message = 'This needs to be a UUID') => z.guid(message);
 export const productId = id('Choose a product');
 export const flag = z.boolean('This needs to be true or false');
 
+// A form reads its dates first, so only a file can hand over text that is not a day.
+const dayError = (issue) =>
+  typeof issue.input === 'string'
+    ? 'This needs to be a real date, written like 2026-03-05'
+    : otherwise('Enter a real date').error(issue);
+
 export const day = z.iso
-  .date(otherwise('Enter a real date'))
+  .date({ error: dayError })
   .regex(/^(19|20)/, `Enter a year from ${FIRST_YEAR} to ${LAST_YEAR}`);
 
 export const choice = (labels, message) => z.enum(Object.keys(labels), message);
@@ -85,7 +91,10 @@ export function withRules(schema, problemsOf) {
   });
 }
 
-const createdAt = z.iso.datetime({ offset: true, error: 'This needs to be an ISO time' });
+const createdAt = z.iso.datetime({
+  offset: true,
+  error: 'This needs to be a time written like 2026-03-05T14:30:00Z',
+});
 
 export function record(shape, problemsOf) {
   const schema = z.object({ id: id(), createdAt, ...shape }, 'This is not a record');

@@ -60,6 +60,3 @@ export function stockEffects(books, { type, id, record }) {
   }
   return effects;
 }
-
-export const shortfallsOf = (books, change) =>
-  [...stockEffects(books, change).values()].filter((effect) => effect.shortfall);

@@ -45,6 +45,8 @@ test.each([
   ['1.2.3', /not a number/],
   ['12 34', /not a number/],
   ['1,23.45', /not a number/],
+  ['€12', /books are in USD/],
+  ['500¥', /books are in USD/],
   ['50¢', /not a number/],
   ['.', /not a number/],
   ['$', /not a number/],

@@ -49,6 +49,8 @@ test('a sale to a customer who is gone is kept', () => {
 test.each([
   ['empty', ' \n', /empty/],
   ['cut short', text.slice(0, text.length / 2), /damaged or cut short/],
+  ['cut very short', text.slice(0, 20), /damaged or cut short/],
+  ['dated another way', altered((file) => (file.sales[0].date = '05/01/2026')), /like 2026-03-05/],
   ['a spreadsheet', 'Date,Amount\r\n2026-01-01,5', /not a backup/],
   ['other JSON', '{"version":1}', /not a backup/],
   ['null', 'null', /not a backup/],

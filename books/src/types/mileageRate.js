@@ -1,6 +1,6 @@
 import { FIRST_YEAR, formatDay, LAST_YEAR, yearOf } from '../days.js';
 import { once } from '../memo.js';
-import { decimalText } from '../numbers.js';
+import { decimalText, shortDecimalText } from '../numbers.js';
 import * as parts from '../schemaParts.js';
 
 // Rates are whole thousandths of the currency's main unit, whatever its own decimals.
@@ -24,6 +24,16 @@ function changeProblems({ year, changeDate, changedRate }) {
     changedRate: changedRate === undefined && 'Enter the new rate',
   };
 }
+
+// Their rates are published in cents or pence, which would make a deduction 100 times too large.
+const PUBLISHED_IN_CENTS = ['USD', 'CAD', 'AUD', 'NZD', 'GBP', 'EUR'];
+const LEAST_IN_CENTS = 5 * 10 ** RATE_DECIMALS;
+
+export const rateInCentsProblem = (units, currency) =>
+  PUBLISHED_IN_CENTS.includes(currency) &&
+  units >= LEAST_IN_CENTS &&
+  `That is ${shortDecimalText(units, RATE_DECIMALS)} ${currency} a mile. ` +
+    `If you mean cents, enter ${shortDecimalText(units, RATE_DECIMALS + 2)}`;
 
 export function describeRate({ ratePerMile, changeDate, changedRate }) {
   const first = `${decimalText(ratePerMile, RATE_DECIMALS)} a mile`;

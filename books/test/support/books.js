@@ -3,7 +3,7 @@ import { readBooksFile, writeBooksFile } from '../../src/file.js';
 import { Refusal } from '../../src/refusal.js';
 import { checkChange } from '../../src/rules.js';
 import { stockLookup } from '../../src/stock.js';
-import { shortfallsOf } from '../../src/stockEffects.js';
+import { stockEffects } from '../../src/stockEffects.js';
 import { pink, plum, red } from './records.js';
 
 /** Books that hold Red, Pink and Plum and the given collections, unchecked. */
@@ -24,7 +24,9 @@ export const allStock = (books) =>
   Object.fromEntries(books.products.map((item) => [item.id, stockOf(books, item)]));
 
 export const warningsOf = (books, change) =>
-  shortfallsOf(books, change).map(({ productId, shortfall }) => ({ productId, ...shortfall }));
+  [...stockEffects(books, change).values()]
+    .filter((effect) => effect.shortfall)
+    .map(({ productId, shortfall }) => ({ productId, ...shortfall }));
 
 export const throughFile = (books) => readBooksFile(writeBooksFile(books));
 

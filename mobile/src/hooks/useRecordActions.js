@@ -7,6 +7,7 @@ import { isProductUsed } from '@mlm/books/stock';
 import { describeCash } from '@mlm/books/tradeText';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { useFeedback } from '../context/FeedbackContext';
 import { useStore } from '../context/StoreContext';
 import { useAction } from './useCommit';
 
@@ -54,8 +55,10 @@ function deletePrompt(books, type, record) {
   };
 }
 
+const IN_USE = 'This product cannot be deleted';
+
 const archivePrompt = (product) => ({
-  title: 'This product cannot be deleted',
+  title: IN_USE,
   message: `${product.name} is part of your records. Archive it instead: it leaves the pickers, and stays in your history and totals.`,
   confirmLabel: 'Archive',
 });
@@ -65,6 +68,7 @@ export function useRecordActions() {
   const navigation = useNavigation();
   const store = useStore();
   const act = useAction();
+  const { tell } = useFeedback();
 
   return useMemo(() => {
     const setArchived = (product, archived, prompt) =>
@@ -76,11 +80,12 @@ export function useRecordActions() {
         },
       );
 
-    // Resolves to true if the record is gone.
+    // Resolves to true if the record is gone, or has just been archived instead.
     async function remove(type, record) {
       const { books } = store.snapshot();
       if (type === 'products' && isProductUsed(books, record.id)) {
-        await setArchived(record, true, archivePrompt(record));
+        if (!record.archived) return setArchived(record, true, archivePrompt(record));
+        await tell(IN_USE, `${record.name} is part of your records, so it stays archived.`);
         return false;
       }
       return act(() => deleting(type, record.id), {
@@ -100,7 +105,7 @@ export function useRecordActions() {
       remove,
       setArchived,
     };
-  }, [navigation, store, act]);
+  }, [navigation, store, act, tell]);
 }
 
 // Edit and Delete as buttons, where the record allows them. `actions` is useRecordActions().

@@ -19,6 +19,14 @@ export function createBilling(user, approve) {
     return status;
   }
 
+  // Secure storage can outlive the record of purchases, and then speaks for it.
+  async function ownPurchase() {
+    const recorded = await readPurchase(deviceStorage, user.id);
+    if (recorded) return recorded;
+    const cached = await readCachedStatus(user.id).catch(() => null);
+    return { family: [], expiresAt: cached?.source === 'own' ? cached.expiresAt : null };
+  }
+
   async function getStatus() {
     const cached = await readCachedStatus(user.id);
     if (cached?.source === 'own' && inForce(cached)) return cached;
@@ -36,16 +44,16 @@ export function createBilling(user, approve) {
   }
 
   async function restore() {
-    const own = await readPurchase(deviceStorage, user.id);
+    const own = await ownPurchase();
     return inForce(own) ? remember('own', own) : getStatus();
   }
 
   async function purchase(plan) {
     if (!(await approve(plan))) return { outcome: 'cancelled' };
     try {
-      const last = await readPurchase(deviceStorage, user.id);
-      const expiresAt = expiryAfterBuying(plan, last?.expiresAt, new Date());
-      await writePurchase(deviceStorage, user.id, { family: [], ...last, plan, expiresAt });
+      const last = await ownPurchase();
+      const expiresAt = expiryAfterBuying(plan, last.expiresAt, new Date());
+      await writePurchase(deviceStorage, user.id, { family: last.family, expiresAt });
       return { outcome: 'success', status: await remember('own', { expiresAt }) };
     } catch {
       return { outcome: 'failed' };
@@ -53,8 +61,8 @@ export function createBilling(user, approve) {
   }
 
   async function manageFamily(emails) {
-    const own = await readPurchase(deviceStorage, user.id);
-    if (!emails) return own?.family ?? [];
+    const own = await ownPurchase();
+    if (!emails) return own.family;
     if (!inForce(own)) throw new Refusal('Choose a plan of your own before sharing it');
     if (emails.includes(user.email)) throw new Refusal('That is your own email');
     if (new Set(emails).size < emails.length) throw new Refusal('That email is already listed');

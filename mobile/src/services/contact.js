@@ -1,11 +1,24 @@
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 
-// The first number in the text, without its extension or the "(0)" of "+44 (0)20 …".
+const NUMBER = /\+?[\d(][\d\s()./\-‐‑–]*/g;
+
+// A slash with a whole number on each side parts two numbers. Otherwise it ends an area code.
+function firstOf(number) {
+  const parts = number.split('/');
+  return parts.every((part) => part.replace(/\D/g, '').length >= 7) ? parts[0] : number;
+}
+
+const digitsOf = (number) =>
+  firstOf(number)
+    .replace(/^(\+\d+\s*)\(0\)/, '$1')
+    .replace(/[^\d+]/g, '');
+
+// The first whole number in the text, without its extension or the "(0)" of "+44 (0)20 …". It is
+// empty if there is none, or if two have run together.
 export function diallable(phone) {
-  const number =
-    /\+?[\d(][\d\s()./\-‐‑–]*/.exec(phone.normalize('NFKC').replace(/\(\+/, '+('))?.[0] ?? '';
-  return number.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
+  const numbers = phone.normalize('NFKC').replace(/\(\+/, '+(').match(NUMBER) ?? [];
+  return numbers.map(digitsOf).find((digits) => /^\+?\d{3,15}$/.test(digits)) ?? '';
 }
 
 const LINKS = {

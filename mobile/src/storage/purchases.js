@@ -1,6 +1,6 @@
 import { readJson, writeJson } from './values';
 
-// The local Billing's own record for each buyer: { plan, expiresAt, family: [email] }.
+// The local Billing's own record for each buyer: { expiresAt, family: [email] }.
 const PREFIX = 'purchases/';
 
 export const purchaseKey = (userId) => PREFIX + userId;

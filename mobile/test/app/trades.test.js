@@ -79,3 +79,12 @@ test('a receipt goes to the share sheet as text', async () => {
   await tap(/^Share/, 'Share');
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('4 Pink') });
 });
+
+test('editing a settlement never changes its cash by itself', async () => {
+  const paid = make.settlement(loan, { clears: [make.units(2, pink)], cash: 2000 });
+  await openApp({ ...stock, trades: [loan, paid] });
+  await tap('Inventory', 'Trades', /^Settled with/, 'Edit');
+  await fill({ 'Paid for: Pink': '1', 'Returned: Pink': '1' });
+  await tap('Save settlement');
+  expect((await storedBooks()).trades[1]).toMatchObject({ cash: 2000, lines: [{ qty: 1 }] });
+});

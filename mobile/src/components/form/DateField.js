@@ -1,16 +1,22 @@
 import { formatDay } from '@mlm/books/days';
 import { parseDay } from '@mlm/books/typedDay';
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
+import { useToday } from '../../hooks/useToday';
+import Notice from '../Notice';
 import CalendarSheet from './CalendarSheet';
 import TextField from './TextField';
 
-// A date can be typed, or picked from the calendar.
-export default function DateField({ name = 'date', label = 'Date', ...props }) {
-  const { getValues, setValue } = useFormContext();
+// A date can be typed, or picked from the calendar. A day still to come is usually a late entry
+// left in the wrong year, so it is pointed out unless it `mayBeAhead`.
+export default function DateField({ name = 'date', label = 'Date', mayBeAhead, ...props }) {
+  const { setValue } = useFormContext();
+  const today = useToday();
+  const text = useWatch({ name });
   const [picking, setPicking] = useState(false);
-  const typed = picking && parseDay(getValues(name));
+  const read = text === formatDay(today) ? today : parseDay(text);
+  const typed = typeof read === 'string' ? read : undefined;
 
   function pick(day) {
     setValue(name, formatDay(day), { shouldDirty: true });
@@ -31,11 +37,15 @@ export default function DateField({ name = 'date', label = 'Date', ...props }) {
         }}
         {...props}
       />
+      <Notice
+        tone="warn"
+        message={!mayBeAhead && typed > today && 'This day is still to come. Check the year.'}
+      />
       {picking && (
         <Portal>
           <CalendarSheet
             title={label}
-            day={typeof typed === 'string' ? typed : undefined}
+            day={typed}
             onPick={pick}
             onClose={() => setPicking(false)}
           />

@@ -4,6 +4,8 @@ import { RECORD_TYPES } from '@mlm/books/recordTypes';
 
 const UNPAID = { label: 'Unpaid', tone: 'warn' };
 
+export const unpaidBadge = (record) => (record.paid === false ? UNPAID : undefined);
+
 // How a dated record reads in a list, from its type's description.
 export function entryRow(books, { type, record, date }) {
   const { titleOf, detailOf, amountOf } = RECORD_TYPES[type];
@@ -12,6 +14,6 @@ export function entryRow(books, { type, record, date }) {
     subtitle: formatDay(date),
     detail: detailOf(books, record),
     figure: amountOf && formatAmount(amountOf(record), books.settings.currency),
-    badge: record.paid === false ? UNPAID : undefined,
+    badge: unpaidBadge(record),
   };
 }

@@ -13,7 +13,7 @@ export const CUSTOMER_FORM = {
   blank: () => ({}),
   // The contact buttons need something that they can hand on.
   schema: withRules(customerType.schema(), ({ phone, email }) => ({
-    phone: phone && !/\d/.test(diallable(phone)) && 'Enter a number that can be dialled',
+    phone: phone && !diallable(phone) && 'Enter one number that can be dialled',
     email: email && emailSchema.safeParse(email).error?.issues[0].message,
   })),
 };

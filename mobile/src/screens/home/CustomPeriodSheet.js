@@ -21,8 +21,8 @@ export default function CustomPeriodSheet({ period, onChoose, onClose }) {
   });
   return (
     <FormSheet editor={editor} title="Custom period" submitLabel="Show" onClose={onClose}>
-      <DateField name="from" label="From" />
-      <DateField name="to" label="To" />
+      <DateField mayBeAhead name="from" label="From" />
+      <DateField mayBeAhead name="to" label="To" />
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { formatMonth } from '@mlm/books/days';
+import { formatMonth, formatPeriod } from '@mlm/books/days';
 import { chartPeriod, monthsOf } from '@mlm/books/periods';
 import { netByMonth } from '@mlm/books/profit';
 import { useMemo, useState } from 'react';
@@ -15,19 +15,19 @@ export default function NetChart({ period }) {
   const books = useBooks();
   const format = useAmountFormat();
   const [listed, setListed] = useState(false);
-  const points = useMemo(() => {
-    const charted = chartPeriod(period);
+  const { points, days } = useMemo(() => {
+    const { from, to } = chartPeriod(period);
+    const months = monthsOf({ from, to }).slice(-MOST_MONTHS);
+    const charted = { from: from > months[0] ? from : months[0], to };
     const nets = netByMonth(books, charted);
-    return monthsOf(charted)
-      .slice(-MOST_MONTHS)
-      .map((month) => ({ month, net: nets.get(month.slice(0, 7)) ?? 0 }));
+    return {
+      days: charted,
+      points: months.map((month) => ({ month, net: nets.get(month.slice(0, 7)) ?? 0 })),
+    };
   }, [books, period]);
 
   return (
-    <Panel
-      title="Net by month"
-      subtitle={`${formatMonth(points[0].month)} – ${formatMonth(points.at(-1).month)}`}
-    >
+    <Panel title="Net by month" subtitle={formatPeriod(days)}>
       <NetLine points={points} format={format} />
       {listed &&
         points.map(({ month, net }) => (

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import ActionButton from '../../components/ActionButton';
 import Badge from '../../components/Badge';
 import Fact from '../../components/Fact';
+import { unpaidBadge } from '../../components/lists/entryRow';
 import HistoryList from '../../components/lists/HistoryList';
 import ListRow from '../../components/lists/ListRow';
 import Panel from '../../components/Panel';
@@ -50,6 +51,7 @@ function ProductPage({ record: product }) {
             joined
             title={movementTitle(books, move)}
             subtitle={formatDay(move.date)}
+            badge={unpaidBadge(move.record)}
             figure={formatNumber(move.qty, { signed: true })}
             note={`${formatNumber(move.balance)} left`}
             onPress={() => actions.open(move.type, move.record)}

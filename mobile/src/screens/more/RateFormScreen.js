@@ -1,11 +1,13 @@
 import { yearOf } from '@mlm/books/days';
-import { RATE_DECIMALS } from '@mlm/books/types/mileageRate';
+import { repeatedYearProblem } from '@mlm/books/rules';
+import { withRules } from '@mlm/books/schemaParts';
+import { mileageRateType, RATE_DECIMALS, rateInCentsProblem } from '@mlm/books/types/mileageRate';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Panel from '../../components/Panel';
 import { day, decimal, whole } from '../../hooks/formValues';
-import { useCurrency } from '../../hooks/useBooks';
+import { useBooks } from '../../hooks/useBooks';
 import { useFormScreen } from '../../hooks/useFormScreen';
 
 const rate = decimal(RATE_DECIMALS);
@@ -16,9 +18,16 @@ const FORM = {
 };
 
 export default function RateFormScreen() {
-  const hint = `In ${useCurrency()}, not cents, with up to three decimals`;
+  const books = useBooks();
+  const { currency } = books.settings;
+  const schema = withRules(mileageRateType.schema(), (draft) => ({
+    year: repeatedYearProblem(books, draft),
+    ratePerMile: rateInCentsProblem(draft.ratePerMile, currency),
+    changedRate: rateInCentsProblem(draft.changedRate, currency),
+  }));
+  const hint = `In ${currency}, not cents, with up to three decimals`;
   return (
-    <FormScreen editor={useFormScreen('mileageRates', FORM)}>
+    <FormScreen editor={useFormScreen('mileageRates', { ...FORM, schema })}>
       <Panel>
         <TextField name="year" label="Year" inputMode="numeric" />
         <TextField
@@ -30,7 +39,7 @@ export default function RateFormScreen() {
         />
       </Panel>
       <Panel title="If the rate changed during the year" subtitle="Otherwise leave these empty.">
-        <DateField name="changeDate" label="From this date" />
+        <DateField mayBeAhead name="changeDate" label="From this date" />
         <TextField name="changedRate" label="New rate" inputMode="decimal" placeholder="0.000" />
       </Panel>
     </FormScreen>

@@ -59,7 +59,7 @@ function Ways({ editor, balance }) {
           draft={draft}
           offer={cashAtCost(balance, draft.ways)}
           offerName="at cost"
-          followsOffer
+          followsOffer={!editor.saved}
         />
       </Panel>
     </>

@@ -56,6 +56,14 @@ test('restore reads the record of purchases when the cached status is gone', asy
   expect(await subscriber.getStatus()).toEqual(premium('own', noonOf(4, 15)));
 });
 
+test('a plan that outlives its record of purchase can still be renewed and shared', async () => {
+  await subscriber.purchase('yearly');
+  phone.storage.load({});
+  await subscriber.manageFamily([SELLER_B.email]);
+  await subscriber.purchase('monthly');
+  expect(await member.getStatus()).toEqual(premium('family', noonOf(4, 15, 2027)));
+});
+
 describe('a shared plan', () => {
   beforeEach(async () => {
     await subscriber.purchase('monthly');

@@ -1,0 +1,47 @@
+import {
+  expectShown,
+  field,
+  fill,
+  onAndroid,
+  openApp,
+  shown,
+  startExpense,
+  tap,
+  title,
+} from '../support/driver';
+import { make, storedBooks } from '../support/sellers';
+
+const STILL_TO_COME = 'This day is still to come. Check the year.';
+
+test('a late entry left in this year is pointed out', async () => {
+  await openApp();
+  await startExpense('15');
+  await fill({ Date: 'Dec 28, 2026' });
+  expectShown(STILL_TO_COME);
+  await fill({ Date: 'Dec 28, 2025' });
+  expect(shown()).not.toContain(STILL_TO_COME);
+});
+
+test('a mileage rate typed in cents is not saved', async () => {
+  await openApp();
+  await tap('Money', 'Mileage', 'Set a rate in Settings');
+  await fill({ 'Rate per mile': '72.5' });
+  await tap('Save rate');
+  expectShown('That is 72.5 USD a mile. If you mean cents, enter 0.725');
+  expect((await storedBooks()).mileageRates).toEqual([]);
+});
+
+test('archiving from a product’s form closes it, so that Save cannot undo that', async () => {
+  await openApp({ products: [make.red], sales: [make.sale({ lines: [make.sold(1, make.red)] })] });
+  await tap('Inventory', /^Red, /, 'Edit', 'Delete', 'Archive');
+  expect(title()).toBe('Product');
+  await tap('Delete');
+  expectShown('Red is part of your records, so it stays archived.');
+  expect((await storedBooks()).products[0].archived).toBe(true);
+});
+
+test('Android is not asked to select a number, which it would do again mid-typing', async () => {
+  await openApp();
+  await tap('Inventory', 'Adjust');
+  expect(field('Quantity').props.selectTextOnFocus).toBe(!onAndroid);
+});
