@@ -74,6 +74,13 @@ describe('Android', () => {
     expect([...new Set(asked)]).toEqual(['android.permission.INTERNET']);
   });
 
+  test('the launch screen is the system’s background, not Expo’s placeholder', () => {
+    const theme = android.styles.resources.style.find(({ $ }) => $.name.endsWith('SplashScreen'));
+    expect(theme.item).toEqual([
+      { $: { name: 'android:windowBackground' }, _: '?android:attr/colorBackground' },
+    ]);
+  });
+
   test('the back button reaches the app, which sheets and changed forms need', () => {
     expect(application['android:enableOnBackInvokedCallback']).toBe('false');
   });
