@@ -5,7 +5,9 @@ import { EXPO_CLI, EXPO_ENV, fromRoot, runStep } from './command.js';
 
 const FOLDERS = ['books/src', 'mobile/src', 'mobile/assets'];
 const FILES = ['App.js', 'index.js', 'app.json', 'babel.config.js', 'metro.config.js'];
-const STAMP = fromRoot('mobile/dist/.sources');
+
+export const WEB_ROOT = fromRoot('mobile/dist');
+const STAMP = join(WEB_ROOT, '.sources');
 
 function hashSources() {
   const paths = [
@@ -22,7 +24,7 @@ function hashSources() {
   return hash.digest('hex');
 }
 
-// Exports the web app to mobile/dist, unless that is already built from these sources.
+// Exports the web app to WEB_ROOT, unless that is already built from these sources.
 export function buildWeb() {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
