@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -19,9 +20,22 @@ enableScreens();
 const Tabs = createBottomTabNavigator();
 
 const BAR_HEIGHT = 58;
+const PRELOAD_AFTER_MS = 100;
+
+// Inventory is where she most often goes next, so it is drawn out of sight once Home is up.
+function HomeTab({ navigation }) {
+  useEffect(() => {
+    const timer = setTimeout(
+      () => navigation.isFocused() && navigation.preload('Inventory'),
+      PRELOAD_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation]);
+  return <ProfitScreen navigation={navigation} />;
+}
 
 const TABS = [
-  { name: 'Home', icon: 'chart-line', getScreen: () => ProfitScreen },
+  { name: 'Home', icon: 'chart-line', getScreen: () => HomeTab },
   { name: 'Inventory', icon: 'package-variant-closed', getScreen: () => StockScreen },
   { name: 'Money', icon: 'cash-multiple', getScreen: () => MoneyScreen },
   { name: 'Customers', icon: 'account-group', getScreen: () => CustomersScreen },

@@ -3,7 +3,7 @@ import { formatPeriod } from '@mlm/books/days';
 import { formatCount } from '@mlm/books/format';
 import { overdueLoans } from '@mlm/books/loans';
 import { NAMED_PERIODS } from '@mlm/books/periods';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import LinkRow from '../../components/LinkRow';
 import Pills from '../../components/Pills';
@@ -34,6 +34,8 @@ export default function ProfitScreen({ navigation }) {
     () => (name === 'custom' ? custom : NAMED_PERIODS[name].on(today)),
     [name, custom, today],
   );
+  // The totals are drawn first, and the chart follows.
+  const chartReady = useDeferredValue(true, false);
   const overdue = overdueLoans(books, today).length;
   const isEmpty = recordCount(books) === 0;
 
@@ -64,7 +66,7 @@ export default function ProfitScreen({ navigation }) {
         )}
         {premium ? (
           <>
-            <NetChart period={period} />
+            {chartReady && <NetChart period={period} />}
             <LinkRow
               icon="compare-horizontal"
               title="Compare periods"
