@@ -21,7 +21,7 @@ test('bad input gets a message under its field, and nothing is saved or lost', a
     'Unit price of Red': 'cannot be negative',
     'Shipping charged': '“12abc” is not a number',
   });
-  await expect(app.alert('Not saved yet')).toBeInViewport();
+  await expect(app.page.getByText(/^Not saved yet/)).toBeInViewport();
   await app.expectValues(typed);
 
   await app.fill({ Date: '2026-12-01', 'Quantity of Red': 2, 'Unit price of Red': 5 });

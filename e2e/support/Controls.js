@@ -14,7 +14,9 @@ export class Controls {
   fact = (name) => this.role('group', name);
   // Screens that are not in view stay in the page, hidden.
   text = (text) => this.root.getByText(text, { exact: true }).filter({ visible: true });
-  alert = (text) => this.root.getByRole('alert').filter({ hasText: text });
+  // A form's footer repeats the first of its messages.
+  alert = (text) =>
+    this.root.getByRole('alert').filter({ hasText: text, hasNotText: 'Not saved yet.' });
 
   dialog = (title) => new Controls(this.role('dialog', title));
   group = (title) => new Controls(this.role('group', title));

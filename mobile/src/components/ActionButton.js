@@ -1,9 +1,12 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { radius, space, textStyles, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
 const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
+
+// Paper's own spinner has no label.
+const spinner = ({ color }) => <ActivityIndicator aria-label="Working" color={color} />;
 
 // `spoken` replaces the label for screen readers, where the label alone would not say enough.
 export default function ActionButton({
@@ -12,6 +15,8 @@ export default function ActionButton({
   kind = 'outlined',
   destructive,
   narrow,
+  busy,
+  icon = busy ? spinner : undefined,
   onPress,
   style,
   ...props
@@ -23,12 +28,13 @@ export default function ActionButton({
       : { textColor: destructive ? palette.bad : palette.accent };
   return (
     <Button
+      icon={icon}
       mode={MODES[kind]}
       accessibilityLabel={spoken ?? label}
       onPress={() => onPress()}
       style={[styles.button, style]}
       contentStyle={styles.content}
-      labelStyle={narrow ? styles.narrowLabel : !props.icon && styles.label}
+      labelStyle={narrow ? styles.narrowLabel : !icon && styles.label}
       {...colors}
       {...props}
     >
@@ -38,7 +44,7 @@ export default function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.round, maxWidth: '100%' },
+  button: { justifyContent: 'center', borderRadius: radius.round, maxWidth: '100%' },
   content: { minHeight: TOUCH },
   narrowLabel: { ...textStyles.control, marginHorizontal: space.tiny },
   label: { marginHorizontal: space.gap },

@@ -8,6 +8,7 @@ import { COLUMN_WIDTH } from '../theme/sizes';
 import CrashBoundary from './CrashBoundary';
 import FeedbackHost from './FeedbackHost';
 import Glyph from './Glyph';
+import ModalHost from './ModalHost';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }) => <Glyph name={name} size={size} color={color} />,
@@ -26,8 +27,9 @@ export default function AppFrame({ children }) {
       <View role="main" style={[styles.column, { backgroundColor: theme.palette.background }]}>
         {fontsReady && (
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-            <CrashBoundary>{children}</CrashBoundary>
-            <FeedbackHost />
+            <ModalHost above={<FeedbackHost />}>
+              <CrashBoundary>{children}</CrashBoundary>
+            </ModalHost>
           </PaperProvider>
         )}
       </View>

@@ -4,10 +4,10 @@ import AppText from './AppText';
 import Glyph from './Glyph';
 import Hint from './Hint';
 
-export default function EmptyState({ icon, title, message }) {
+export default function EmptyState({ icon, title, message, compact }) {
   return (
-    <View style={styles.empty}>
-      {icon && <Glyph name={icon} size={iconSize.empty} tone="accent" />}
+    <View style={[styles.empty, compact && styles.compact]}>
+      {icon && !compact && <Glyph name={icon} size={iconSize.empty} tone="accent" />}
       <AppText variant="section" role="heading" aria-level={2} style={styles.centred}>
         {title}
       </AppText>
@@ -18,5 +18,6 @@ export default function EmptyState({ icon, title, message }) {
 
 const styles = StyleSheet.create({
   empty: { alignItems: 'center', gap: space.small, padding: space.large },
+  compact: { paddingTop: space.small },
   centred: { textAlign: 'center', maxWidth: '100%' },
 });

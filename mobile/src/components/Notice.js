@@ -9,7 +9,7 @@ const ICONS = { bad: 'alert-circle', warn: 'alert', good: 'check-circle', accent
 export default function Notice({ message, tone = 'bad' }) {
   if (!message) return null;
   return (
-    <View role="alert" accessible style={styles.notice}>
+    <View role="alert" aria-live="polite" accessible style={styles.notice}>
       <Glyph name={ICONS[tone]} tone={tone} size={iconSize.small} />
       <AppText variant="small" tone={tone} style={styles.message}>
         {message}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { usePalette } from '../theme/themes';
+import AboveKeyboard from './AboveKeyboard';
 import Band from './Band';
 import Footer from './Footer';
 
@@ -9,15 +9,10 @@ export default function Screen({ root, footer, children, ...band }) {
   const navigation = useNavigation();
   const palette = usePalette();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { backgroundColor: palette.background }]}
-    >
+    <AboveKeyboard hasFooter style={{ backgroundColor: palette.background }}>
       <Band onBack={root ? undefined : () => navigation.goBack()} {...band} />
       {children}
       <Footer>{footer}</Footer>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

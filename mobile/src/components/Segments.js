@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
-import AppText from './AppText';
-import Tappable from './Tappable';
+import Option from './Option';
 
 // As Pills, for a few short choices that fill one line.
 export default function Segments({ label, options, value, onChange }) {
@@ -13,26 +12,17 @@ export default function Segments({ label, options, value, onChange }) {
       {Object.entries(options).map(([option, text], index) => {
         const chosen = option === value;
         return (
-          <Tappable
+          <Option
             key={option}
-            role="radio"
-            aria-checked={chosen}
-            label={text}
-            onPress={() => onChange(option)}
+            text={text}
+            chosen={chosen}
+            onChoose={() => onChange(option)}
             style={[
               styles.segment,
               index > 0 && [styles.divided, edge],
               { backgroundColor: chosen ? palette.band : palette.field },
             ]}
-          >
-            <AppText
-              variant={chosen ? 'control' : 'caption'}
-              tone={chosen ? 'onBand' : 'text'}
-              style={styles.text}
-            >
-              {text}
-            </AppText>
-          </Tappable>
+          />
         );
       })}
     </View>
@@ -48,5 +38,4 @@ const styles = StyleSheet.create({
   },
   segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.tiny },
   divided: { borderLeftWidth: 1 },
-  text: { textAlign: 'center' },
 });

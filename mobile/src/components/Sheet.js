@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
+import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
 import Footer from './Footer';
 import IconAction from './IconAction';
@@ -10,16 +11,13 @@ import { useModal } from './useModal';
 
 // A panel that rises over the screen. Render it inside a Portal, together with any state that
 // its fields hold: a field fed from outside the Portal lags a render behind the typing.
-export default function Sheet({ title, onClose, tall, footer, children }) {
+export default function Sheet({ title, onClose, tall, raised, footer, children }) {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   const dialog = useModal(title, onClose, useIsFocused());
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.cover, { backgroundColor: palette.backdrop }]}
-    >
+    <AboveKeyboard hasFooter style={[styles.cover, { backgroundColor: palette.backdrop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -31,7 +29,10 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
         style={[
           styles.sheet,
           tall && styles.tall,
-          { backgroundColor: palette.background, borderColor: palette.border },
+          {
+            backgroundColor: raised ? palette.sheet : palette.background,
+            borderColor: palette.border,
+          },
         ]}
       >
         <View style={styles.heading}>
@@ -43,7 +44,7 @@ export default function Sheet({ title, onClose, tall, footer, children }) {
         {children}
         <Footer>{footer}</Footer>
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

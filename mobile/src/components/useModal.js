@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useFeedback } from '../context/FeedbackContext';
 import { onBackButton } from '../services/backButton';
+import { useCover } from './ModalHost';
 
 // The props that make a view a dialog. It takes the focus, so that typing and screen readers
 // leave the screen behind it, and while `active` the back button closes it.
@@ -9,6 +10,7 @@ export function useModal(title, onClose, active = true) {
   const ref = useRef(null);
   const { dismissToast } = useFeedback();
   const close = useEffectEvent(onClose);
+  useCover();
 
   useEffect(() => {
     dismissToast();

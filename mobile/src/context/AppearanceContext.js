@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { appearanceChoice } from '../storage/device';
 import { THEMES } from '../theme/themes';
 
@@ -16,6 +16,11 @@ export function AppearanceProvider({ children }) {
   useEffect(() => {
     appearanceChoice.read().then((stored) => setChoice(stored in APPEARANCES ? stored : 'system'));
   }, []);
+
+  // The keyboard and share sheet follow her choice too. A browser has no such setting.
+  useEffect(() => {
+    Appearance.setColorScheme?.(choice in THEMES ? choice : 'unspecified');
+  }, [choice]);
 
   const value = useMemo(
     () => ({

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { draftOf, previewOf, textsOf } from './formValues';
+import { useOneAtATime } from './useOneAtATime';
 
 // A form over `schema`. Its text is read through `fields`, then by `prepare`, then checked, and
 // `onSubmit` gets the clean result. Whatever `onSubmit` throws becomes `failure`, and what was
@@ -24,7 +25,7 @@ export function useTypedForm({
   });
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
-  const locked = useRef(false);
+  const alone = useOneAtATime();
   const tried = useRef(false);
 
   // Some rules span fields, so after a first try every change checks the whole form again.
@@ -41,8 +42,6 @@ export function useTypedForm({
   );
 
   async function submit() {
-    if (locked.current) return;
-    locked.current = true;
     tried.current = true;
     setFailure(null);
     setBusy(true);
@@ -51,7 +50,6 @@ export function useTypedForm({
     } catch (error) {
       setFailure(error.message);
     } finally {
-      locked.current = false;
       setBusy(false);
     }
   }
@@ -62,7 +60,7 @@ export function useTypedForm({
   }
 
   const preview = (texts) => prepare(previewOf(fields, texts, currency));
-  return { form, submit, reset, busy, failure, preview };
+  return { form, submit: () => alone(submit), reset, busy, failure, preview };
 }
 
 // The form's values as they stand, for live totals. Unreadable numbers count as zero.

@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import CrashBoundary from '../components/CrashBoundary';
+import ModalHost from '../components/ModalHost';
 import { navigationTheme } from '../theme/themes';
 
 export const Stack = createNativeStackNavigator();
@@ -14,7 +15,7 @@ const DOCUMENT_TITLE = { enabled: false };
 // behind when another screen opens above it.
 const screenLayout = ({ navigation, children }) => (
   <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-    <Portal.Host>{children}</Portal.Host>
+    <ModalHost>{children}</ModalHost>
   </CrashBoundary>
 );
 

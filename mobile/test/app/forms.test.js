@@ -63,7 +63,7 @@ describe('saving', () => {
     await openApp();
     await startExpense('12abc');
     await tap('Save expense');
-    expectShown('Not saved yet: see the messages above');
+    expectShown('“12abc” is not a number', 'Not saved yet. “12abc” is not a number');
     expect(await storedAmounts()).toEqual([]);
 
     await fill({ Amount: '12,34' });

@@ -1,25 +1,29 @@
 import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/days';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import Sheet from '../Sheet';
 
 registerTranslation('en', en);
 
 export default function CalendarSheet({ title, day, onPick, onClose }) {
+  // The calendar's list of years cannot scroll freely inside a ScrollView.
+  const Frame = useWindowDimensions().height < SHORTEST_WINDOW ? ScrollView : View;
   return (
-    <Sheet title={title} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.frame}>
-        <View style={styles.calendar}>
-          <Calendar
-            locale="en"
-            mode="single"
-            date={day && dateOfDay(day)}
-            startYear={FIRST_YEAR}
-            endYear={LAST_YEAR}
-            onChange={({ date }) => onPick(dayOf(date))}
-          />
+    <Sheet raised title={title} onClose={onClose}>
+      <Frame>
+        <View style={styles.frame}>
+          <View style={styles.calendar}>
+            <Calendar
+              locale="en"
+              mode="single"
+              date={day && dateOfDay(day)}
+              startYear={FIRST_YEAR}
+              endYear={LAST_YEAR}
+              onChange={({ date }) => onPick(dayOf(date))}
+            />
+          </View>
         </View>
-      </ScrollView>
+      </Frame>
     </Sheet>
   );
 }
@@ -27,6 +31,7 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
 // The library's buttons are 40 points, so the calendar is drawn larger. Its height holds six weeks.
 const SCALE = 1.125;
 const HEIGHT = 448;
+const SHORTEST_WINDOW = 620;
 // The outer days are wider than their columns on a narrow phone.
 const WIDTH_PERCENT = 97.5;
 

@@ -3,12 +3,12 @@ import { space } from '../../theme/sizes';
 import FieldError from './FieldError';
 import Stepper from './Stepper';
 
-// A Stepper beside what it counts, with its error underneath.
-export default function StepperRow({ children, ...stepper }) {
+// A Stepper beside what it counts, or below it if that is `long`, with its error underneath.
+export default function StepperRow({ long, children, ...stepper }) {
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <View style={styles.subject}>{children}</View>
+        <View style={[styles.subject, long && styles.long]}>{children}</View>
         <Stepper {...stepper} />
       </View>
       <FieldError name={stepper.name} />
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
     gap: space.small,
   },
   subject: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  long: { flexBasis: 220 },
 });

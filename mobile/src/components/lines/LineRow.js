@@ -9,6 +9,8 @@ import StepperRow from '../form/StepperRow';
 import IconAction from '../IconAction';
 import StockChange from './StockChange';
 
+const LONG_NAME = 40;
+
 function LineRow({ list, index, productName, effect, prices, pricesShown, onRemove }) {
   const palette = usePalette();
   const path = `${list}.${index}`;
@@ -18,6 +20,7 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
   return (
     <View style={[styles.line, { borderColor: palette.border }]}>
       <StepperRow
+        long={productName.length > LONG_NAME}
         name={`${path}.qty`}
         label={`quantity of ${productName}`}
         remove={!showPrices && remove}
@@ -56,7 +59,7 @@ const sameProps = (a, b) =>
 export default memo(LineRow, sameProps);
 
 const styles = StyleSheet.create({
-  line: { gap: space.tiny, borderTopWidth: 1, paddingTop: space.gap },
+  line: { gap: space.small, borderTopWidth: 1, paddingTop: space.gap },
   pricing: { flexDirection: 'row', gap: space.tiny },
   remove: { paddingTop: space.small + 2 },
   prices: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.small },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { GestureRoot } from '../../services/gestureRoot';
 import { radius, space } from '../../theme/sizes';
@@ -7,6 +7,8 @@ import EmptyState from '../EmptyState';
 import LongList from './LongList';
 
 const FAB_CLEARANCE = 88;
+// In a shorter window, an empty list's icon would push its words under the add button.
+const ROOMY_HEIGHT = 640;
 
 const NO_MATCH = {
   icon: 'magnify',
@@ -20,6 +22,7 @@ const keyOf = (item) => item.record?.id ?? item.id ?? item.code;
 // search) starts again from the top. `empty` describes the list with nothing in it.
 export default function CardList({ items, renderRow, view, searching, header, empty, add }) {
   const palette = usePalette();
+  const cramped = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(header);
   return (
     <GestureRoot style={styles.root}>
       <LongList
@@ -28,7 +31,7 @@ export default function CardList({ items, renderRow, view, searching, header, em
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.item}>{renderRow(item)}</View>}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<EmptyState {...(searching ? NO_MATCH : empty)} />}
+        ListEmptyComponent={<EmptyState compact={cramped} {...(searching ? NO_MATCH : empty)} />}
         contentContainerStyle={[styles.content, add && styles.aboveFab]}
       />
       {add && (

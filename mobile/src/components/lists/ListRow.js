@@ -6,7 +6,7 @@ import Badge from '../Badge';
 import Tappable from '../Tappable';
 
 // A title and up to two lines at the left; a badge, a figure and a note at the right. A `count`
-// stands on one line with its note. It is a card of its own, or with `joined` one line of a history card.
+// stands on one line with its note. It is a card, or with `joined` one line of a history card.
 export default function ListRow({
   title,
   subtitle,
@@ -79,13 +79,17 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.gap,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.gap,
     paddingHorizontal: space.page,
   },
   card: { minHeight: 64, paddingVertical: space.gap, borderRadius: radius.card, borderWidth: 1 },
   joined: { paddingVertical: space.small + 2, borderTopWidth: 1 },
-  texts: { flex: 1, gap: 2 },
-  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '62%' },
+  // A figure too wide to leave this much room goes on a line of its own.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
   right: { textAlign: 'right' },
 });

@@ -8,19 +8,15 @@ import Glyph from '../Glyph';
 import Tappable from '../Tappable';
 
 // `renderRow` is given a wrapper for its tap, since lifting a finger from a swipe is no tap, and
-// a tap on an open row closes it.
+// neither is the touch that closes an open row.
 export default function SwipeActions({ actions, renderRow }) {
   const palette = usePalette();
   const swipeable = useRef(null);
-  const position = useRef('closed');
-  const moveTo = (next) => () => {
-    position.current = next;
+  const closed = useRef(true);
+  const setClosed = (next) => () => {
+    closed.current = next;
   };
-
-  const unlessSwiped = (onPress) => () => {
-    if (position.current === 'closed') onPress();
-    else if (position.current === 'open') swipeable.current.close();
-  };
+  const unlessSwiped = (onPress) => () => closed.current && onPress();
 
   // Screen readers reach the same actions through the row itself.
   const renderActions = () => (
@@ -50,10 +46,8 @@ export default function SwipeActions({ actions, renderRow }) {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={moveTo('moving')}
-      onSwipeableCloseStartDrag={moveTo('moving')}
-      onSwipeableOpen={moveTo('open')}
-      onSwipeableClose={moveTo('closed')}
+      onSwipeableOpenStartDrag={setClosed(false)}
+      onSwipeableClose={setClosed(true)}
     >
       {renderRow(unlessSwiped)}
     </Swipeable>

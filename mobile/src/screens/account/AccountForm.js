@@ -1,7 +1,8 @@
 import { FormProvider } from 'react-hook-form';
-import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
+import AboveKeyboard from '../../components/AboveKeyboard';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Footer from '../../components/Footer';
@@ -17,7 +18,7 @@ export default function AccountForm({ editor, title, submitLabel, notice, links,
   const { top } = useSafeAreaInsets();
   const palette = usePalette();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <AboveKeyboard hasFooter>
       <View style={{ height: top, backgroundColor: palette.band }} />
       <Scroll contentStyle={styles.content}>
         <View style={styles.identity}>
@@ -34,7 +35,7 @@ export default function AccountForm({ editor, title, submitLabel, notice, links,
           <ActionButton
             kind="primary"
             label={submitLabel}
-            loading={editor.busy}
+            busy={editor.busy}
             onPress={editor.submit}
           />
         </Panel>
@@ -45,12 +46,11 @@ export default function AccountForm({ editor, title, submitLabel, notice, links,
         </View>
       </Scroll>
       <Footer />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
   identity: { alignItems: 'center', gap: space.tiny, paddingVertical: space.gap },
   mark: {

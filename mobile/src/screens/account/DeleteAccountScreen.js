@@ -37,7 +37,7 @@ export default function DeleteAccountScreen() {
             kind="primary"
             destructive
             label="Delete account and books"
-            loading={editor.busy}
+            busy={editor.busy}
             onPress={editor.submit}
           />
         </>

@@ -23,7 +23,7 @@ export default function OrdersPane({ filter, onFilter }) {
       rowOf={({ record }) => ({ badge: orderBadge(record) })}
       header={
         orders.length > 0 && (
-          <Pills label="Filter" options={filters} value={filter} onChange={onFilter} />
+          <Pills spread label="Filter" options={filters} value={filter} onChange={onFilter} />
         )
       }
       empty={

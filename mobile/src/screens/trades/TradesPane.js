@@ -51,7 +51,9 @@ export default function TradesPane({ filter, onFilter }) {
         view={`${filter} ${query}`}
         searching={searching}
         rowOf={({ record }) => tradeRow(books, record, today)}
-        header={<Pills label="Filter" options={filters} value={filter} onChange={onFilter} />}
+        header={
+          <Pills spread label="Filter" options={filters} value={filter} onChange={onFilter} />
+        }
         empty={{ icon: 'swap-horizontal', ...EMPTY[filter] }}
       />
     </>
