@@ -17,7 +17,9 @@ export function unknownProductProblem(books, type, record) {
   const products = byId(books.products);
   const isUnknown = (line) => !products.has(line.productId);
   const unknown = linesOf(record).find(isUnknown) ?? record.clears?.find(isUnknown);
-  return unknown && `It names a product that is not in the books (${unknown.productId})`;
+  return (
+    unknown && `It names a product that is not in the books (${unknown.productId.slice(0, 36)})`
+  );
 }
 
 export const repeatedYearProblem = (books, rate) =>

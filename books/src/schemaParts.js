@@ -9,8 +9,9 @@ const otherwise = (message) => ({
   error: ({ input }) => (input instanceof Unreadable ? input.message : message),
 });
 
-export const id = (message = 'This needs to be a UUID') => z.guid(message);
-export const productId = id('Choose a product');
+export const id = () => z.guid('This needs to be a UUID');
+// The rules look it up among the products, which says more than its shape would.
+export const productId = z.string('Choose a product').min(1, 'Choose a product');
 export const flag = z.boolean('This needs to be true or false');
 
 // A form reads its dates first, so only a file can hand over text that is not a day.

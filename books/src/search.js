@@ -1,12 +1,13 @@
 import { memoize, once } from './memo.js';
 
-// Case and accents do not count, so "creme" finds "Crème".
-export const foldText = (text) =>
+const withoutAccents = (text) =>
   text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+    .replace(/[‘’]/g, "'");
+
+// Case and accents do not count, so "creme" finds "Crème".
+export const foldText = (text) => (/[^ -~]/.test(text) ? withoutAccents(text) : text).toLowerCase();
 
 // Gives a function from a query to the items that hold each of its words.
 export function createSearch(items, textOf) {

@@ -20,7 +20,7 @@ enableScreens();
 const Tabs = createBottomTabNavigator();
 
 const BAR_HEIGHT = 58;
-const PRELOAD_AFTER_MS = 100;
+const PRELOAD_AFTER_MS = 30;
 
 // Inventory is where she most often goes next, so it is drawn out of sight once Home is up.
 function HomeTab({ navigation }) {

@@ -1,4 +1,6 @@
-import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
+// Paper's Babel plugin has no path for these, and would load every component at start-up.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { darkPalette, lightPalette } from './palette';
 import { fonts, radius } from './sizes';
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { get, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/sizes';
@@ -7,6 +6,7 @@ import AppText from '../AppText';
 import AmountField from '../form/AmountField';
 import StepperRow from '../form/StepperRow';
 import IconAction from '../IconAction';
+import { memoByValue } from '../memoByValue';
 import StockChange from './StockChange';
 
 const LONG_NAME = 40;
@@ -50,13 +50,7 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
   );
 }
 
-// Effects are worked out afresh at each keystroke. Comparing them by value spares the other lines.
-const sameProps = (a, b) =>
-  Object.keys(a).every((key) =>
-    key === 'effect' ? JSON.stringify(a.effect) === JSON.stringify(b.effect) : a[key] === b[key],
-  );
-
-export default memo(LineRow, sameProps);
+export default memoByValue(LineRow, 'effect');
 
 const styles = StyleSheet.create({
   line: { gap: space.small, borderTopWidth: 1, paddingTop: space.gap },

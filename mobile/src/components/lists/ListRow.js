@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { paint } from '../../theme/paint';
 import { radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -45,7 +46,8 @@ export default function ListRow({
       style={[
         styles.row,
         joined ? styles.joined : styles.card,
-        { backgroundColor: palette.card, borderColor: palette.border },
+        paint('backgroundColor', palette.card),
+        paint('borderColor', palette.border),
         style,
       ]}
     >

@@ -1,11 +1,12 @@
 import { recordActionsOf } from '../../hooks/useRecordActions';
+import { memoByValue } from '../memoByValue';
 import ListRow from './ListRow';
 import SwipeActions from './SwipeActions';
 import { useSettled } from './useSettled';
 
 // A record in a list: a tap opens it, and a swipe offers Edit and Delete. The swipe costs more
 // than the row, so it is added after the row has been drawn.
-export default function RecordRow({ type, record, actions, ...row }) {
+function RecordRow({ type, record, actions, ...row }) {
   const [settled, usageHandlers] = useSettled();
   const offered = recordActionsOf(actions, type, record);
 
@@ -24,3 +25,5 @@ export default function RecordRow({ type, record, actions, ...row }) {
   if (!settled || offered.length === 0) return renderRow((onPress) => onPress);
   return <SwipeActions actions={offered} renderRow={renderRow} />;
 }
+
+export default memoByValue(RecordRow, 'badge');
