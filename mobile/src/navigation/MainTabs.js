@@ -6,6 +6,7 @@ import { enableScreens } from 'react-native-screens';
 import AppText from '../components/AppText';
 import CrashBoundary from '../components/CrashBoundary';
 import Glyph from '../components/Glyph';
+import { useDrawn } from '../hooks/useDrawn';
 import CustomersScreen from '../screens/customers/CustomersScreen';
 import ProfitScreen from '../screens/home/ProfitScreen';
 import StockScreen from '../screens/inventory/StockScreen';
@@ -24,13 +25,10 @@ const PRELOAD_AFTER_MS = 30;
 
 // Inventory is where she most often goes next, so it is drawn out of sight once Home is up.
 function HomeTab({ navigation }) {
+  const drawn = useDrawn(PRELOAD_AFTER_MS);
   useEffect(() => {
-    const timer = setTimeout(
-      () => navigation.isFocused() && navigation.preload('Inventory'),
-      PRELOAD_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [navigation]);
+    if (drawn && navigation.isFocused()) navigation.preload('Inventory');
+  }, [drawn, navigation]);
   return <ProfitScreen navigation={navigation} />;
 }
 

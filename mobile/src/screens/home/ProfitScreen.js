@@ -3,7 +3,7 @@ import { formatPeriod } from '@mlm/books/days';
 import { formatCount } from '@mlm/books/format';
 import { overdueLoans } from '@mlm/books/loans';
 import { NAMED_PERIODS } from '@mlm/books/periods';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import LinkRow from '../../components/LinkRow';
 import Pills from '../../components/Pills';
@@ -11,6 +11,7 @@ import Scroll from '../../components/Scroll';
 import TabScreen from '../../components/TabScreen';
 import { usePremium } from '../../context/PremiumContext';
 import { useBooks } from '../../hooks/useBooks';
+import { useDrawn } from '../../hooks/useDrawn';
 import { useToday } from '../../hooks/useToday';
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
 import CustomPeriodSheet from './CustomPeriodSheet';
@@ -35,7 +36,7 @@ export default function ProfitScreen({ navigation }) {
     [name, custom, today],
   );
   // The totals are drawn first, and the chart follows.
-  const chartReady = useDeferredValue(true, false);
+  const chartReady = useDrawn();
   const overdue = overdueLoans(books, today).length;
   const isEmpty = recordCount(books) === 0;
 
