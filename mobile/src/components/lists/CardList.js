@@ -18,15 +18,15 @@ const NO_MATCH = {
 
 const keyOf = (item) => item.record?.id ?? item.id ?? item.code;
 
-// A list of cards, with an optional floating `add` button. A new `view` (a filter, a sort or a
-// search) starts again from the top. `empty` describes the list with nothing in it.
+// A LongList of cards, with an optional floating `add` button. `empty` describes the list with
+// nothing in it.
 export default function CardList({ items, renderRow, view, searching, header, empty, add }) {
   const palette = usePalette();
   const cramped = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(header);
   return (
     <GestureRoot style={styles.root}>
       <LongList
-        key={view}
+        view={view}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => <View style={styles.item}>{renderRow(item)}</View>}

@@ -20,7 +20,7 @@ export default function HistoryList({
     <LongList
       data={items}
       keyExtractor={keyOf}
-      initialNumToRender={12}
+      screenful={12}
       renderItem={({ item }) => renderRow(item)}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

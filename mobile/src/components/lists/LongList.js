@@ -1,10 +1,20 @@
+import { useDeferredValue, useLayoutEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-// A list that may grow without limit: only the rows near the screen exist.
-export default function LongList(props) {
+// A list that may grow without limit: only the rows near the screen exist. A new `view` (a filter,
+// a sort or a search) starts again from the top, and draws its first screenful before the rest.
+export default function LongList({ data, view, screenful = 8, ...props }) {
+  const list = useRef(null);
+  const isNewView = useDeferredValue(view) !== view;
+  useLayoutEffect(() => {
+    if (isNewView) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [isNewView]);
+
   return (
     <FlatList
-      initialNumToRender={8}
+      ref={list}
+      data={isNewView ? data.slice(0, screenful) : data}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

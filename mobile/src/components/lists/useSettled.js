@@ -1,4 +1,5 @@
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { startTransition, useCallback, useRef, useState } from 'react';
 
 const SETTLE_MS = 400;
 
@@ -8,13 +9,15 @@ export function useSettled() {
   const [settled, setSettled] = useState(false);
   const inUse = useRef({ press: false, focus: false });
 
-  useEffect(() => {
-    if (settled) return undefined;
-    const timer = setInterval(() => {
-      if (!inUse.current.press && !inUse.current.focus) startTransition(() => setSettled(true));
-    }, SETTLE_MS);
-    return () => clearInterval(timer);
-  }, [settled]);
+  useFocusEffect(
+    useCallback(() => {
+      if (settled) return undefined;
+      const timer = setInterval(() => {
+        if (!inUse.current.press && !inUse.current.focus) startTransition(() => setSettled(true));
+      }, SETTLE_MS);
+      return () => clearInterval(timer);
+    }, [settled]),
+  );
 
   const mark = (use, active) => () => {
     inUse.current[use] = active;
