@@ -9,6 +9,8 @@ import { useSession } from '../context/SessionContext';
 import { useStore } from '../context/StoreContext';
 import { pickFileText } from '../services/files';
 import { renewRecoveryCopy } from '../services/recoveryCopies';
+import { WriteFailure } from '../storage/errors';
+import { letScreenDraw } from './letScreenDraw';
 import { useStoreWrite } from './useBooks';
 import { foundBooksKey } from './useFoundBooks';
 import { useOneAtATime } from './useOneAtATime';
@@ -19,14 +21,12 @@ const RESTORE_PROMPT = { title: 'Restore these books?', confirmLabel: 'Restore' 
 const SWITCH_PROMPT = { title: 'Switch to these books?', confirmLabel: 'Switch' };
 const DISCARD_PROMPT = { title: 'Delete these books?', confirmLabel: 'Delete', destructive: true };
 const MAKE_ROOM_PROMPT = {
-  title: 'Storage is full',
+  title: 'Storage may be full',
   message:
     'Giving up Undo for your last restore may make room. It is lost even if this fails again.',
   confirmLabel: 'Make room',
   destructive: true,
 };
-
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 export function summarise(books) {
   const last = lastEntered(books);
@@ -96,7 +96,7 @@ This replaces: ${replaced}.`,
     try {
       await replaceWith(books);
     } catch (error) {
-      if (!error.full || !store.snapshot().replaced) throw error;
+      if (!(error instanceof WriteFailure) || !store.snapshot().replaced) throw error;
       if (!(await ask({ ...MAKE_ROOM_PROMPT, warning }))) return false;
       await write(() => store.forgetReplaced());
       await replaceWith(books);

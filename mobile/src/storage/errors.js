@@ -11,7 +11,6 @@ export class WriteFailure extends Error {
       { cause },
     );
     this.name = 'WriteFailure';
-    this.full = full;
   }
 }
 

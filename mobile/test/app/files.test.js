@@ -136,7 +136,7 @@ describe('backup and restore', () => {
     test('that runs out of room asks before it gives them up', async () => {
       phone.storage.fill(3000);
       await confirmRestore();
-      expect(title()).toBe('Storage is full');
+      expect(title()).toBe('Storage may be full');
       await tap('Cancel', 'Undo last restore', 'Switch');
       expect(await storedBooks()).toEqual(booksOf(records));
     });

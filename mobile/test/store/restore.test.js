@@ -98,7 +98,7 @@ describe('a browser with room for two sets of books but not three', () => {
 
   test('a restore that does not fit keeps the books in use and the undo', async () => {
     const { storage, store } = await holdingTwo();
-    await expect(restore(store, third)).rejects.toMatchObject({ full: true });
+    await expect(restore(store, third)).rejects.toMatchObject(named('WriteFailure', /full/));
     expect(await booksOnDisk(storage)).toEqual(second);
     expect((await store.undoRestore()).books).toEqual(first);
   });
