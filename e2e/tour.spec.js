@@ -6,10 +6,20 @@ import { record, workedYear } from './support/books.js';
 import * as enter from './support/enter.js';
 import { expect, test } from './support/test.js';
 
-const LOOKS = {
-  'light-390': { colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  'dark-320': { colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+const SIZES = {
+  320: { width: 320, height: 568 },
+  390: { width: 390, height: 844 },
 };
+
+// Each scheme and each width once, or with SCREENSHOTS every pair of them.
+const LOOKS = Object.fromEntries(
+  ['light-390', 'dark-320', ...(process.env.SCREENSHOTS ? ['light-320', 'dark-390'] : [])].map(
+    (look) => {
+      const [colorScheme, width] = look.split('-');
+      return [look, { colorScheme, viewport: SIZES[width] }];
+    },
+  ),
+);
 
 const longName = (start) => `${start} with a name that runs on and on, `.padEnd(80, 'long');
 const [PRODUCT, CUSTOMER, DISTRIBUTOR] = ['Pink', 'Customer A', 'Distributor A'].map(longName);
@@ -96,6 +106,7 @@ const TOURS = {
     await stop('New product', 'New product');
     await app.answer('New product', 'Close');
     await stop('Date', 'Close', 'Calendar for date');
+    await stop('Date', /^December 2026/);
   },
 
   async more(app, stop) {
@@ -127,6 +138,9 @@ const TOURS = {
     await app.restore(fullBooks());
     await stop('Last restore');
     await stop('Switch to these books?', 'Undo last restore');
+    await app.tap('Cancel');
+    await app.chooseBackup(workedYear());
+    await stop('Restore these books?');
     await app.tap('Cancel');
     await app.chooseBackup('');
     await stop('Your books were not changed');

@@ -1,0 +1,46 @@
+import { audit } from './support/audit.js';
+import { stocked } from './support/books.js';
+import { expect, test } from './support/test.js';
+
+test('a wide window holds the app and its sheets in a centred column', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  const column = { x: 360, width: 560 };
+  await expect.poll(() => page.getByRole('main').boundingBox()).toMatchObject(column);
+  await app.pick('Custom');
+  expect(await app.dialog('Custom period').root.boundingBox()).toMatchObject(column);
+  await audit(page, 'wide');
+});
+
+test('the Tab key cannot reach the screen behind a sheet', async ({ app, page }) => {
+  await app.pick('Custom');
+  for (let presses = 0; presses < 12; presses += 1) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[role=main] :focus:not([role=dialog] *)')).toHaveCount(0);
+  }
+});
+
+test('a search in a scrolled list starts from the top, and scrolls to its end', async ({
+  app,
+  page,
+}) => {
+  const names = Array.from({ length: 120 }, (_, index) => `${index % 2 ? 'Red' : 'Pink'} ${index}`);
+  await app.restore(stocked(Object.fromEntries(names.map((name) => [name, 5]))));
+  await app.go('Inventory');
+  const scrollTo = (name) =>
+    expect(async () => {
+      await page.mouse.move(200, 500);
+      await page.mouse.wheel(0, 1500);
+      await expect(app.button(name)).toBeInViewport({ timeout: 300 });
+    }).toPass();
+  await scrollTo(/^Red 119, /);
+  await app.search('pink');
+  await expect(app.button(/^Pink 0, /)).toBeInViewport();
+  await scrollTo(/^Pink 118, /);
+});
+
+test('a slow tap opens a row that has only just appeared', async ({ app }) => {
+  await app.restore(stocked({ Red: 5 }));
+  await app.go('Inventory');
+  await app.button(/^Red, /).click({ delay: 450 });
+  await app.expectFacts('On hand: 5');
+});
