@@ -5,13 +5,11 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
-import LineEditor from '../../components/lines/LineEditor';
-import RemovedProducts from '../../components/lines/RemovedProducts';
+import PricedLines from '../../components/lines/PricedLines';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../hooks/formValues';
 import { useAmountFormat } from '../../hooks/useBooks';
 import { useFormScreen } from '../../hooks/useFormScreen';
-import { useStockPreview } from '../../hooks/useStockPreview';
 
 const FORM = {
   fields: {
@@ -27,23 +25,10 @@ const FORM = {
 
 const PRICES = [{ name: 'unitCost', label: 'Unit cost', from: 'defaultCost' }];
 
-function LinesAndTotal({ editor, children }) {
-  const { record, effects } = useStockPreview(editor);
-  const format = useAmountFormat();
-  return (
-    <>
-      <LineEditor prices={PRICES} effects={effects} />
-      <RemovedProducts effects={effects} lines={record.lines} />
-      <Panel tinted>
-        {children}
-        <Fact strong label="Total" value={format(orderTotal(record))} />
-      </Panel>
-    </>
-  );
-}
-
 export default function OrderFormScreen() {
   const editor = useFormScreen('orders', FORM);
+  const format = useAmountFormat();
+  const renderTotals = (order) => <Fact strong label="Total" value={format(orderTotal(order))} />;
   return (
     <FormScreen editor={editor}>
       <Panel>
@@ -53,9 +38,9 @@ export default function OrderFormScreen() {
         )}
         <TextField name="reference" label="Reference" autoCorrect={false} />
       </Panel>
-      <LinesAndTotal editor={editor}>
+      <PricedLines editor={editor} prices={PRICES} renderTotals={renderTotals}>
         <AmountField name="shipping" label="Shipping" />
-      </LinesAndTotal>
+      </PricedLines>
       <Panel>
         <NoteField />
       </Panel>

@@ -7,13 +7,11 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import PickerField from '../../components/form/PickerField';
 import ToggleField from '../../components/form/ToggleField';
-import LineEditor from '../../components/lines/LineEditor';
-import RemovedProducts from '../../components/lines/RemovedProducts';
+import PricedLines from '../../components/lines/PricedLines';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../hooks/formValues';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useFormScreen } from '../../hooks/useFormScreen';
-import { useStockPreview } from '../../hooks/useStockPreview';
 import CustomerPicker from '../customers/CustomerPicker';
 
 const FORM = {
@@ -30,25 +28,16 @@ const FORM = {
 
 const PRICES = [{ name: 'unitPrice', label: 'Unit price', from: 'retailPrice' }];
 
-function LinesAndTotal({ editor, children }) {
-  const { record: sale, effects } = useStockPreview(editor);
-  const format = useAmountFormat();
-  return (
-    <>
-      <LineEditor prices={PRICES} effects={effects} />
-      <RemovedProducts effects={effects} lines={sale.lines} />
-      <Panel tinted>
-        {children}
-        <Fact strong label="Total" value={format(saleTotal(sale))} />
-        <Fact label="With tax" value={sale.taxCollected > 0 && format(saleTotalWithTax(sale))} />
-      </Panel>
-    </>
-  );
-}
-
 export default function SaleFormScreen() {
   const editor = useFormScreen('sales', FORM);
   const books = useBooks();
+  const format = useAmountFormat();
+  const renderTotals = (sale) => (
+    <>
+      <Fact strong label="Total" value={format(saleTotal(sale))} />
+      <Fact label="With tax" value={sale.taxCollected > 0 && format(saleTotalWithTax(sale))} />
+    </>
+  );
   return (
     <FormScreen editor={editor}>
       <Panel>
@@ -62,7 +51,7 @@ export default function SaleFormScreen() {
         />
         <DateField />
       </Panel>
-      <LinesAndTotal editor={editor}>
+      <PricedLines editor={editor} prices={PRICES} renderTotals={renderTotals}>
         <AmountField name="discount" label="Discount" />
         <AmountField name="shippingCharged" label="Shipping charged" />
         <AmountField
@@ -70,7 +59,7 @@ export default function SaleFormScreen() {
           label="Tax collected"
           hint="Kept on record, and not counted as income"
         />
-      </LinesAndTotal>
+      </PricedLines>
       <Panel>
         <ChoiceField name="paymentMethod" label="Payment method" options={PAYMENT_METHODS} />
         <ToggleField name="paid" label="Paid" hint="An unpaid sale still counts as income." />
