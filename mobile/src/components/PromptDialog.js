@@ -10,7 +10,8 @@ import { useModal } from './useModal';
 const Details = ({ lines }) =>
   lines?.length > 0 && <AppText variant="strong">{lines.join('\n')}</AppText>;
 
-// Shows a prompt of the form that FeedbackContext describes.
+// Shows a prompt of the form that FeedbackContext describes. Its warning comes first, so that a
+// long list cannot push it out of view.
 export default function PromptDialog({ prompt }) {
   const { title, message, details, warning, confirmLabel, cancelLabel, destructive, answer } =
     prompt;
@@ -21,10 +22,10 @@ export default function PromptDialog({ prompt }) {
           <AppText variant="section" role="heading" aria-level={2}>
             {title}
           </AppText>
-          {message ? <AppText variant="small">{message}</AppText> : null}
-          <Details lines={details} />
           <Notice message={warning?.title} />
           <Details lines={warning?.details} />
+          {message ? <AppText variant="small">{message}</AppText> : null}
+          <Details lines={details} />
         </Scroll>
         <View style={styles.buttons}>
           <ButtonRow

@@ -1,6 +1,3 @@
-import { recordCount } from '@mlm/books/books';
-import { describeContents, lastEntered } from '@mlm/books/contents';
-import { dayOf, formatDay } from '@mlm/books/days';
 import { checkFileSize, readBooksFile } from '@mlm/books/file';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -11,28 +8,12 @@ import { pickFileText } from '../services/files';
 import { renewRecoveryCopy } from '../services/recoveryCopies';
 import { WriteFailure } from '../storage/errors';
 import { letScreenDraw } from './letScreenDraw';
+import * as prompts from './restorePrompts';
 import { useStoreWrite } from './useBooks';
 import { foundBooksKey } from './useFoundBooks';
 import { useOneAtATime } from './useOneAtATime';
 
 const PROGRESS_STEPS = 20;
-
-const RESTORE_PROMPT = { title: 'Restore these books?', confirmLabel: 'Restore' };
-const SWITCH_PROMPT = { title: 'Switch to these books?', confirmLabel: 'Switch' };
-const DISCARD_PROMPT = { title: 'Delete these books?', confirmLabel: 'Delete', destructive: true };
-const MAKE_ROOM_PROMPT = {
-  title: 'Storage may be full',
-  message:
-    'Giving up Undo for your last restore may make room. It is lost even if this fails again.',
-  confirmLabel: 'Make room',
-  destructive: true,
-};
-
-export function summarise(books) {
-  const last = lastEntered(books);
-  const entered = last ? `, last entered ${formatDay(dayOf(new Date(last)))}` : '';
-  return `${describeContents(books)}, in ${books.settings.currency}${entered}`;
-}
 
 // Replacing the books: from a file, from books found on the device, or by undoing the last
 // restore. `progress` is { label, share } while one is under way.
@@ -55,28 +36,6 @@ export function useRestore() {
     }
   }
 
-  function confirm(incoming, prompt) {
-    const { books } = store.snapshot();
-    const replaced = books ? summarise(books) : 'the books that cannot be read';
-    return ask({
-      ...prompt,
-      message: `You get: ${summarise(incoming)}.
-
-This replaces: ${replaced}.`,
-    });
-  }
-
-  // Only one set of books is kept for Undo, so a restore is the end of the set before it.
-  async function undoWarning() {
-    if (!store.snapshot().replaced) return null;
-    const books = await store.replacedBooks().catch(() => null);
-    if (books && recordCount(books) === 0) return null;
-    return {
-      title: 'The books set aside by your last restore are deleted for good',
-      details: books ? [`They hold ${summarise(books)}.`] : [],
-    };
-  }
-
   function replaceWith(books) {
     let shown = 0;
     const onProgress = async (share) => {
@@ -91,13 +50,15 @@ This replaces: ${replaced}.`,
   }
 
   async function restore(books) {
-    const warning = await undoWarning();
-    if (!(await confirm(books, { ...RESTORE_PROMPT, warning }))) return false;
+    const { books: current, replaced } = store.snapshot();
+    const warning = replaced && prompts.undoWarning(await store.replacedBooks().catch(() => null));
+    if (!(await ask(prompts.restorePrompt(books, current, warning)))) return false;
     try {
       await replaceWith(books);
     } catch (error) {
-      if (!(error instanceof WriteFailure) || !store.snapshot().replaced) throw error;
-      if (!(await ask({ ...MAKE_ROOM_PROMPT, warning }))) return false;
+      // Beside books that cannot be read, those set aside may be the only whole ones.
+      if (!(error instanceof WriteFailure) || !replaced || !current) throw error;
+      if (!(await ask(prompts.makeRoomPrompt(warning)))) return false;
       await write(() => store.forgetReplaced());
       await replaceWith(books);
     }
@@ -132,12 +93,11 @@ This replaces: ${replaced}.`,
       }
     }),
     discardFound: orExplain(async (offer) => {
-      if (await ask({ ...DISCARD_PROMPT, message: `${offer.title}. This cannot be undone.` })) {
-        await removeFound(offer);
-      }
+      if (await ask(prompts.discardPrompt(offer))) await removeFound(offer);
     }),
     undo: orExplain(async () => {
-      if (!(await confirm(await store.replacedBooks(), SWITCH_PROMPT))) return;
+      const earlier = await store.replacedBooks();
+      if (!(await ask(prompts.switchPrompt(earlier, store.snapshot().books)))) return;
       await write(() => store.undoRestore());
       notify('Books switched');
     }),

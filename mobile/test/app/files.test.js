@@ -129,7 +129,7 @@ describe('backup and restore', () => {
     });
 
     test('names the books that Undo would have brought back', () => {
-      expectShown('The books set aside by your last restore are deleted for good');
+      expectShown('The books set aside by your last restore will be deleted for good');
       expect(shown()).toContainEqual(expect.stringMatching(/^They hold 1 expense/));
     });
 

@@ -1,5 +1,6 @@
 import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/days';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import Sheet from '../Sheet';
 
@@ -8,19 +9,24 @@ registerTranslation('en', en);
 export default function CalendarSheet({ title, day, onPick, onClose }) {
   // The calendar's list of years cannot scroll freely inside a ScrollView.
   const Frame = useWindowDimensions().height < SHORTEST_WINDOW ? ScrollView : View;
+  const theme = useTheme();
+  // The library fades the month's name, which leaves our muted colour too faint.
+  const colors = { ...theme.colors, onSurfaceVariant: theme.palette.text };
   return (
     <Sheet raised title={title} onClose={onClose}>
       <Frame>
         <View style={styles.frame}>
           <View style={styles.calendar}>
-            <Calendar
-              locale="en"
-              mode="single"
-              date={day && dateOfDay(day)}
-              startYear={FIRST_YEAR}
-              endYear={LAST_YEAR}
-              onChange={({ date }) => onPick(dayOf(date))}
-            />
+            <ThemeProvider theme={{ ...theme, colors }}>
+              <Calendar
+                locale="en"
+                mode="single"
+                date={day && dateOfDay(day)}
+                startYear={FIRST_YEAR}
+                endYear={LAST_YEAR}
+                onChange={({ date }) => onPick(dayOf(date))}
+              />
+            </ThemeProvider>
           </View>
         </View>
       </Frame>

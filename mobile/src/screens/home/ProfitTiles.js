@@ -46,13 +46,13 @@ export default function ProfitTiles({ period, onOpen }) {
             {FIGURES.net.label}
           </AppText>
           <AppText
-            variant={netIsShort ? 'headline' : 'section'}
+            variant={netIsShort ? 'headline' : 'figure'}
             tone={totals.net < 0 ? 'bad' : 'text'}
           >
             {textOf('net')}
           </AppText>
         </View>
-        <Glyph name="chevron-right" />
+        {netIsShort && <Glyph name="chevron-right" />}
       </Tappable>
       {tiles.map(({ figure, icon, fill }) => (
         <Tappable

@@ -8,7 +8,8 @@ import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import { useStore } from '../../context/StoreContext';
-import { summarise, useRestore } from '../../hooks/useRestore';
+import { summarise } from '../../hooks/restorePrompts';
+import { useRestore } from '../../hooks/useRestore';
 import { radius, space } from '../../theme/sizes';
 
 // Every way to replace the books: those `found` on the device, a backup file, and undo.
