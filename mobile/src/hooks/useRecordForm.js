@@ -13,10 +13,11 @@ const same = (value) => value;
 
 // The form for one record: the saved one with `id`, or a new one from `blank` and `preset`.
 // A form whose shape differs from the record's gives `schema`, `toDraft` and `toRecord`.
+// `promptOf` may give a question to ask before a draft is saved.
 export function useRecordForm(
   type,
   { id, preset, onSaved },
-  { blank, toDraft = same, toRecord = same, schema, ...typed },
+  { blank, toDraft = same, toRecord = same, schema, promptOf, ...typed },
 ) {
   const books = useBooks();
   const today = useToday();
@@ -47,7 +48,8 @@ export function useRecordForm(
     currency: books.settings.currency,
     onSubmit: async (draft) => {
       const record = toRecord(draft);
-      if (!(await commit(() => saving(type, record))) || !isOpen.current) return;
+      const stored = await commit(() => saving(type, record), promptOf?.(draft));
+      if (!stored || !isOpen.current) return;
       notify(`${label} saved`);
       onSaved(record);
     },

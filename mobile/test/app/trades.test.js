@@ -80,11 +80,13 @@ test('a receipt goes to the share sheet as text', async () => {
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('4 Pink') });
 });
 
-test('editing a settlement never changes its cash by itself', async () => {
+test('editing a settlement changes its cash only as she says', async () => {
   const paid = make.settlement(loan, { clears: [make.units(2, pink)], cash: 2000 });
   await openApp({ ...stock, trades: [loan, paid] });
   await tap('Inventory', 'Trades', /^Settled with/, 'Edit');
   await fill({ 'Paid for: Pink': '1', 'Returned: Pink': '1' });
   await tap('Save settlement');
+  expectShown('Keep the cash at $20.00?', 'The units paid for now come to $10.00 at cost.');
+  await tap('Keep it');
   expect((await storedBooks()).trades[1]).toMatchObject({ cash: 2000, lines: [{ qty: 1 }] });
 });

@@ -1,8 +1,10 @@
+import { formatAmount } from '@mlm/books/format';
 import { earlySettlementProblem, overClearing } from '@mlm/books/loanRules';
 import { returnDirection } from '@mlm/books/loans';
 import { productName } from '@mlm/books/names';
 import * as parts from '@mlm/books/schemaParts';
 import {
+  cashAtCost,
   settledQuantity,
   settlementParts,
   splitSettlement,
@@ -47,6 +49,21 @@ function problemsOf(books, balance, draft) {
   };
 }
 
+// An edit never changes the cash by itself, since it may be an amount of her own. Nor may the old
+// amount stay unnoticed when the units paid for have changed.
+function keptCashPrompt(books, balance, saved, draft) {
+  const offer = cashAtCost(balance, draft.ways);
+  const unitsChanged = offer !== cashAtCost(balance, waysOf(balance, saved));
+  if (!unitsChanged || cashOf(draft) !== saved.cash || offer === saved.cash) return null;
+  const format = (cash) => formatAmount(Math.abs(cash), books.settings.currency);
+  return {
+    title: `Keep the cash at ${format(saved.cash)}?`,
+    message: `The units paid for now come to ${format(offer)} at cost.`,
+    confirmLabel: 'Keep it',
+    cancelLabel: 'Go back',
+  };
+}
+
 // The form for a settlement of `balance`: the loan as it stands apart from `saved`, if any.
 export const settlementForm = (books, balance, saved) => ({
   fields: { date: day, note: text, amount, ways: [eachWay(optionalWhole)], instead: TRADE_LINES },
@@ -84,6 +101,7 @@ export const settlementForm = (books, balance, saved) => ({
     },
     (draft) => problemsOf(books, balance, draft),
   ),
+  promptOf: (draft) => saved && keptCashPrompt(books, balance, saved, draft),
   toRecord: (draft) => {
     const { id, createdAt, date, note, ways, instead } = draft;
     return {
