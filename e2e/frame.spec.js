@@ -44,3 +44,23 @@ test('a slow tap opens a row that has only just appeared', async ({ app }) => {
   await app.button(/^Red, /).click({ delay: 450 });
   await app.expectFacts('On hand: 5');
 });
+
+test('a sale can be filled in from the keyboard', async ({ app, page }) => {
+  await app.tap('Add sale');
+  await app.role('checkbox', 'Paid').press('Space');
+  await expect(app.role('checkbox', 'Paid')).not.toBeChecked();
+  await app.role('radio', 'Card').press('Space');
+  await expect(app.role('radio', 'Card')).toBeChecked();
+
+  await app.button('Add product').press('Enter');
+  await page.getByRole('searchbox').press('Escape');
+  await expect(app.button('Add product')).toBeFocused();
+});
+
+test('swiping a second row closes the first', async ({ app }) => {
+  await app.restore(stocked({ Pink: 5, Red: 5 }));
+  await app.go('Inventory');
+  await app.swipe(/^Pink, /);
+  await app.swipe(/^Red, /);
+  await expect.poll(async () => (await app.button(/^Pink, /).boundingBox()).x).toBeGreaterThan(0);
+});

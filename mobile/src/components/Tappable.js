@@ -2,11 +2,24 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
+// A browser presses a button with Space by itself, but not a radio or a checkbox.
+const pressOnSpace = (onPress) => (event) => {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  onPress();
+};
+
 // Any surface that can be tapped: large enough for a thumb, and shaded while pressed.
 export default function Tappable({ label, style, children, ...props }) {
   const palette = usePalette();
   return (
-    <Pressable role="button" aria-label={label} style={[styles.target, style]} {...props}>
+    <Pressable
+      onKeyDown={props.role && pressOnSpace(props.onPress)}
+      role="button"
+      aria-label={label}
+      style={[styles.target, style]}
+      {...props}
+    >
       {({ pressed }) => (
         <>
           {children}

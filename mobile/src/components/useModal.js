@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useFeedback } from '../context/FeedbackContext';
 import { onBackButton } from '../services/backButton';
+import { rememberFocus } from '../services/focus';
 import { useCover } from './ModalHost';
 
 // The props that make a view a dialog. It takes the focus, so that typing and screen readers
@@ -13,9 +14,11 @@ export function useModal(title, onClose, active = true) {
   useCover();
 
   useEffect(() => {
+    const restoreFocus = rememberFocus();
     dismissToast();
     Keyboard.dismiss();
     ref.current?.focus();
+    return restoreFocus;
   }, [dismissToast]);
   useEffect(() => (active ? onBackButton(() => close()) : undefined), [active]);
 

@@ -37,7 +37,7 @@ export const switchPrompt = (incoming, current) => ({
 export const makeRoomPrompt = (warning) => ({
   title: 'Storage may be full',
   message:
-    'Giving up Undo for your last restore may make room. It is lost even if this fails again.',
+    'Your current books are unchanged. Deleting the set-aside ones now may make room. They stay deleted even if the restore still does not fit.',
   warning,
   confirmLabel: 'Make room',
   destructive: true,

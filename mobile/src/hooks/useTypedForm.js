@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { useFeedback } from '../context/FeedbackContext';
 import { draftOf, previewOf, textsOf } from './formValues';
 import { useOneAtATime } from './useOneAtATime';
 
@@ -25,6 +26,7 @@ export function useTypedForm({
   });
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
+  const { dismissToast } = useFeedback();
   const alone = useOneAtATime();
   const tried = useRef(false);
 
@@ -43,6 +45,8 @@ export function useTypedForm({
 
   async function submit() {
     tried.current = true;
+    // An earlier “saved” would cover this form's own message.
+    dismissToast();
     setFailure(null);
     setBusy(true);
     try {

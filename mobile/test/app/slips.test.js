@@ -11,15 +11,15 @@ import {
 } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
 
-const STILL_TO_COME = 'This day is still to come. Check the year.';
-
-test('a late entry left in this year is pointed out', async () => {
+test('an entry with an unlikely year is pointed out', async () => {
   await openApp();
   await startExpense('15');
   await fill({ Date: 'Dec 28, 2026' });
-  expectShown(STILL_TO_COME);
+  expectShown('This day is still to come. Check the year.');
+  await fill({ Date: 'Jan 5, 2016' });
+  expectShown('This is 10 years ago. Check the year.');
   await fill({ Date: 'Dec 28, 2025' });
-  expect(shown()).not.toContain(STILL_TO_COME);
+  expect(shown().join()).not.toContain('Check the year');
 });
 
 test('a mileage rate typed in cents is not saved', async () => {

@@ -1,4 +1,4 @@
-import { formatDay } from '@mlm/books/days';
+import { formatDay, yearOf } from '@mlm/books/days';
 import { parseDay } from '@mlm/books/typedDay';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
@@ -8,9 +8,18 @@ import Notice from '../Notice';
 import CalendarSheet from './CalendarSheet';
 import TextField from './TextField';
 
-// A date can be typed, or picked from the calendar. A day still to come is usually a late entry
-// left in the wrong year, so it is pointed out unless it `mayBeAhead`.
-export default function DateField({ name = 'date', label = 'Date', mayBeAhead, ...props }) {
+// Late entries reach back this far. Anything older is more likely a slip.
+const YEARS_BACK = 2;
+
+function doubtAbout(day, today) {
+  if (day > today) return 'This day is still to come. Check the year.';
+  const years = yearOf(today) - yearOf(day);
+  return years > YEARS_BACK && `This is ${years} years ago. Check the year.`;
+}
+
+// A date can be typed, or picked from the calendar. An unlikely year is pointed out, unless the
+// field takes `anyYear`.
+export default function DateField({ name = 'date', label = 'Date', anyYear, ...props }) {
   const { setValue } = useFormContext();
   const today = useToday();
   const text = useWatch({ name });
@@ -28,7 +37,7 @@ export default function DateField({ name = 'date', label = 'Date', mayBeAhead, .
       <TextField
         name={name}
         label={label}
-        placeholder="Month day, year"
+        placeholder="Like Mar 5, 2026"
         autoCorrect={false}
         action={{
           icon: 'calendar',
@@ -37,10 +46,7 @@ export default function DateField({ name = 'date', label = 'Date', mayBeAhead, .
         }}
         {...props}
       />
-      <Notice
-        tone="warn"
-        message={!mayBeAhead && typed > today && 'This day is still to come. Check the year.'}
-      />
+      <Notice tone="warn" message={!anyYear && typed && doubtAbout(typed, today)} />
       {picking && (
         <Portal>
           <CalendarSheet

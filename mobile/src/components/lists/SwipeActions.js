@@ -7,15 +7,22 @@ import AppText from '../AppText';
 import Glyph from '../Glyph';
 import Tappable from '../Tappable';
 
+// Only one row is open at a time, so that there is no doubt which one Delete is for.
+let lastOpened = null;
+
 // `renderRow` is given a wrapper for its tap, since lifting a finger from a swipe is no tap, and
 // neither is the touch that closes an open row.
 export default function SwipeActions({ actions, renderRow }) {
   const palette = usePalette();
   const swipeable = useRef(null);
   const closed = useRef(true);
-  const setClosed = (next) => () => {
-    closed.current = next;
-  };
+
+  function startOpening() {
+    if (lastOpened !== swipeable) lastOpened?.current?.close();
+    lastOpened = swipeable;
+    closed.current = false;
+  }
+
   const unlessSwiped = (onPress) => () => closed.current && onPress();
 
   // Screen readers reach the same actions through the row itself.
@@ -46,8 +53,10 @@ export default function SwipeActions({ actions, renderRow }) {
       ref={swipeable}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={setClosed(false)}
-      onSwipeableClose={setClosed(true)}
+      onSwipeableOpenStartDrag={startOpening}
+      onSwipeableClose={() => {
+        closed.current = true;
+      }}
     >
       {renderRow(unlessSwiped)}
     </Swipeable>

@@ -25,7 +25,7 @@ export default function CustomerFields() {
       <TextField name="phone" label="Phone" inputMode="tel" />
       <EmailField />
       <NoteField name="address" label="Address" />
-      <DateField name="birthday" label="Birthday" />
+      <DateField anyYear name="birthday" label="Birthday" />
       <NoteField name="notes" label="Notes" />
     </>
   );

@@ -21,8 +21,8 @@ export default function CustomPeriodSheet({ period, onChoose, onClose }) {
   });
   return (
     <FormSheet editor={editor} title="Custom period" submitLabel="Show" onClose={onClose}>
-      <DateField mayBeAhead name="from" label="From" />
-      <DateField mayBeAhead name="to" label="To" />
+      <DateField anyYear name="from" label="From" />
+      <DateField anyYear name="to" label="To" />
     </FormSheet>
   );
 }

@@ -39,7 +39,7 @@ export default function RateFormScreen() {
         />
       </Panel>
       <Panel title="If the rate changed during the year" subtitle="Otherwise leave these empty.">
-        <DateField mayBeAhead name="changeDate" label="From this date" />
+        <DateField anyYear name="changeDate" label="From this date" />
         <TextField name="changedRate" label="New rate" inputMode="decimal" placeholder="0.000" />
       </Panel>
     </FormScreen>

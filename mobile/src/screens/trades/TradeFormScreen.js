@@ -45,7 +45,7 @@ export default function TradeFormScreen() {
         <DateField />
         {kind !== 'swap' && (
           <DateField
-            mayBeAhead
+            anyYear
             name="dueDate"
             label="Due date"
             hint="Optional. After it, Home shows the loan as overdue."
