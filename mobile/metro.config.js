@@ -2,8 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, not when it is imported. That keeps forms, schemas, the
-// date picker and swipe code off the start-up path.
+// A library's named imports run when first used. babel.config.js does the same for our own code.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
