@@ -1,6 +1,6 @@
 import { formatDay, yearOf } from '@mlm/books/days';
 import { parseDay } from '@mlm/books/typedDay';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { useToday } from '../../hooks/useToday';
@@ -24,7 +24,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, ...p
   const today = useToday();
   const text = useWatch({ name });
   const [picking, setPicking] = useState(false);
-  const read = text === formatDay(today) ? today : parseDay(text);
+  const read = useMemo(() => (text === formatDay(today) ? today : parseDay(text)), [text, today]);
   const typed = typeof read === 'string' ? read : undefined;
 
   function pick(day) {
