@@ -27,10 +27,10 @@ export function formatOf(currency) {
   return formats.get(currency);
 }
 
-export function parseAmount(typed, code) {
+export function parseAmount(typed, code, decimals = decimalsOf(code)) {
   const sign = currencySignIn(typed);
   const ownSign = sign && currencySignIn(formatOf(code).format(0));
   return ownSign && ownSign !== sign
     ? new Unreadable(`Your books are in ${code}, not ${sign}. Enter the amount in ${code}`)
-    : parseDecimal(typed, decimalsOf(code), code);
+    : parseDecimal(typed, decimals, code);
 }

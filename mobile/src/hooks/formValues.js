@@ -23,7 +23,7 @@ export const optionalAmount = {
 
 export const decimal = (decimals) => ({
   toText: shown((value) => shortDecimalText(value, decimals)),
-  fromText: (typed, currency) => parseDecimal(typed, decimals, currency),
+  fromText: (typed, currency) => parseAmount(typed, currency, decimals),
 });
 
 export const whole = { ...decimal(0), fromText: (typed) => parseDecimal(typed, 0), standIn: 0 };

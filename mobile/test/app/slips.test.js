@@ -31,6 +31,15 @@ test('a mileage rate typed in cents is not saved', async () => {
   expect((await storedBooks()).mileageRates).toEqual([]);
 });
 
+test('a mileage rate in another currency is not saved', async () => {
+  await openApp();
+  await tap('Money', 'Mileage', 'Set a rate in Settings');
+  await fill({ 'Rate per mile': '€0.30' });
+  await tap('Save rate');
+  expectShown('Your books are in USD, not €. Enter the amount in USD');
+  expect((await storedBooks()).mileageRates).toEqual([]);
+});
+
 test('archiving from a product’s form closes it, so that Save cannot undo that', async () => {
   await openApp({ products: [make.red], sales: [make.sale({ lines: [make.sold(1, make.red)] })] });
   await tap('Inventory', /^Red, /, 'Edit', 'Delete', 'Archive');
