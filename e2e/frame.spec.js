@@ -11,12 +11,27 @@ test('a wide window holds the app and its sheets in a centred column', async ({ 
   await audit(page, 'wide');
 });
 
-test('the Tab key cannot reach the screen behind a sheet', async ({ app, page }) => {
-  await app.pick('Custom');
+async function expectNoTabBehindDialog(page) {
   for (let presses = 0; presses < 12; presses += 1) {
     await page.keyboard.press('Tab');
     await expect(page.locator('[role=main] :focus:not([role=dialog] *)')).toHaveCount(0);
   }
+}
+
+test('the Tab key cannot reach the screen behind a sheet', async ({ app, page }) => {
+  await app.pick('Custom');
+  await expectNoTabBehindDialog(page);
+});
+
+test('a restore in progress cannot be dismissed or reached past', async ({ app, page }) => {
+  await app.openBackup();
+  const resume = await app.chooseBackupSlowly(stocked({ Red: 5 }));
+  await expectNoTabBehindDialog(page);
+  await page.keyboard.press('Escape');
+  await expect(app.dialog('Checking the file').root).toBeVisible();
+  await resume();
+  await app.answer('Restore these books?', 'Restore');
+  await app.expectStock({ Red: 5 });
 });
 
 test('a search in a scrolled list starts from the top, and scrolls to its end', async ({

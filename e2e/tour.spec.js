@@ -139,7 +139,9 @@ const TOURS = {
     await stop('Last restore');
     await stop('Switch to these books?', 'Undo last restore');
     await app.tap('Cancel');
-    await app.chooseBackup(workedYear());
+    const resume = await app.chooseBackupSlowly(workedYear());
+    await stop('Checking the file…');
+    await resume();
     await stop('Restore these books?');
     await app.tap('Cancel');
     await app.chooseBackup('');

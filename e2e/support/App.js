@@ -111,6 +111,19 @@ export class App extends Controls {
     await (await choosing).setFiles(file);
   }
 
+  // Chooses a backup, and holds the app at its progress dialog until the result is called.
+  async chooseBackupSlowly(contents) {
+    const timers = await this.page.evaluateHandle(() => {
+      const [start, held] = [setTimeout, []];
+      window.setTimeout = (run, delay) => (delay === 0 ? held.push(run) : start(run, delay));
+      return { stopHolding: () => (window.setTimeout = start), held };
+    });
+    await this.chooseBackup(contents);
+    await expect(this.text('Checking the file…')).toBeVisible();
+    await timers.evaluate(({ stopHolding }) => void stopHolding());
+    return () => timers.evaluate(({ held }) => held.forEach((run) => run()));
+  }
+
   async restore(contents) {
     await this.openBackup();
     await this.chooseBackup(contents);

@@ -1,16 +1,14 @@
 import { dayOf, formatDay } from '@mlm/books/days';
 import { usePreventRemove } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-import { Dialog, Portal, ProgressBar } from 'react-native-paper';
+import { Portal } from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
 import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
+import ProgressDialog from '../../components/ProgressDialog';
 import { useStore } from '../../context/StoreContext';
 import { summarise } from '../../hooks/restorePrompts';
 import { useRestore } from '../../hooks/useRestore';
-import { radius, space } from '../../theme/sizes';
 
 // Every way to replace the books: those `found` on the device, a backup file, and undo.
 export default function RestorePanels({ found = [], canDiscard }) {
@@ -62,21 +60,9 @@ export default function RestorePanels({ found = [], canDiscard }) {
       )}
       {progress && (
         <Portal>
-          <Dialog visible dismissable={false} style={styles.dialog}>
-            <View style={styles.progress}>
-              <AppText variant="section">{`${progress.label}…`}</AppText>
-              <View>
-                <ProgressBar aria-label={progress.label} progress={progress.share} />
-              </View>
-            </View>
-          </Dialog>
+          <ProgressDialog {...progress} />
         </Portal>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.sheet },
-  progress: { marginTop: 0, padding: space.large, gap: space.page },
-});
