@@ -22,21 +22,15 @@ test('an entry with an unlikely year is pointed out', async () => {
   expect(shown().join()).not.toContain('Check the year');
 });
 
-test('a mileage rate typed in cents is not saved', async () => {
+test.each([
+  ['typed in cents', '72.5', 'That is 72.5 USD a mile. If you mean cents, enter 0.725'],
+  ['in another currency', '€0.30', 'Your books are in USD, not €. Enter the amount in USD'],
+])('a mileage rate %s is not saved', async (slip, typed, message) => {
   await openApp();
   await tap('Money', 'Mileage', 'Set a rate in Settings');
-  await fill({ 'Rate per mile': '72.5' });
+  await fill({ 'Rate per mile': typed });
   await tap('Save rate');
-  expectShown('That is 72.5 USD a mile. If you mean cents, enter 0.725');
-  expect((await storedBooks()).mileageRates).toEqual([]);
-});
-
-test('a mileage rate in another currency is not saved', async () => {
-  await openApp();
-  await tap('Money', 'Mileage', 'Set a rate in Settings');
-  await fill({ 'Rate per mile': '€0.30' });
-  await tap('Save rate');
-  expectShown('Your books are in USD, not €. Enter the amount in USD');
+  expectShown(message);
   expect((await storedBooks()).mileageRates).toEqual([]);
 });
 
