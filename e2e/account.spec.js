@@ -153,7 +153,10 @@ test('signing up again offers the books that the earlier account left', async ({
   await app.signOut();
   await app.deleteAccountElsewhere();
   await app.submitSignUp(app.email);
-  await expect(app.heading('Books from your earlier account')).toBeVisible();
+  await expect(app.heading('Books from an earlier account')).toBeVisible();
+  await expect(app.button('Use these books')).toBeHidden();
+  await app.tap('Send code');
+  await app.enterMailedCode();
   await app.tap('Use these books');
   await app.answer('Restore these books?', 'Restore');
   await app.expectTotals({ expenses: '$15.00' });

@@ -1,5 +1,6 @@
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame';
+import TapShield from './src/components/TapShield';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { FeedbackProvider } from './src/context/FeedbackContext';
 import { SessionProvider } from './src/context/SessionContext';
@@ -11,9 +12,11 @@ export default function App() {
       <SessionProvider>
         <AppearanceProvider>
           <FeedbackProvider>
-            <AppFrame>
-              <SessionGate />
-            </AppFrame>
+            <TapShield>
+              <AppFrame>
+                <SessionGate />
+              </AppFrame>
+            </TapShield>
           </FeedbackProvider>
         </AppearanceProvider>
       </SessionProvider>

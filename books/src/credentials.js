@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { withPlainDigits } from './characters.js';
 
 // The sign-in forms and the accounts server both check input with these rules.
 
@@ -32,7 +33,7 @@ const newPasswordSchema = passwordSchema.refine(
 
 const resetCodeSchema = z
   .string('Enter the 8-digit code')
-  .overwrite((text) => text.replace(/[\s-]/g, ''))
+  .overwrite((text) => withPlainDigits(text).replace(/[\s-]/g, ''))
   .regex(/^\d{8}$/, 'Enter the 8-digit code');
 
 export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });

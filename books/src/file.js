@@ -3,11 +3,14 @@ import { MAX_FILE_BYTES } from './limits.js';
 import { firstBrokenSettlement } from './loanRules.js';
 import { RECORD_TYPES, TYPE_NAMES } from './recordTypes.js';
 import { Refusal } from './refusal.js';
-import { repeatedYearProblem, unknownProductProblem } from './rules.js';
+import { unknownProductProblem } from './rules.js';
 import { settingsSchema } from './settings.js';
+import { turnoverProblem } from './turnover.js';
+import { repeatedYearProblem } from './types/mileageRate.js';
 
 const FORMAT = 'direct-seller-books';
 const VERSION = 1;
+const NOT_A_BACKUP = 'The file is not a backup from this app';
 
 export const writeBooksFile = (books) =>
   JSON.stringify({ format: FORMAT, version: VERSION, ...books });
@@ -17,9 +20,30 @@ export function checkFileSize(bytes) {
   if (bytes > MAX_FILE_BYTES) throw new Refusal('The file is over 64 MB, too large to be a backup');
 }
 
+// A backup has over 15 characters for each of its values, and 200 categories at the most.
+const LEAST_VALUE_LENGTH = 12;
+const SPARE_VALUES = 10_000;
+
+// JSON of little but brackets and commas takes many times its size in memory once it is parsed.
+function isTooDense(json) {
+  let values = 0;
+  for (let at = 0; at < json.length; at += 1) {
+    const character = json[at];
+    if (character === '"') {
+      do at += json[at] === '\\' ? 2 : 1;
+      while (at < json.length && json[at] !== '"');
+    } else if (character === ',' || character === '{' || character === '[') {
+      values += 1;
+      if (values > SPARE_VALUES + at / LEAST_VALUE_LENGTH) return true;
+    }
+  }
+  return false;
+}
+
 function parseEnvelope(text) {
   const json = text.trim();
   if (json === '') throw new Refusal('The file is empty');
+  if (isTooDense(json)) throw new Refusal(NOT_A_BACKUP);
   let file;
   try {
     file = JSON.parse(json);
@@ -28,7 +52,7 @@ function parseEnvelope(text) {
       throw new Refusal('The file is damaged or cut short: it is not valid JSON');
     }
   }
-  if (file?.format !== FORMAT) throw new Refusal('The file is not a backup from this app');
+  if (file?.format !== FORMAT) throw new Refusal(NOT_A_BACKUP);
   if (Number.isInteger(file.version) && file.version > VERSION) {
     throw new Refusal(
       `The file is from a newer version of the app (format ${file.version}). Update the app first`,
@@ -58,10 +82,7 @@ function parseCollection(type, records) {
   return records.map((record, position) => {
     const result = schema.safeParse(record);
     if (!result.success) refuseRecord(type, record, describeIssue(result.error), position);
-    const { data } = result;
-    // Times are ordered as text, so they all take the form that the app itself writes.
-    if (data.createdAt.length !== 24) data.createdAt = new Date(data.createdAt).toISOString();
-    return data;
+    return result.data;
   });
 }
 
@@ -90,5 +111,7 @@ export function readBooksFile(text) {
   const books = { settings: settings.data };
   for (const type of TYPE_NAMES) books[type] = parseCollection(type, file[type]);
   checkReferences(books);
+  const tooLarge = turnoverProblem(books);
+  if (tooLarge) throw new Refusal(tooLarge);
   return books;
 }

@@ -1,4 +1,4 @@
-import { addToGroup } from './collections.js';
+import { addToGroup, sumOf } from './collections.js';
 
 // An index is built from a collection on first use. A save then patches it for the one record
 // that changed, so its cost does not grow with the books.
@@ -8,7 +8,7 @@ function defineIndex(build, patch, { kept = false } = {}) {
   const built = new WeakMap();
   carriers.push((from, to, before, after) => {
     const index = built.get(from);
-    if (!index) return;
+    if (index === undefined) return;
     // An index that callers keep is copied. Any other moves, and is rebuilt if asked for again.
     if (!kept) built.delete(from);
     built.set(to, patch(kept ? new Map(index) : index, before, after));
@@ -22,6 +22,12 @@ function defineIndex(build, patch, { kept = false } = {}) {
 export function carryIndexes(from, to, before, after) {
   for (const carry of carriers) carry(from, to, before, after);
 }
+
+export const sumIndex = (valueOf) =>
+  defineIndex(
+    (records) => sumOf(records, valueOf),
+    (total, before, after) => total - (before ? valueOf(before) : 0) + (after ? valueOf(after) : 0),
+  );
 
 // Product id → total quantity, over the `{ productId, qty }` entries of each record.
 export function quantityIndex(entriesOf) {

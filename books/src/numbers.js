@@ -1,3 +1,4 @@
+import { withPlainDigits } from './characters.js';
 import { Unreadable } from './refusal.js';
 
 const LONGEST_NUMBER = 40;
@@ -6,11 +7,12 @@ const SIGN = /[$£¤¥฿₠-₿]/;
 const CURRENCY_SIGN = new RegExp(`^[A-Z]{0,2}${SIGN.source} ?| ?${SIGN.source}$`);
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(\2\d{3})*|[1-9]\d?(,\d\d)+,\d{3})$/;
 
-function tidy(text) {
-  return text
+function tidy(text, mark = '.') {
+  return withPlainDigits(text)
     .replace(/[！-～￡￥￦]/g, (wide) => wide.normalize('NFKC'))
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
-    .replace(/’/g, "'")
+    .replace(/٫/g, mark)
+    .replace(/،/g, ',')
+    .replace(/[’٬]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -24,39 +26,38 @@ function readWith(text, mark) {
   return { whole: whole.replace(/\D/g, ''), fraction };
 }
 
-function chooseReading(text, decimals) {
-  const withPoint = readWith(text, '.');
-  const withComma = readWith(text, ',');
-  if (!withPoint || !withComma || !/[.,]/.test(text)) return withPoint ?? withComma;
-  // Only text like 1,234 or 12.345 reads both ways.
-  const grouped = withPoint.fraction ? withComma : withPoint;
-  if (decimals === 0) return grouped;
-  if (decimals >= 3 && withPoint.fraction) return withPoint;
-  return new Unreadable(
-    `“${text}” could mean two things. Type ${grouped.whole} with no separator, or use ` +
-      (decimals >= 3 ? 'a point before the decimals' : `at most ${decimals} decimals`),
-  );
+// Only text like 1,234 or 12.345 reads both ways, and then the region's decimal `mark` decides.
+const chooseReading = (text, mark) =>
+  readWith(text, mark) ?? readWith(text, mark === '.' ? ',' : '.');
+
+// How a number with two meanings is read, written so that it has one. Undefined for other text.
+export function spellOutNumber(typed, mark) {
+  const [, number] = /^[^\d.,]*([1-9]\d{0,2}[.,]\d{3})\D*$/.exec(tidy(typed, mark)) ?? [];
+  if (!number) return undefined;
+  const { whole, fraction } = chooseReading(number, mark);
+  return shortDecimalText(Number(whole + fraction), fraction.length).replace('.', mark);
 }
 
 // Typed text as a whole number of 10^-decimals units. Digits are joined as text, never scaled
 // as a float. Gives undefined for blank text and Unreadable for anything doubtful.
-export function parseDecimal(typed, decimals, currency) {
+export function parseDecimal(typed, decimals, { mark = '.', currency } = {}) {
   if (typed.trim().length > LONGEST_NUMBER) return new Unreadable('That number is too long');
-  let text = tidy(typed);
+  let text = tidy(typed, mark);
   if (text === '') return undefined;
   if (currency) {
     text = text.replace(new RegExp(`^${currency} ?| ?${currency}$`, 'i'), '');
     text = text.replace(CURRENCY_SIGN, '');
   }
   if (/^[-−–(]/.test(text)) return new Unreadable('This cannot be negative');
-  const reading = /\d/.test(text) ? chooseReading(text.replace(/^\+/, ''), decimals) : null;
+  const reading = /\d/.test(text) ? chooseReading(text.replace(/^\+/, ''), mark) : null;
   if (!reading) return new Unreadable(`“${typed.trim()}” is not a number`);
-  if (reading instanceof Unreadable) return reading;
+
   const fraction = reading.fraction.replace(/0+$/, '');
   if (fraction.length > decimals) {
-    return new Unreadable(
-      decimals === 0 ? 'Use a whole number, with no decimals' : `Use at most ${decimals} decimals`,
-    );
+    if (decimals === 0) return new Unreadable('Use a whole number, with no decimals');
+    const thousands =
+      spellOutNumber(text, mark) && `. If you mean thousands, leave out the “${mark}”`;
+    return new Unreadable(`Use at most ${decimals} decimals${thousands ?? ''}`);
   }
   return Number(reading.whole + fraction.padEnd(decimals, '0'));
 }

@@ -11,6 +11,8 @@ export const FREE_STATUS = { premium: false, source: 'none', expiresAt: null };
 
 export const graceEnd = (expiresAt) => addDays(expiresAt, GRACE_DAYS);
 
+export const isRunning = (expiresAt, now) => now < new Date(expiresAt);
+
 export const isInForce = (expiresAt, now) => Boolean(expiresAt) && now <= graceEnd(expiresAt);
 
 // A known status as it stands at `now`: free once the grace has run out.
@@ -18,6 +20,6 @@ export const statusAt = (status, now) => (isInForce(status?.expiresAt, now) ? st
 
 // Renewing early adds to the time that is left.
 export function expiryAfterBuying(plan, expiresAt, now) {
-  const start = expiresAt && new Date(expiresAt) > now ? expiresAt : now;
+  const start = isRunning(expiresAt, now) ? expiresAt : now;
   return addMonths(start, PLANS[plan].months).toISOString();
 }

@@ -6,6 +6,7 @@ import { RECORD_TYPES, typesWith } from './recordTypes.js';
 import { Refusal } from './refusal.js';
 import { settingsSchema } from './settings.js';
 import { isProductUsed } from './stock.js';
+import { turnoverProblem } from './turnover.js';
 
 function refuseIf(message, reason) {
   if (message) throw new Refusal(message, reason);
@@ -22,9 +23,20 @@ export function unknownProductProblem(books, type, record) {
   );
 }
 
-export const repeatedYearProblem = (books, rate) =>
-  books.mileageRates.some(({ id, year }) => year === rate.year && id !== rate.id) &&
-  `${rate.year} already has a rate. Edit that one instead`;
+const entryContext = (books, type, { id }, today) => ({
+  books,
+  today,
+  saved: byId(books[type]).get(id),
+});
+
+// Field → message, for the rules that hold what she enters now. Books that she already has may
+// break them, and still open.
+export const entryProblemsOf = (books, type, record, today) =>
+  RECORD_TYPES[type].entryProblems?.(record, entryContext(books, type, record, today)) ?? {};
+
+// The question to ask before a likely slip is saved, if this is one.
+export const doubtAbout = (books, type, record) =>
+  RECORD_TYPES[type].doubtOf?.(record, entryContext(books, type, record));
 
 function orderChangeProblem(before, after) {
   if (before?.status === 'cancelled') return 'A cancelled order cannot be changed or reopened';
@@ -61,7 +73,7 @@ function parsed(schema, record) {
 }
 
 // Holds a change against the latest books. Gives it back with a clean record, or throws a Refusal.
-export function checkChange(books, change, { premium = false } = {}) {
+export function checkChange(books, change, { premium = false, today } = {}) {
   const { type, id } = change;
   if (type === 'settings') {
     const settings = parsed(settingsSchema(), change.record);
@@ -77,7 +89,8 @@ export function checkChange(books, change, { premium = false } = {}) {
   if (record && !before) refuseIf(capProblem(books, type, premium), 'cap');
   if (type === 'orders') refuseIf(orderChangeProblem(before, record));
   if (type === 'trades') refuseIf(tradeChangeProblem(books, id, record));
-  if (type === 'mileageRates' && record) refuseIf(repeatedYearProblem(books, record));
+  if (record) refuseIf(Object.values(entryProblemsOf(books, type, record, today)).find(Boolean));
+  if (record) refuseIf(turnoverProblem(books, { type, before, record }));
   if (type === 'products' && !record && isProductUsed(books, id)) {
     refuseIf(`${before.name} is part of your records, so it cannot be deleted`, 'in-use');
   }

@@ -66,7 +66,7 @@ export const quantity = wholeNumber({
   most: MAX_QUANTITY,
 });
 
-export const direction = z.enum(['in', 'out'], 'Choose in or out');
+export const direction = z.enum(['in', 'out'], 'Choose whether it adds to stock or takes from it');
 
 export const TOO_MANY_LINES = `A record holds at most ${MAX_LINES} lines. Put the rest in another`;
 
@@ -92,10 +92,14 @@ export function withRules(schema, problemsOf) {
   });
 }
 
-const createdAt = z.iso.datetime({
-  offset: true,
-  error: 'This needs to be a time written like 2026-03-05T14:30:00Z',
-});
+const NOT_A_TIME = 'This needs to be a time written like 2026-03-05T14:30:00Z';
+const TIME_LENGTH = 24;
+
+// Times are ordered as text, so they all take the form that the app itself writes.
+const createdAt = z.iso
+  .datetime({ offset: true, abort: true, error: NOT_A_TIME })
+  .overwrite((time) => (time.length === TIME_LENGTH ? time : new Date(time).toJSON()))
+  .length(TIME_LENGTH, 'This time is outside the years 0 to 9999');
 
 export function record(shape, problemsOf) {
   const schema = z.object({ id: id(), createdAt, ...shape }, 'This is not a record');

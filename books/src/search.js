@@ -1,26 +1,29 @@
+import { foldText, withoutSeparators } from './characters.js';
 import { memoize, once } from './memo.js';
 
-const withoutAccents = (text) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'");
+// `joined` holds each field without its spacing and punctuation.
+function searchable(fields) {
+  const folded = fields.filter(Boolean).map(foldText);
+  return { spaced: ` ${folded.join(' ')}`, joined: folded.map(withoutSeparators).join(' ') };
+}
 
-// Case and accents do not count, so "creme" finds "Crème".
-export const foldText = (text) => (/[^ -~]/.test(text) ? withoutAccents(text) : text).toLowerCase();
-
-// Gives a function from a query to the items that hold each of its words.
-export function createSearch(items, textOf) {
-  const texts = once(() => items.map((item) => foldText(` ${textOf(item)}`)));
+// Gives a function from a query to the items that hold each of its words, in any of the texts that
+// `fieldsOf` lists. Case, accents, spacing and punctuation never matter.
+export function createSearch(items, fieldsOf) {
+  const texts = once(() => items.map((item) => searchable(fieldsOf(item))));
   return (query) => {
-    // A lone letter after another word, as in "Distributor B", must start a word of its own.
-    const words = foldText(query)
-      .split(/\s+/)
-      .filter(Boolean)
-      .map((word, index) => (index > 0 && /^[a-z]$/.test(word) ? ` ${word}` : word));
+    const words = foldText(query).split(/\s+/).map(withoutSeparators).filter(Boolean);
     if (words.length === 0) return items;
-    const folded = texts();
-    return items.filter((_, index) => words.every((word) => folded[index].includes(word)));
+    const whole = words.join('');
+    // A lone letter after another word, as in "Distributor B", must start a word of its own.
+    const tests = words.map((word, index) =>
+      index > 0 && /^[a-z]$/.test(word)
+        ? ({ spaced }) => spaced.includes(` ${word}`)
+        : ({ joined }) => joined.includes(word),
+    );
+    const matches = (text) => text.joined.includes(whole) || tests.every((test) => test(text));
+    const all = texts();
+    return items.filter((_, index) => matches(all[index]));
   };
 }
 

@@ -45,9 +45,9 @@ export function tradeSummary(books, trade) {
   return joinParts(side('Gave', 'out'), side('Got', 'in'));
 }
 
-export function tradeSearchText(books, trade) {
+export function tradeSearchFields(books, trade) {
   const products = [...trade.lines, ...(trade.clears ?? [])].map((line) =>
     productName(books, line.productId),
   );
-  return [distributorOf(books, trade).name, ...products, trade.note].join(' ');
+  return [distributorOf(books, trade).name, ...products, trade.note];
 }

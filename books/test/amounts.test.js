@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { parseAmount } from '../src/currency.js';
 import { formatAmount } from '../src/format.js';
 import { MAX_AMOUNT } from '../src/limits.js';
-import { decimalText, parseDecimal } from '../src/numbers.js';
+import { decimalText, parseDecimal, spellOutNumber } from '../src/numbers.js';
 import { Unreadable } from '../src/refusal.js';
 import { amount } from '../src/schemaParts.js';
 import { always } from './support/plays.js';
@@ -35,8 +35,7 @@ test.each([
 });
 
 test.each([
-  ['1,234', /could mean two things/],
-  ['12.345', /could mean two things/],
+  ['12.345', /at most 2 decimals. If you mean thousands, leave out the “.”/],
   ['0.125', /at most 2 decimals/],
   ['1e3', /not a number/],
   ['12abc', /not a number/],
@@ -70,8 +69,38 @@ test('a currency without a minor unit is stored and shown whole', () => {
 
 test('a currency with three decimals takes three', () => {
   expect(parseAmount('1.234', 'KWD')).toBe(1234);
-  expect(messageFor('1,234', 'KWD')).toMatch(/could mean two things/);
 });
+
+describe('where text has two meanings, the region decides', () => {
+  test.each([
+    ['1,200', 'USD', '.', 120000, '1200'],
+    ['$1,234', 'USD', '.', 123400, '1234'],
+    ['1.200', 'EUR', ',', 120000, '1200'],
+    ['12,500', 'TND', ',', 12500, '12,5'],
+    ['12,500', 'TND', '.', 12500000, '12500'],
+    ['۱۲٫۵۰۰', 'KWD', ',', 12500, '12,5'],
+  ])('%j in %s, with %j as the decimal mark', (typed, currency, mark, units, spelled) => {
+    expect(parseAmount(typed, currency, { mark })).toBe(units);
+    expect(spellOutNumber(typed, mark)).toBe(spelled);
+  });
+
+  test('and a meaning that is not valid there gets a message', () => {
+    expect(parseAmount('1,234', 'USD', { mark: ',' }).message).toMatch(/at most 2 decimals/);
+  });
+
+  test.each(['12.34', '0.725', '.725', '1,234.56', '1234'])('%j has only one', (typed) => {
+    expect(spellOutNumber(typed, ',')).toBeUndefined();
+    expect(parseDecimal(typed, 3, { mark: ',' })).toBe(parseDecimal(typed, 3, { mark: '.' }));
+  });
+});
+
+test.each(['arab', 'arabext', 'deva', 'beng', 'thai', 'mymr', 'fullwide', 'mathbold', 'mathmono'])(
+  'digits of the %s system are read as any others',
+  (numberingSystem) => {
+    const typed = new Intl.NumberFormat('en', { numberingSystem }).format(98765432.01);
+    expect(parseAmount(typed, 'USD')).toBe(9876543201);
+  },
+);
 
 test('a loss is shown with a minus, and zero with no sign', () => {
   expect(formatAmount(-5200, 'USD')).toBe('−$52.00');
@@ -96,7 +125,7 @@ test('any text gives a whole number, a message or nothing', () => {
   always(
     [anyText],
     (typed) => {
-      const read = parseDecimal(typed, 2, 'USD');
+      const read = parseDecimal(typed, 2, { currency: 'USD' });
       if (typed.trim() === '') expect(read).toBeUndefined();
       else expect(read instanceof Unreadable || (Number.isInteger(read) && read >= 0)).toBe(true);
     },

@@ -1,10 +1,11 @@
+import { jest } from '@jest/globals';
 import fc from 'fast-check';
 import { emptyBooks } from '../src/books.js';
 import { checkFileSize, readBooksFile, writeBooksFile } from '../src/file.js';
-import { refusalOf, throughFile } from './support/books.js';
+import { booksWith, refusalOf, throughFile } from './support/books.js';
 import { fixtureText } from './support/fixtures.js';
 import { always, anyBooks } from './support/plays.js';
-import { mileageRate, newId } from './support/records.js';
+import { expense, many, mileageRate, newId } from './support/records.js';
 
 const text = fixtureText('backup-v1');
 const refusalOfText = (content) => refusalOf(() => readBooksFile(content));
@@ -111,4 +112,26 @@ test('junk in any one place is refused or harmless, and never a crash', () => {
     },
     2000,
   );
+});
+
+test('an entry time that no backup could hold again is refused', () => {
+  const file = altered(({ sales }) => (sales[0].createdAt = '9999-12-31T23:59:59-23:00'));
+  expect(refusalOfText(file)).toMatch(/createdAt: This time is outside/);
+});
+
+test.each(['[', '{},', '{"a":', '0,'])(
+  'megabytes of %j are refused before they are parsed',
+  (unit) => {
+    const parse = jest.spyOn(JSON, 'parse');
+    const junk = `{"format":"direct-seller-books","version":1,"sales":[${unit.repeat(2 ** 22)}`;
+    expect(refusalOfText(junk)).toMatch(/not a backup/);
+    expect(parse).not.toHaveBeenCalled();
+    parse.mockRestore();
+  },
+);
+
+test('notes of nothing but brackets, commas and quotes are only text', () => {
+  const note = '[{,"\\'.repeat(400);
+  const books = booksWith({ expenses: many(100, () => expense({ note })) });
+  expect(throughFile(books)).toEqual(books);
 });

@@ -40,3 +40,23 @@ test.each([
 test('blank text is no date', () => {
   expect(parseDay('  ')).toBeUndefined();
 });
+
+test.each([
+  ['1/5/2027', 'MDY', '2027-01-05'],
+  ['1/5/2027', 'DMY', '2027-05-01'],
+  ['12/31/26', 'MDY', '2026-12-31'],
+  ['31.12.26', 'DMY', '2026-12-31'],
+  ['26/12/31', 'YMD', '2026-12-31'],
+  ['Jan 5 27', 'MDY', '2027-01-05'],
+  ['5/4/55', 'MDY', '1955-05-04'],
+  ['25/12/2026', 'MDY', '2026-12-25'],
+  ['2026-03-05', 'MDY', '2026-03-05'],
+  ['2026-03-05', 'DMY', '2026-03-05'],
+  ['٥/١/٢٠٢٧', 'DMY', '2027-01-05'],
+])('%j where dates run %s is %s', (typed, dateOrder, day) => {
+  expect(parseDay(typed, { dateOrder, today: '2027-01-06' })).toBe(day);
+});
+
+test.each(['1/5/2', '1/5/202', '31/12/26', '2/30/26'])('%j is no date on a US phone', (typed) => {
+  expect(parseDay(typed, { dateOrder: 'MDY', today: '2027-01-06' })).toBeInstanceOf(Unreadable);
+});

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { Controls } from './Controls.js';
+import { mailedCode } from './server.js';
 
 export const PASSWORD = 'plain password';
 export const newEmail = () => `seller-${randomUUID().slice(0, 8)}@example.com`;
@@ -64,6 +65,12 @@ export class App extends Controls {
   async signIn(email = this.email, password = PASSWORD) {
     await this.fill({ Email: email, Password: password });
     await this.tap('Sign in');
+  }
+
+  async enterMailedCode() {
+    await expect.poll(() => mailedCode(this.email)).toBeDefined();
+    await this.fill({ Code: mailedCode(this.email), Password: PASSWORD });
+    await this.answer('Enter your code', 'Confirm');
   }
 
   async signOut() {

@@ -39,7 +39,7 @@ function layoutFaults() {
 }
 
 // Runs in the page. Fades are driven from script, so it waits until no style changes for a while.
-async function stillness() {
+export async function stillness() {
   await document.fonts.ready;
   let quietFrames = 0;
   const observer = new MutationObserver(() => (quietFrames = 0));

@@ -11,6 +11,22 @@ export const ADJUSTMENT_REASONS = {
   other: 'Other',
 };
 
+const TAKING_REASONS = ['damaged', 'personal_use', 'sample'];
+
+// The other reasons can go either way.
+export const directionFor = (reason) => (TAKING_REASONS.includes(reason) ? 'out' : undefined);
+
+const addsAgainstReason = (adjustment) =>
+  adjustment?.direction === 'in' && directionFor(adjustment.reason) === 'out';
+
+const doubtOf = (adjustment, { saved }) =>
+  addsAgainstReason(adjustment) &&
+  !addsAgainstReason(saved) && {
+    title: 'Add this to your stock?',
+    message: `${ADJUSTMENT_REASONS[adjustment.reason]} usually takes from stock.`,
+    confirmLabel: 'Add to stock',
+  };
+
 export const adjustmentType = {
   label: 'Adjustment',
   schema: once(() =>
@@ -23,9 +39,10 @@ export const adjustmentType = {
       note: parts.note,
     }),
   ),
+  doubtOf,
   dateOf: (adjustment) => adjustment.date,
   linesOf: (adjustment) => [adjustment],
-  stockSign: (adjustment) => (adjustment.direction === 'in' ? 1 : -1),
+  stockSign: ({ direction }) => ({ in: 1, out: -1 })[direction] ?? 0,
   titleOf: (books, { reason }) => `Adjustment: ${ADJUSTMENT_REASONS[reason].toLowerCase()}`,
   detailOf: (books, adjustment) =>
     joinParts(`${describeLines(books, [adjustment])} ${adjustment.direction}`, adjustment.note),

@@ -1,9 +1,17 @@
+import { emailSchema } from '../credentials.js';
 import { purchasesOf } from '../customers.js';
 import { once } from '../memo.js';
+import { diallable } from '../phoneNumbers.js';
 import * as parts from '../schemaParts.js';
 
-export const customerSearchText = ({ name, phone = '', email = '' }) =>
-  `${name} ${email} ${phone} ${phone.replace(/\D/g, '')}`;
+export const customerSearchFields = ({ name, phone, email }) => [name, email, phone];
+
+// What she types must give the contact buttons something to hand on.
+const entryProblems = ({ phone, email, birthday }, { today }) => ({
+  phone: phone && !diallable(phone) && 'Enter one number that can be dialled',
+  email: email && emailSchema.safeParse(email).error?.issues[0].message,
+  birthday: birthday > today && 'A birthday cannot be a day still to come. Check the year',
+});
 
 export const customerType = {
   label: 'Customer',
@@ -18,6 +26,7 @@ export const customerType = {
       notes: parts.note,
     }),
   ),
+  entryProblems,
   titleOf: (books, customer) => customer.name,
   csv: ({ text, amount, books }) => ({
     Name: (customer) => text(customer.name),

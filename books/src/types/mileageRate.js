@@ -29,11 +29,15 @@ function changeProblems({ year, changeDate, changedRate }) {
 const PUBLISHED_IN_CENTS = ['USD', 'CAD', 'AUD', 'NZD', 'GBP', 'EUR'];
 const LEAST_IN_CENTS = 5 * 10 ** RATE_DECIMALS;
 
-export const rateInCentsProblem = (units, currency) =>
+const rateInCentsProblem = (units, currency) =>
   PUBLISHED_IN_CENTS.includes(currency) &&
   units >= LEAST_IN_CENTS &&
   `That is ${shortDecimalText(units, RATE_DECIMALS)} ${currency} a mile. ` +
     `If you mean cents, enter ${shortDecimalText(units, RATE_DECIMALS + 2)}`;
+
+export const repeatedYearProblem = (books, { id, year }) =>
+  books.mileageRates.some((other) => other.year === year && other.id !== id) &&
+  `${year} already has a rate. Edit that one instead`;
 
 export function describeRate({ ratePerMile, changeDate, changedRate }) {
   const first = `${decimalText(ratePerMile, RATE_DECIMALS)} a mile`;
@@ -60,5 +64,10 @@ export const mileageRateType = {
       changeProblems,
     ),
   ),
+  entryProblems: (yearRate, { books }) => ({
+    year: repeatedYearProblem(books, yearRate),
+    ratePerMile: rateInCentsProblem(yearRate.ratePerMile, books.settings.currency),
+    changedRate: rateInCentsProblem(yearRate.changedRate, books.settings.currency),
+  }),
   titleOf: (books, { year }) => `Rate for ${year}`,
 };

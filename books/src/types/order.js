@@ -43,6 +43,12 @@ export const orderType = {
       }),
     ),
   ),
+  entryProblems: ({ receivedDate }, { saved, today }) => ({
+    receivedDate:
+      receivedDate > today &&
+      receivedDate !== saved?.receivedDate &&
+      'That day is still to come. Mark it received once it has arrived',
+  }),
   dateOf: (order) => order.receivedDate ?? order.orderDate,
   linesOf: (order) => order.lines,
   stockSign: (order) => (isReceived(order) ? 1 : 0),

@@ -1,7 +1,35 @@
-import { once } from '../memo.js';
+import { nameKey } from '../characters.js';
+import { byId } from '../collections.js';
+import { memoize, once } from '../memo.js';
 import * as parts from '../schemaParts.js';
 
-export const productSearchText = ({ name, sku = '' }) => `${name} ${sku}`;
+export const productSearchFields = ({ name, sku }) => [name, sku];
+
+const identityOf = memoize(({ name, sku }) => ({ name: nameKey(name), sku: sku && nameKey(sku) }));
+
+// Another product with the name or the SKU that this one is being given, as { field, twin }.
+// Products that were twins already stay as they are, and can be edited.
+export function findTwin(books, product) {
+  const saved = byId(books.products).get(product.id);
+  for (const field of ['name', 'sku']) {
+    const key = identityOf(product)[field];
+    if (!key || key === (saved && identityOf(saved)[field])) continue;
+    const twins = books.products.filter((other) => identityOf(other)[field] === key);
+    if (twins.length > 0)
+      return { field, twin: twins.find((other) => !other.archived) ?? twins[0] };
+  }
+  return undefined;
+}
+
+export function describeTwin({ field, twin }) {
+  const product = twin.archived ? `${twin.name}, which is archived` : twin.name;
+  return field === 'name' ? `You already have ${product}` : `This SKU belongs to ${product}`;
+}
+
+function entryProblems(product, { books }) {
+  const found = findTwin(books, product);
+  return found ? { [found.field]: describeTwin(found) } : {};
+}
 
 export const productType = {
   label: 'Product',
@@ -15,6 +43,7 @@ export const productType = {
       archived: parts.flag,
     }),
   ),
+  entryProblems,
   holdsAmounts: (product) => product.retailPrice > 0 || product.defaultCost > 0,
   titleOf: (books, product) => product.name,
   csv: ({ text, amount, yesNo, stockOf }) => ({

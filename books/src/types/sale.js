@@ -37,6 +37,7 @@ export const saleType = {
   linesOf: (sale) => sale.lines,
   stockSign: () => -1,
   amountOf: saleTotal,
+  otherAmountsOf: (sale) => sale.taxCollected,
   profit: { figure: 'income' },
   holdsAmounts: () => true,
   titleOf: (books, sale) =>

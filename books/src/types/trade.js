@@ -1,3 +1,4 @@
+import { sumOf } from '../collections.js';
 import { formatDay } from '../days.js';
 import { distributorOf } from '../distributors.js';
 import { loanOf } from '../loans.js';
@@ -80,6 +81,8 @@ export const tradeType = {
   linesOf: (trade) => trade.lines,
   stockSign: (trade, line) => (line.direction === 'in' ? 1 : -1),
   amountOf: (trade) => trade.cash,
+  otherAmountsOf: (trade) =>
+    sumOf(trade.lines, (line) => line.qty * (line.unitCost + line.unitRetail)),
   profit: { figure: 'tradeCash', counts: (trade) => trade.cash !== 0 },
   holdsAmounts: () => true,
   titleOf: tradeTitle,

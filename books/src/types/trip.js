@@ -27,6 +27,17 @@ function readingProblems(trip) {
 const distance = (missing) =>
   parts.wholeNumber({ missing, most: 999_999_999, tooLarge: 'That is too many miles' });
 
+// More than a long day's drive, one way.
+const MOST_LIKELY_MILES = 1000 * 10 ** MILE_DECIMALS;
+
+const doubtOf = ({ miles, endOdo }, { saved }) =>
+  miles > MOST_LIKELY_MILES &&
+  miles !== saved?.miles && {
+    title: `Was this trip ${formatMiles(miles)}?`,
+    message: `That is a very long drive. Check the ${endOdo ? 'readings' : 'miles'} for an extra digit.`,
+    confirmLabel: 'Save anyway',
+  };
+
 export const tripType = {
   label: 'Trip',
   freeCap: { most: 50, of: 'trips' },
@@ -43,6 +54,7 @@ export const tripType = {
       readingProblems,
     ),
   ),
+  doubtOf,
   dateOf: (trip) => trip.date,
   titleOf: (books, trip) => trip.purpose,
   detailOf: (books, trip) => (trip.roundTrip ? 'Round trip' : ''),

@@ -127,7 +127,10 @@ export function allows(books, change) {
     const isSettled = books.trades.some((trade) => trade.loanId === id);
     return (!isSettled || record?.kind === saved.kind) && loansHold(applied(books, change));
   }
-  if (type === 'products' && !record) {
+  if (type === 'products' && record) {
+    return record.name === saved?.name || books.products.every(({ name }) => name !== record.name);
+  }
+  if (type === 'products') {
     const lines = [...books.orders, ...books.trades, ...books.sales].flatMap((its) => its.lines);
     return qtyOf([...lines, ...books.adjustments], id) === 0;
   }

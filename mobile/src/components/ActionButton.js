@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { radius, space, textStyles, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
+import { shieldLastTap } from './TapShield';
 
 const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
 
@@ -31,7 +32,10 @@ export default function ActionButton({
       icon={icon}
       mode={MODES[kind]}
       accessibilityLabel={spoken ?? label}
-      onPress={() => onPress()}
+      onPress={() => {
+        shieldLastTap();
+        onPress();
+      }}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={narrow ? styles.narrowLabel : !icon && styles.label}

@@ -1,11 +1,16 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useShownFeedback } from '../context/FeedbackContext';
+import { announce } from '../services/focus';
 import PromptDialog from './PromptDialog';
 
 // Draws the app's one dialog and one snackbar, above everything else.
 export default function FeedbackHost() {
   const { prompt, toast } = useShownFeedback();
+  useEffect(() => {
+    if (toast) announce(toast.text);
+  }, [toast]);
   return (
     <>
       {toast && (

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { announce } from '../services/focus';
 import { iconSize, space } from '../theme/sizes';
 import AppText from './AppText';
 import Glyph from './Glyph';
@@ -7,6 +9,9 @@ const ICONS = { bad: 'alert-circle', warn: 'alert', good: 'check-circle', accent
 
 // A message that stays on screen. It shows nothing without one.
 export default function Notice({ message, tone = 'bad' }) {
+  useEffect(() => {
+    if (message) announce(message);
+  }, [message]);
   if (!message) return null;
   return (
     <View role="alert" aria-live="polite" accessible style={styles.notice}>

@@ -7,6 +7,7 @@ import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
 import Footer from './Footer';
 import IconAction from './IconAction';
+import { shieldLastTap } from './TapShield';
 import { useModal } from './useModal';
 
 // A panel that rises over the screen. Render it inside a Portal, together with any state that
@@ -14,14 +15,17 @@ import { useModal } from './useModal';
 export default function Sheet({ title, onClose, tall, raised, footer, children }) {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const dialog = useModal(title, onClose, useIsFocused());
+  const { dialog, heading } = useModal(title, onClose, useIsFocused());
 
   return (
     <AboveKeyboard hasFooter style={[styles.cover, { backgroundColor: palette.backdrop }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onClose()}
+        onPress={() => {
+          shieldLastTap();
+          onClose();
+        }}
         style={[styles.backdrop, { minHeight: top + space.large }]}
       />
       <View
@@ -36,9 +40,7 @@ export default function Sheet({ title, onClose, tall, raised, footer, children }
         ]}
       >
         <View style={styles.heading}>
-          <AppText variant="section" role="heading" aria-level={2} style={styles.title}>
-            {title}
-          </AppText>
+          <AppText {...heading} style={styles.title} />
           <IconAction icon="close" label="Close" tone="muted" onPress={() => onClose()} />
         </View>
         {children}

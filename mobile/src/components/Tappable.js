@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
+import { shieldLastTap } from './TapShield';
 
 // A browser presses a button with Space by itself, but not a radio or a checkbox.
 const pressOnSpace = (onPress) => (event) => {
@@ -9,12 +10,18 @@ const pressOnSpace = (onPress) => (event) => {
   onPress();
 };
 
-// Any surface that can be tapped: large enough for a thumb, and shaded while pressed.
-export default function Tappable({ label, style, children, ...props }) {
+// Any surface that can be tapped: large enough for a thumb, and shaded while pressed. It takes
+// one half of a double tap, unless it `repeats`.
+export default function Tappable({ label, repeats, onPress, style, children, ...props }) {
   const palette = usePalette();
+  function press() {
+    if (!repeats) shieldLastTap();
+    onPress();
+  }
   return (
     <Pressable
-      onKeyDown={props.role && pressOnSpace(props.onPress)}
+      onPress={press}
+      onKeyDown={props.role && pressOnSpace(onPress)}
       role="button"
       aria-label={label}
       style={[styles.target, style]}

@@ -1,8 +1,16 @@
-import { PLANS, statusAt } from '@mlm/books/plans';
-import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { isRunning, PLANS, statusAt } from '@mlm/books/plans';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { createBilling } from '../services/billing';
-import { readCachedStatus } from '../services/premiumCache';
 import { onTimePassing } from '../services/clock';
+import { readCachedStatus } from '../services/premiumCache';
 import { useFeedback } from './FeedbackContext';
 
 const PremiumContext = createContext(null);
@@ -37,24 +45,25 @@ export function PremiumProvider({ user, children }) {
     readCachedStatus(user.id)
       .catch(() => null)
       .then((cached) => {
-        setKnown(statusAt(cached, new Date()));
+        setKnown(cached);
         return check();
       });
   }, [user.id, check]);
 
-  useEffect(
-    () =>
-      onTimePassing(() => {
-        if (!known?.premium || statusAt(known, new Date()).premium) return;
-        setKnown(statusAt(known, new Date()));
-        check();
-      }),
-    [known, check],
+  // A plan runs, has its grace and lapses while the app is open too.
+  const status = useSyncExternalStore(onTimePassing, () => statusAt(known, new Date()));
+  const ended = useSyncExternalStore(
+    onTimePassing,
+    () => Boolean(known?.premium) && !isRunning(known.expiresAt, new Date()),
   );
+  useEffect(() => {
+    if (ended) check();
+  }, [ended, status.premium, check]);
 
   const value = useMemo(
     () => ({
-      ...statusAt(known, new Date()),
+      ...status,
+      ended,
       checkFailed,
       check,
       restore: () => billing.restore().then(accept),
@@ -65,7 +74,7 @@ export function PremiumProvider({ user, children }) {
         return outcome;
       },
     }),
-    [known, checkFailed, check, accept, billing],
+    [status, ended, checkFailed, check, accept, billing],
   );
 
   return <PremiumContext value={value}>{children}</PremiumContext>;

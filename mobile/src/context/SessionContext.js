@@ -1,8 +1,9 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef, useState } from 'react';
 import { accounts } from '../services/accounts';
 import {
-  eraseUser,
+  eraseOwner,
   forgetSession,
+  noteEmailProven,
   readToken,
   rememberSession,
   resumeSession,
@@ -21,10 +22,16 @@ export function SessionProvider({ children }) {
     claimBooks(() => setState({ stage: 'waiting' }))
       .then(resumeSession)
       .then(
-        (user) => setState({ stage: 'ready', user }),
+        (session) => setState({ stage: 'ready', ...session }),
         (error) => setState({ stage: 'unusable', notice: error.message }),
       );
   }, []);
+
+  // A slow reply can land after she has signed out, or after someone else has signed in.
+  const latest = useRef(state);
+  useEffect(() => {
+    latest.current = state;
+  }, [state]);
 
   const value = useMemo(() => {
     const { user } = state;
@@ -33,17 +40,19 @@ export function SessionProvider({ children }) {
 
     const enterBy = (method) => async (credentials) => {
       const session = await accounts[method](credentials);
+      if (method === 'confirmReset') await noteEmailProven(session.user).catch(() => {});
       await rememberSession(session);
       setState({ stage: 'ready', user: session.user });
     };
 
     async function signOut(notice) {
-      await forgetSession(user.id);
-      leave(notice, notice && user.email);
+      if (latest.current.user?.id !== user.id) return;
+      await forgetSession(user);
+      leave(notice, user.email);
     }
 
-    // `beforeWipe` runs once the server has agreed, and not otherwise.
-    async function deleteAccount(beforeWipe) {
+    // The books go once the server has agreed, and not otherwise.
+    async function deleteAccount() {
       const signInAgain = () =>
         signOut('Please sign in again. Your books are still on this device.');
       const token = await readToken(user.id);
@@ -54,12 +63,12 @@ export function SessionProvider({ children }) {
         if (error.status === 401) return signInAgain();
         throw error;
       }
-      beforeWipe();
-      const notice = await eraseUser(user.id).then(
+      const notice = await eraseOwner(user).then(
         () => 'Your account and its books have been deleted.',
         () => 'Your account has been deleted. Restart the app to finish removing its books.',
       );
-      return leave(notice);
+      const someoneElse = latest.current.user && latest.current.user.id !== user.id;
+      return someoneElse ? undefined : leave(notice);
     }
 
     return {

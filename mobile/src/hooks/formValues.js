@@ -3,31 +3,44 @@ import { formatDay } from '@mlm/books/days';
 import { decimalText, parseDecimal, shortDecimalText } from '@mlm/books/numbers';
 import { Unreadable } from '@mlm/books/refusal';
 import { parseDay } from '@mlm/books/typedDay';
+import { currentDay } from '../services/clock';
+import { deviceRegion } from '../services/region';
 
 // A form holds text. Its `fields` name, for each typed field, the kind that turns a value into
 // text and back. A kind's `standIn` takes the place of unreadable text in a live preview.
 const shown = (format) => (value, currency) => (value === undefined ? '' : format(value, currency));
-const amountText = (value, currency) => decimalText(value, decimalsOf(currency));
+// A number is written with the region's decimal mark, since that is how it will be read back.
+const marked = (number) => number.replace('.', deviceRegion().mark);
+const amountText = (value, currency) => marked(decimalText(value, decimalsOf(currency)));
+const readAmount = (typed, currency) => parseAmount(typed, currency, deviceRegion());
 
 export const text = { toText: shown(String), fromText: (typed) => typed.trim() || undefined };
 
-export const day = { toText: shown(formatDay), fromText: (typed) => parseDay(typed) };
+export const day = {
+  toText: shown(formatDay),
+  fromText: (typed) => parseDay(typed, { ...deviceRegion(), today: currentDay() }),
+};
 
-export const amount = { toText: shown(amountText), fromText: parseAmount, standIn: 0 };
+export const amount = { toText: shown(amountText), fromText: readAmount, standIn: 0 };
 
 export const optionalAmount = {
   toText: (value, currency) => (value ? amountText(value, currency) : ''),
-  fromText: (typed, currency) => parseAmount(typed, currency) ?? 0,
+  fromText: (typed, currency) => readAmount(typed, currency) ?? 0,
   standIn: 0,
 };
 
 export const decimal = (decimals) => ({
-  toText: shown((value) => shortDecimalText(value, decimals)),
-  fromText: (typed, currency) => parseAmount(typed, currency, decimals),
+  toText: shown((value) => marked(shortDecimalText(value, decimals))),
+  fromText: (typed) => parseDecimal(typed, decimals, deviceRegion()),
 });
 
-export const whole = { ...decimal(0), fromText: (typed) => parseDecimal(typed, 0), standIn: 0 };
+// An amount with more decimals than its currency has.
+export const preciseAmount = (decimals) => ({
+  ...decimal(decimals),
+  fromText: (typed, currency) => parseAmount(typed, currency, { ...deviceRegion(), decimals }),
+});
 
+export const whole = { ...decimal(0), standIn: 0 };
 export const optionalWhole = { ...whole, fromText: (typed) => whole.fromText(typed) ?? 0 };
 
 // A field may also be `[fields]`: a list of lines.

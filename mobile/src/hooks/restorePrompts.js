@@ -1,24 +1,29 @@
 import { recordCount } from '@mlm/books/books';
 import { describeContents, lastEntered } from '@mlm/books/contents';
 import { dayOf, formatDay } from '@mlm/books/days';
+import { formatCount } from '@mlm/books/format';
 
-export function summarise(books) {
+function whenEntered(books) {
   const last = lastEntered(books);
-  const entered = last ? `, last entered ${formatDay(dayOf(new Date(last)))}` : '';
-  return `${describeContents(books)}, in ${books.settings.currency}${entered}`;
+  return last ? `, last entered ${formatDay(dayOf(new Date(last)))}` : '';
 }
 
-function exchange(incoming, current) {
-  const replaced = current ? summarise(current) : 'the books that cannot be read';
-  return `You get: ${summarise(incoming)}.\n\nThis replaces: ${replaced}.`;
-}
+export const summarise = (books) =>
+  `${describeContents(books)}, in ${books.settings.currency}${whenEntered(books)}`;
+
+// `books` is null if they cannot be read.
+const briefly = (books) =>
+  books
+    ? `${formatCount(recordCount(books), 'record')}${whenEntered(books)}`
+    : 'books that cannot be read';
+
+const exchange = (incoming, current) =>
+  `You get: ${briefly(incoming)}.\nSet aside: ${briefly(current)}.`;
 
 // Only one set of books is kept for Undo, so a restore is the end of the set before it.
-// `setAside` is null if those books cannot be read.
 export const undoWarning = (setAside) =>
   (!setAside || recordCount(setAside) > 0) && {
-    title: 'The books set aside by your last restore will be deleted for good',
-    details: setAside ? [`They hold ${summarise(setAside)}.`] : [],
+    title: `This deletes for good what was set aside before: ${briefly(setAside)}.`,
   };
 
 export const restorePrompt = (incoming, current, warning) => ({
@@ -26,6 +31,7 @@ export const restorePrompt = (incoming, current, warning) => ({
   message: exchange(incoming, current),
   warning,
   confirmLabel: 'Restore',
+  destructive: Boolean(warning),
 });
 
 export const switchPrompt = (incoming, current) => ({
@@ -35,17 +41,18 @@ export const switchPrompt = (incoming, current) => ({
 });
 
 export const makeRoomPrompt = (warning) => ({
-  title: 'Storage may be full',
-  message:
-    'Your current books are unchanged. Deleting the set-aside ones now may make room. They stay deleted even if the restore still does not fit.',
+  title: 'Make room for this restore?',
+  message: 'It does not fit yet. Your current books are unchanged.',
   warning,
   confirmLabel: 'Make room',
   destructive: true,
 });
 
-export const discardPrompt = ({ title }) => ({
+export const discardPrompt = (subject) => ({
   title: 'Delete these books?',
-  message: `${title}. This cannot be undone.`,
+  message: `${subject}. This cannot be undone.`,
   confirmLabel: 'Delete',
   destructive: true,
 });
+
+export const forgetUndoPrompt = (setAside) => discardPrompt(`Set aside: ${briefly(setAside)}`);

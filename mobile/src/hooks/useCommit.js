@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
 import { usePremium } from '../context/PremiumContext';
 import { useStore } from '../context/StoreContext';
+import { currentDay } from '../services/clock';
 import { promptFor } from './stockPrompts';
 import { useStoreWrite } from './useBooks';
 import { useUpgradePrompt } from './useUpgradePrompt';
@@ -21,13 +22,14 @@ export function useCommit() {
       try {
         // A refusal comes before any question. The store checks again inside its queue.
         const { books } = store.snapshot();
+        const circumstances = { premium, today: currentDay() };
         const question = promptFor(
           books,
-          checkChange(books, makeChange(books), { premium }),
+          checkChange(books, makeChange(books), circumstances),
           prompt,
         );
         if (question && !(await ask(question))) return false;
-        await write(() => store.change(makeChange, { premium }));
+        await write(() => store.change(makeChange, circumstances));
         return true;
       } catch (error) {
         if (error.reason !== 'cap') throw error;

@@ -1,8 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../context/FeedbackContext';
-import { guardUnload, swallowSecondTap } from '../services/windowGuards';
+import { guardUnload } from '../services/windowGuards';
 
 export const DISCARD_PROMPT = {
   title: 'Discard your changes?',
@@ -24,10 +24,10 @@ export function useDiscardGuard(form) {
   });
   useEffect(() => (isDirty ? guardUnload() : undefined), [isDirty]);
 
-  return () => {
+  return (leaving = CommonActions.goBack()) => {
     if (finished.current) return;
     finished.current = true;
-    swallowSecondTap();
-    navigation.goBack();
+
+    navigation.dispatch(leaving);
   };
 }

@@ -6,11 +6,10 @@ import { useSession } from '../context/SessionContext';
 import { useStore } from '../context/StoreContext';
 import { pickFileText } from '../services/files';
 import { renewRecoveryCopy } from '../services/recoveryCopies';
-import { WriteFailure } from '../storage/errors';
 import { letScreenDraw } from './letScreenDraw';
 import * as prompts from './restorePrompts';
 import { useStoreWrite } from './useBooks';
-import { foundBooksKey } from './useFoundBooks';
+import { FOUND_BOOKS_KEY } from './useFoundBooks';
 import { useOneAtATime } from './useOneAtATime';
 
 const PROGRESS_STEPS = 20;
@@ -49,15 +48,18 @@ export function useRestore() {
     );
   }
 
+  const readSetAside = () => store.replacedBooks().catch(() => null);
+
   async function restore(books) {
     const { books: current, replaced } = store.snapshot();
-    const warning = replaced && prompts.undoWarning(await store.replacedBooks().catch(() => null));
+    const warning = replaced && prompts.undoWarning(await readSetAside());
     if (!(await ask(prompts.restorePrompt(books, current, warning)))) return false;
     try {
       await replaceWith(books);
     } catch (error) {
       // Beside books that cannot be read, those set aside may be the only whole ones.
-      if (!(error instanceof WriteFailure) || !replaced || !current) throw error;
+      const freed = replaced && current ? await store.replacedLength().catch(() => 0) : 0;
+      if (!(error.short <= freed)) throw error;
       if (!(await ask(prompts.makeRoomPrompt(warning)))) return false;
       await write(() => store.forgetReplaced());
       await replaceWith(books);
@@ -66,9 +68,11 @@ export function useRestore() {
     return true;
   }
 
+  const searchAgain = () => queryClient.invalidateQueries({ queryKey: FOUND_BOOKS_KEY });
+
   async function removeFound(offer) {
     await offer.remove();
-    await queryClient.invalidateQueries({ queryKey: foundBooksKey(false) });
+    await queryClient.invalidateQueries({ queryKey: [...FOUND_BOOKS_KEY, false] });
   }
 
   const orExplain =
@@ -93,7 +97,13 @@ export function useRestore() {
       }
     }),
     discardFound: orExplain(async (offer) => {
-      if (await ask(prompts.discardPrompt(offer))) await removeFound(offer);
+      if (await ask(prompts.discardPrompt(offer.title))) await removeFound(offer);
+    }),
+    searchAgain,
+    forgetUndo: orExplain(async () => {
+      if (!(await ask(prompts.forgetUndoPrompt(await readSetAside())))) return;
+      await write(() => store.forgetReplaced());
+      notify('Set-aside books deleted');
     }),
     undo: orExplain(async () => {
       const earlier = await store.replacedBooks();

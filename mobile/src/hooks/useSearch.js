@@ -1,10 +1,10 @@
 import { createSearch } from '@mlm/books/search';
 import { useMemo, useState } from 'react';
 
-// `textOf` gives what an item is searched by, and must keep its identity between renders.
-export function useSearch(items, textOf) {
+// `fieldsOf` gives what an item is searched by, and must keep its identity between renders.
+export function useSearch(items, fieldsOf) {
   const [query, setQuery] = useState('');
-  const search = useMemo(() => createSearch(items, textOf), [items, textOf]);
+  const search = useMemo(() => createSearch(items, fieldsOf), [items, fieldsOf]);
   const matches = useMemo(() => search(query), [search, query]);
   return { query, setQuery, matches, searching: query.trim() !== '' };
 }

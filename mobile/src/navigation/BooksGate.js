@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import Placeholder from '../components/Placeholder';
+import { useSession } from '../context/SessionContext';
 import { useBooksQuery } from '../hooks/useBooks';
-import { useFoundBooks } from '../hooks/useFoundBooks';
+import { declineFound, useFoundBooks } from '../hooks/useFoundBooks';
 import { useRecoveryCopy } from '../hooks/useRecoveryCopy';
 import FoundBooksScreen from '../screens/more/FoundBooksScreen';
 import { BOOKS_ROUTES, UNREADABLE_ROUTES } from './routes';
@@ -10,7 +11,8 @@ import StackHost, { Stack } from './StackHost';
 // Empty books may be lost books, so the device is searched before she is shown an empty account.
 function EmptyBooksCheck({ onDone }) {
   const found = useFoundBooks({ storeLost: true });
-  const noneFound = found?.length === 0;
+  const { user } = useSession();
+  const noneFound = found?.every((offer) => offer.declined);
   useEffect(() => {
     if (noneFound) onDone();
   }, [noneFound, onDone]);
@@ -18,7 +20,12 @@ function EmptyBooksCheck({ onDone }) {
   return (
     <StackHost>
       <Stack.Screen name="Found">
-        {() => <FoundBooksScreen found={found} onDecline={onDone} />}
+        {() => (
+          <FoundBooksScreen
+            found={found}
+            onDecline={() => declineFound(user, found).then(onDone)}
+          />
+        )}
       </Stack.Screen>
     </StackHost>
   );

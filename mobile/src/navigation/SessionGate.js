@@ -13,7 +13,7 @@ export default function SessionGate() {
   const { stage, user, notice } = useSession();
   const { clear } = useFeedback();
   // One account's dialog must not outlast its session.
-  useEffect(() => clear, [clear, user]);
+  useEffect(() => clear, [clear, user?.id]);
 
   if (stage === 'starting') return <Placeholder />;
   if (stage !== 'ready') return <NoAccessScreen reason={notice} />;

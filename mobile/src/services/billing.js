@@ -1,4 +1,10 @@
-import { expiryAfterBuying, FAMILY_SIZE, FREE_STATUS, isInForce } from '@mlm/books/plans';
+import {
+  expiryAfterBuying,
+  FAMILY_SIZE,
+  FREE_STATUS,
+  isInForce,
+  isRunning,
+} from '@mlm/books/plans';
 import { Refusal } from '@mlm/books/refusal';
 import { deviceStorage } from '../storage/device';
 import { readAllPurchases, readPurchase, writePurchase } from '../storage/purchases';
@@ -29,9 +35,14 @@ export function createBilling(user, approve) {
 
   async function getStatus() {
     const cached = await readCachedStatus(user.id);
-    if (cached?.source === 'own' && inForce(cached)) return cached;
+    const own = cached?.source === 'own' && inForce(cached) && cached;
+    if (own && isRunning(own.expiresAt, new Date())) return own;
+    // In the grace of her own plan, a family's takes over if it lasts longer.
     const shared = (await readAllPurchases(deviceStorage)).filter(
-      (purchase) => inForce(purchase) && purchase.family.includes(user.email),
+      (purchase) =>
+        inForce(purchase) &&
+        purchase.family.includes(user.email) &&
+        !(own.expiresAt >= purchase.expiresAt),
     );
     if (shared.length > 0) {
       return remember(
@@ -39,13 +50,19 @@ export function createBilling(user, approve) {
         shared.reduce((a, b) => (a.expiresAt > b.expiresAt ? a : b)),
       );
     }
-    if (cached?.source === 'family') await removeCachedStatus(user.id);
+    if (own) return own;
+    if (cached?.source !== 'family') return FREE_STATUS;
+    // The family's plan is gone, and her own may still be in its grace.
+    const recorded = await readPurchase(deviceStorage, user.id);
+    if (inForce(recorded)) return remember('own', recorded);
+    await removeCachedStatus(user.id);
     return FREE_STATUS;
   }
 
   async function restore() {
     const own = await ownPurchase();
-    return inForce(own) ? remember('own', own) : getStatus();
+    const restored = inForce(own) && (await remember('own', own));
+    return restored && isRunning(own.expiresAt, new Date()) ? restored : getStatus();
   }
 
   async function purchase(plan) {

@@ -7,3 +7,8 @@ export function rememberFocus() {
       if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
     });
 }
+
+export const focusOn = (view) => view.focus();
+
+// A browser reads an alert by itself.
+export function announce() {}

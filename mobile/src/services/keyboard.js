@@ -1,5 +1,23 @@
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 // Android selects the text again when a focused field is next laid out, so the next digit would
 // replace those already typed.
 export const CAN_SELECT_ON_FOCUS = Platform.OS !== 'android';
+
+// A phone's multiline input grows by itself.
+export const GROWING_INPUT = undefined;
+
+// iOS brings a one-line input above the keyboard, but not a note. `view` is the ScrollView's
+// { offset, height }.
+export function revealFocusedInput(scrollView, view, margin) {
+  const scrollTo = (left, top, width, height) => {
+    const offset = top + height + margin - view.height;
+    if (offset > view.offset && offset < top) scrollView.scrollTo({ y: offset });
+  };
+  // It fails for an input that is in some other scroll view, which is then left alone.
+  TextInput.State.currentlyFocusedInput()?.measureLayout(
+    scrollView.getInnerViewRef(),
+    scrollTo,
+    () => {},
+  );
+}

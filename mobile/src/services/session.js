@@ -1,5 +1,7 @@
-import { deviceStorage, signedInUser } from '../storage/device';
-import { unfinishedWipes, wipeUser } from '../storage/wipes';
+import { deviceStorage, lastUser, signedInUser } from '../storage/device';
+import { findEarlierAccounts } from '../storage/earlierBooks';
+import { addNotes } from '../storage/notes';
+import { unfinishedWipes, wipeUsers } from '../storage/wipes';
 import { removeExports } from './files';
 import { removeCachedStatus } from './premiumCache';
 import { removeRecoveryCopies } from './recoveryCopies';
@@ -15,24 +17,34 @@ export async function rememberSession({ token, user }) {
   await Promise.allSettled([writeSecret(tokenKey(user.id), token), signedInUser.write(user)]);
 }
 
-export async function forgetSession(userId) {
+// Her email stays, so that she can get back to her books even if she mistyped it at sign-up.
+export async function forgetSession(user) {
   await signedInUser.remove();
-  await removeSecret(tokenKey(userId)).catch(() => {});
+  await Promise.allSettled([removeSecret(tokenKey(user.id)), lastUser.write(user)]);
 }
 
-export const eraseUser = (userId) =>
-  wipeUser(deviceStorage, userId, async () => {
+export const noteEmailProven = (user) => addNotes(deviceStorage, user.id, { emailProven: true });
+
+export const eraseUsers = (userIds) =>
+  wipeUsers(deviceStorage, userIds, async (userId) => {
     removeRecoveryCopies(userId);
     removeExports(userId);
     await removeCachedStatus(userId);
     await removeSecret(tokenKey(userId));
-    if ((await signedInUser.read())?.id === userId) await signedInUser.remove();
+    for (const value of [signedInUser, lastUser]) {
+      if ((await value.read())?.id === userId) await value.remove();
+    }
   });
 
-// The user who was signed in, after finishing any wipe that was cut short.
+// Earlier accounts with her email go first, since a kill must not leave their books unclaimed.
+export const eraseOwner = async (user) =>
+  eraseUsers([...(await findEarlierAccounts(deviceStorage, user).catch(() => [])), user.id]);
+
+// Who is signed in, or else the email last used, after finishing any wipe that was cut short.
 export async function resumeSession() {
   const wipes = await unfinishedWipes(deviceStorage).catch(() => []);
-  await Promise.allSettled(wipes.map(eraseUser));
+  await Promise.allSettled(wipes.map((userId) => eraseUsers([userId])));
   const user = await signedInUser.read();
-  return user?.id && !wipes.includes(user.id) ? user : null;
+  if (user?.id && !wipes.includes(user.id)) return { user };
+  return { user: null, lastEmail: (await lastUser.read())?.email };
 }

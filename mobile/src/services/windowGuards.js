@@ -1,5 +1,3 @@
 // A phone runs one copy of the app, and has no page to close.
 export const claimBooks = async () => {};
 export const guardUnload = () => () => {};
-// Its own transition covers the moment after a form closes.
-export const swallowSecondTap = () => {};

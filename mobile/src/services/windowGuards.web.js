@@ -24,12 +24,3 @@ export function guardUnload() {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
-
-const DOUBLE_TAP_MS = 300;
-
-// A form closes at once here, so the second half of a double tap would hit the screen behind it.
-export function swallowSecondTap() {
-  const shield = document.body.appendChild(document.createElement('div'));
-  Object.assign(shield.style, { position: 'fixed', inset: 0, zIndex: 1 });
-  setTimeout(() => shield.remove(), DOUBLE_TAP_MS);
-}

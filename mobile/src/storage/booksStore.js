@@ -1,12 +1,13 @@
 import { applyChange, emptyBooks, recordCount } from '@mlm/books/books';
 import { checkChange } from '@mlm/books/rules';
 import { UnreadableBooks } from './errors';
-import { readGeneration, readHead, writeHead } from './generations';
+import { readGeneration, readHead, removeGenerations, writeHead } from './generations';
 import { pageKey } from './keys';
-import { rewritePage } from './pages';
+import { checkRoom, lengthOfPages, rewritePage } from './pages';
 import { enqueue } from './queue';
 import { firstHead, replaceBooks } from './replaceBooks';
 import { writeValue } from './values';
+import { watchForWipe } from './wipes';
 
 // One user's books in `storage` (AsyncStorage). Memory changes only after a write has succeeded.
 // Each method that changes the books resolves with the new snapshot.
@@ -16,13 +17,13 @@ export function createBooksStore(storage, user) {
   let pages = null;
   let opened = emptyBooks();
   let copied = null;
-  let closed = false;
+  const isWiped = watchForWipe(user.id);
 
   const queued =
     (task) =>
     (...args) =>
       enqueue(storage, () => {
-        if (closed) throw new Error('This account has been deleted');
+        if (isWiped()) throw new Error('This account has been deleted');
         return task(...args);
       });
 
@@ -74,6 +75,7 @@ export function createBooksStore(storage, user) {
     const collection = pages[checked.type];
     const rewrite = rewritePage(collection, checked);
     if (!rewrite) return snapshot();
+    checkRoom(pages, rewrite.page, collection[rewrite.number]);
     await ensureHead();
     const key = pageKey(user.id, stored.head.generation, checked.type, rewrite.number);
     await writeValue(storage, key, rewrite.json, () =>
@@ -110,16 +112,20 @@ export function createBooksStore(storage, user) {
     return adopt(earlier);
   }
 
-  // Gives up the undo. The next restore then starts by clearing those pages.
+  // Gives up the undo. Pages that a kill leaves behind are cleared by the next restore.
   async function forgetReplaced() {
+    const { generation } = stored.head.replaced;
     await setHead({ ...stored.head, replaced: undefined });
+    await removeGenerations(storage, user.id, (candidate) => candidate === generation).catch(
+      () => {},
+    );
     return snapshot();
   }
 
   // Hands the books to `copy`, unless it has had them or they are empty. The first time, it also
   // gets the books as they opened, to hold against what an earlier run copied.
   function copyIfChanged(copy) {
-    if (closed || !stored.readable || books === copied || recordCount(books) === 0) return;
+    if (isWiped() || !stored.readable || books === copied || recordCount(books) === 0) return;
     copy(books, copied ? null : opened);
     copied = books;
   }
@@ -133,8 +139,6 @@ export function createBooksStore(storage, user) {
     undoRestore: queued(undoRestore),
     forgetReplaced: queued(forgetReplaced),
     replacedBooks: queued(async () => (await readReplaced()).books),
-    close: () => {
-      closed = true;
-    },
+    replacedLength: queued(async () => lengthOfPages((await readReplaced()).pages)),
   };
 }

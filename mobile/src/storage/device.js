@@ -13,3 +13,5 @@ const deviceValue = (key) => ({
 // The user is kept apart from the token, so a locked keychain cannot hide the books.
 export const signedInUser = deviceValue('user');
 export const appearanceChoice = deviceValue('appearance');
+
+export const lastUser = deviceValue('lastUser');

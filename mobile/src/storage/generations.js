@@ -1,9 +1,10 @@
 import { emptyBooks } from '@mlm/books/books';
+import { sumOf } from '@mlm/books/collections';
 import { TYPE_NAMES } from '@mlm/books/recordTypes';
 import { UnreadableBooks } from './errors';
 import { headKey, listPages, pageKey } from './keys';
 import { paginate } from './pages';
-import { writeValue } from './values';
+import { storedLength, writeValue } from './values';
 
 // A generation is one whole set of a user's pages. The head says which is in use:
 // { version, email, generation, replaced?: { generation, at, undone } }
@@ -90,20 +91,28 @@ export async function readGeneration(storage, userId, generation, keys) {
   return { books: booksOf(pages), pages };
 }
 
+// iOS writes a whole new head, and its own list of keys, before it drops the old ones.
+const ROOM_FOR_HEAD = 4096;
+
+// A failure says by how many characters the room fell `short`.
 export async function writeGeneration(storage, userId, generation, books, onProgress) {
   const pages = {};
   for (const collection of COLLECTIONS) {
     pages[collection] = paginate(collection === 'settings' ? [books.settings] : books[collection]);
   }
   const writes = COLLECTIONS.flatMap((collection) =>
-    pages[collection].map(({ records }, number) => ({ collection, number, records })),
+    pages[collection].map((page, number) => ({ collection, number, ...page })),
   );
   for (const [index, { collection, number, records }] of writes.entries()) {
     await writeValue(
       storage,
       pageKey(userId, generation, collection, number),
       JSON.stringify(records),
-    );
+    ).catch((error) => {
+      throw Object.assign(error, {
+        short: sumOf(writes.slice(index), storedLength) + ROOM_FOR_HEAD,
+      });
+    });
     await onProgress?.((index + 1) / writes.length);
   }
   return pages;

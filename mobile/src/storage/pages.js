@@ -1,6 +1,9 @@
 import { withChange } from '@mlm/books/books';
-import { byId } from '@mlm/books/collections';
+import { byId, sumOf } from '@mlm/books/collections';
+import { MAX_BOOKS_BYTES } from '@mlm/books/limits';
+import { memoize } from '@mlm/books/memo';
 import { Refusal } from '@mlm/books/refusal';
+import { storedLength } from './values';
 
 // A page is { records, length }, where length counts the characters of its JSON.
 const PAGE_LENGTH = 64 * 1024;
@@ -20,6 +23,25 @@ export function paginate(records) {
     page.length += length;
   }
   return pages;
+}
+
+const allOf = (pages) => Object.values(pages).flat();
+
+// The room that a generation's pages take, in characters.
+export const lengthOfPages = (pages) => sumOf(allOf(pages), storedLength);
+
+const bytesOf = memoize((page) => new TextEncoder().encode(JSON.stringify(page.records)).length);
+
+// Refuses to replace `oldPage` with one that makes the books too large for a backup.
+export function checkRoom(pages, page, oldPage) {
+  // A character is three bytes at the most, so smaller books need no counting.
+  if (3 * (lengthOfPages(pages) + page.length) <= MAX_BOOKS_BYTES) return;
+  const growth = bytesOf(page) - (oldPage ? bytesOf(oldPage) : 0);
+  if (growth > 0 && sumOf(allOf(pages), bytesOf) + growth > MAX_BOOKS_BYTES) {
+    throw new Refusal(
+      'Your books have reached their limit of 60 MB. Back them up, and delete old records to make room',
+    );
+  }
 }
 
 function pageNumberFor(pages, { type, id, record }) {

@@ -6,6 +6,8 @@ const SHORTEST_VALUE = 1025;
 
 const encode = (json) => json.padEnd(SHORTEST_VALUE);
 
+export const storedLength = ({ length }) => Math.max(length, SHORTEST_VALUE);
+
 // Writes one JSON text. `previousJson` gives what the key held, or undefined if it is new.
 export async function writeValue(storage, key, json, previousJson = () => undefined) {
   try {

@@ -84,7 +84,14 @@ test('acceptance 5: 2 traded out and 1 adjusted in leave 8, and both are in the 
   await tap('Inventory', 'New trade');
   await fill({ Distributor: 'Distributor A' });
   await addLine('Lip Balm', 2, 'You give');
-  await tap('Save trade', /^Lip Balm, /, 'Adjust', 'Count correction', 'Save adjustment');
+  await tap(
+    'Save trade',
+    /^Lip Balm, /,
+    'Adjust',
+    'Count correction',
+    'Add to stock',
+    'Save adjustment',
+  );
 
   expectShown(
     'On hand: 8',

@@ -1,7 +1,7 @@
+import { diallable } from '@mlm/books/phoneNumbers';
 import { Linking } from 'react-native';
 import { onAndroid, openApp, tap, title } from '../support/driver';
 import { make } from '../support/sellers';
-import { diallable } from '../../src/services/contact';
 
 const NO_APP = 'No app available to handle this';
 
@@ -26,6 +26,7 @@ test.each([
   ['(+1) 555.010.0199', '+15550100199'],
   ['555-010-0199 / 555-010-0200', '5550100199'],
   ['030/23125000', '03023125000'],
+  ['٥٥٥ ٠١٠ ٠١٩٩', '5550100199'],
   ['Home 1: 555-010-0199', '5550100199'],
   ['555-010-0199 555-010-0200', ''],
   ['555-010-0199 ext. 12', '5550100199'],

@@ -17,6 +17,7 @@ import { booksOf, make, SELLER_B, storedBooks } from '../support/sellers';
 
 const YEAR = JSON.stringify(tradeYear);
 const records = { expenses: [make.expense({ amount: 1500, payee: 'Café A' })] };
+const longExpenses = make.many(5, () => make.expense({ note: 'x'.repeat(2000) }));
 
 const openBackup = () => tap('More', /^Backup and restore/);
 
@@ -80,7 +81,9 @@ describe('backup and restore', () => {
 
   test('a restore says what it holds and replaces, lasts, and can be undone', async () => {
     await pick({ text: `\ufeff${JSON.stringify(tradeYear, null, 1).replaceAll('\n', '\r\n')}` });
-    expect(shown()).toContainEqual(expect.stringMatching(/4 products.*This replaces: 1 expense/s));
+    expect(shown()).toContainEqual(
+      expect.stringMatching(/You get: 21 records.*Set aside: 1 record/s),
+    );
     await confirmRestore();
     expect(namesHolding('DocumentPicker')).toEqual([]);
 
@@ -122,31 +125,61 @@ describe('backup and restore', () => {
   });
 
   describe('a second restore', () => {
+    const LARGE = writeBooksFile(booksOf({ expenses: longExpenses }));
+    const LITTLE = writeBooksFile(booksOf({ commissions: [make.commission()] }));
+
     beforeEach(async () => {
       await pick({ text: YEAR });
       await confirmRestore();
+    });
+
+    test('names the books that Undo would have brought back', async () => {
       await pick({ text: YEAR });
+      expectShown(
+        'This deletes for good what was set aside before: 1 record, last entered Jan 1, 2026.',
+      );
     });
 
-    test('names the books that Undo would have brought back', () => {
-      expectShown('The books set aside by your last restore will be deleted for good');
-      expect(shown()).toContainEqual(expect.stringMatching(/^They hold 1 expense/));
-    });
-
-    test('that runs out of room asks before it gives them up', async () => {
+    test('keeps them if giving them up would not make enough room', async () => {
+      await pick({ text: YEAR });
       phone.storage.fill(3000);
       await confirmRestore();
-      expect(title()).toBe('Storage may be full');
-      await tap('Cancel', 'Undo last restore', 'Switch');
+      expect(title()).toBe('Your books were not changed');
+      await tap('OK', 'Undo last restore', 'Switch');
       expect(await storedBooks()).toEqual(booksOf(records));
     });
 
-    test('goes ahead once she has made room', async () => {
-      phone.storage.fill(3000);
-      await confirmRestore();
-      phone.storage.heal();
-      await confirmRestore('Make room');
-      await tap('Undo last restore', 'Switch');
+    describe('that fits only without them', () => {
+      beforeEach(async () => {
+        for (const text of [LARGE, YEAR]) {
+          await pick({ text });
+          await confirmRestore();
+        }
+        await pick({ text: LITTLE });
+        phone.storage.fill(2000);
+        await confirmRestore();
+      });
+
+      test('asks before it gives them up', async () => {
+        expect(title()).toBe('Make room for this restore?');
+        await tap('Cancel');
+        phone.storage.heal();
+        await tap('Undo last restore', 'Switch');
+        expect(await storedBooks()).toEqual(readBooksFile(LARGE));
+      });
+
+      test('goes ahead once she has made room', async () => {
+        await confirmRestore('Make room');
+        expect(await storedBooks()).toEqual(readBooksFile(LITTLE));
+        await tap('Undo last restore', 'Switch');
+        expect(await storedBooks()).toEqual(readBooksFile(YEAR));
+      });
+    });
+
+    test('has nothing to delete once she has deleted them herself', async () => {
+      await tap('Delete the set-aside books', 'Delete');
+      expect(shown()).not.toContain('Undo last restore');
+      expect(JSON.stringify(phone.storage.dump())).not.toContain('Café A');
       expect(await storedBooks()).toEqual(readBooksFile(YEAR));
     });
   });

@@ -2,6 +2,7 @@ import {
   control,
   expectShown,
   fill,
+  leaveAndReturn,
   openApp,
   relaunch,
   shown,
@@ -42,6 +43,16 @@ describe('buying', () => {
     expect(shown()).toContainEqual(expect.stringMatching(/^Net by month: .*Mar 2026 −\$15\.00/));
     await tap('Compare periods');
     expectShown('Expenses: Chosen $15.00, Period before $0.00, Year earlier $0.00');
+  });
+
+  test('a plan that lapses with the screen open shows one status', async () => {
+    await openPremium();
+    await tap('Monthly', 'Start plan');
+    await leaveAndReturn(() => jest.setSystemTime(new Date(2026, 3, 17)));
+    expectShown('Premium has ended, and keeps working until Apr 22, 2026');
+    await leaveAndReturn(() => jest.setSystemTime(new Date(2026, 3, 23)));
+    expectShown(FREE);
+    expect(shown()).not.toContain('Premium is on.');
   });
 
   test('a cancelled purchase changes nothing', async () => {

@@ -6,6 +6,7 @@ import {
   fill,
   leaveAndReturn,
   openApp,
+  proveEmail,
   relaunch,
   shown,
   signIn,
@@ -144,7 +145,9 @@ test('it stands in for an earlier account’s damaged books', async () => {
   phone.server = createAccountsStandIn();
   await tap('New here? Sign up');
   await fill({ Email: SELLER_A.email, Password: SELLER_A.password });
-  await tap('Sign up', 'Use these books', 'Restore');
+  await tap('Sign up');
+  await proveEmail(SELLER_A.password);
+  await tap('Use these books', 'Restore');
   expectShown('Expenses, $15.00');
 });
 

@@ -104,6 +104,25 @@ describe('signed out', () => {
     expect(phone.server.calls).toEqual([]);
   });
 
+  test('a code that was mailed before a restart can still be entered', async () => {
+    await fill({ Email: SELLER_A.email });
+    await tap('Forgot your password?', 'Send code');
+    await relaunch();
+    await fill({ Email: SELLER_A.email });
+    await tap('Forgot your password?', 'I have a code');
+    await fill({ Code: RESET_CODE, 'New password': 'a newer password' });
+    await tap('Set password');
+    expect(title()).toBe(HOME);
+  });
+
+  test('the code screen does not open after she has gone back', async () => {
+    phone.server.delay(3000);
+    await fill({ Email: SELLER_A.email });
+    await tap('Forgot your password?', 'Send code', 'Back to sign in');
+    await wait(3000);
+    expectShown('Welcome');
+  });
+
   test('a bad reset code is refused on the form, and the right one sets the password', async () => {
     await fill({ Email: SELLER_A.email });
     await tap('Forgot your password?', 'Send code');
@@ -157,7 +176,9 @@ describe('signed in', () => {
     await tap('More', 'Sign out');
     expectShown('Your books stay on this device. Signing back in needs a connection.');
     await tap('Sign out');
+    expect(field('Email')).toHaveDisplayValue(SELLER_A.email);
     await relaunch();
+    expect(field('Email')).toHaveDisplayValue(SELLER_A.email);
     await signIn(SELLER_A);
     expectShown('Expenses, $15.00');
   });

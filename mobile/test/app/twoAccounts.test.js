@@ -4,6 +4,8 @@ import {
   field,
   fill,
   openApp,
+  proveEmail,
+  relaunch,
   shown,
   signIn,
   signOut,
@@ -73,8 +75,28 @@ describe('an account made again with the same email', () => {
     phone.server.register({ ...SELLER_A, id: undefined });
   });
 
+  test('sees nothing of the earlier books without the mailed code', async () => {
+    await signIn(SELLER_A);
+    await tap('Send code');
+    await fill({ Code: '00000000', Password: SELLER_A.password });
+    await tap('Confirm');
+    expectShown('That code is wrong.');
+    await tap('Close', 'Discard');
+    expect(shown().join()).not.toMatch(/Use these|Delete these|1 expense/);
+  });
+
+  test('deletes the earlier books with its own', async () => {
+    await signIn(SELLER_A);
+    await tap('Start with empty books', 'More', 'Delete account');
+    await fill({ 'Type DELETE': 'DELETE' });
+    await tap('Delete account and books');
+    expect(namesHolding(SELLER_A.id)).toEqual([]);
+    expect(phone.storage.dump()).toEqual({});
+  });
+
   test('is offered the earlier books, which move to it', async () => {
     await signIn(SELLER_A);
+    await proveEmail(SELLER_A.password);
     expectShown('Books from your earlier account');
     await tap('Use these books', 'Restore');
     expectShown('Expenses, $15.00');
@@ -84,8 +106,11 @@ describe('an account made again with the same email', () => {
   test('can start empty and take them later', async () => {
     await signIn(SELLER_A);
     await tap('Start with empty books');
+    await relaunch();
     expectShown('No records yet');
-    await tap('More', /^Backup and restore/, 'Use these books', 'Restore', 'Back', 'Home');
+    await tap('More', /^Backup and restore/);
+    await proveEmail(SELLER_A.password);
+    await tap('Use these books', 'Restore', 'Back', 'Home');
     expectShown('Expenses, $15.00');
   });
 
@@ -95,4 +120,23 @@ describe('an account made again with the same email', () => {
     expectShown('They hold no records.');
     expect(shown()).not.toContain('Use these books');
   });
+});
+
+test.each([
+  ['succeeds', () => {}],
+  ['is turned away', () => (phone.keychain.items.get(`token.${SELLER_A.id}`).value = 'ended')],
+])('a slow deletion that %s leaves the next account signed in', async (_, prepare) => {
+  await openApp(records);
+  prepare();
+  await tap('More', 'Delete account');
+  await fill({ 'Type DELETE': 'DELETE' });
+  phone.server.delay(7000);
+  await tap('Delete account and books', 'Back');
+  phone.server.heal();
+  await switchTo(SELLER_B);
+  await wait(7000);
+  await addExpense('7');
+  await relaunch();
+  expectShown('Expenses, $7.00');
+  expect(namesHolding(SELLER_A.id).length > 0).toBe(phone.server.has(SELLER_A.email));
 });

@@ -2,7 +2,7 @@ import { emptyBooks } from '@mlm/books/books';
 import { findEarlierBooks } from '../../src/storage/earlierBooks';
 import { pageKey } from '../../src/storage/keys';
 import { writePurchase } from '../../src/storage/purchases';
-import { unfinishedWipes, wipeKey, wipeUser } from '../../src/storage/wipes';
+import { unfinishedWipes, wipeKey, wipeUsers } from '../../src/storage/wipes';
 import * as stores from './support/stores';
 
 const { booksOnDisk, booksWith, createFakeAsyncStorage, make, openStore, restore, save } = stores;
@@ -45,7 +45,7 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
       await restore(storeOfA, booksOfA);
       await writePurchase(storage, SELLER_A.id, { plan: 'monthly' });
       const removeElsewhere = jest.fn();
-      await wipeUser(storage, SELLER_A.id, removeElsewhere);
+      await wipeUsers(storage, [SELLER_A.id], removeElsewhere);
       expect(keysOfA(storage)).toEqual([]);
       expect(removeElsewhere).toHaveBeenCalledTimes(1);
       expect(await booksOnDisk(storage, SELLER_B)).toEqual(booksOfB);
@@ -55,8 +55,7 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
       const resume = storage.pause();
       const early = save(storeOfA, 'trips', make.trip());
       await new Promise(setImmediate);
-      storeOfA.close();
-      const wiped = wipeUser(storage, SELLER_A.id, nothingElse);
+      const wiped = wipeUsers(storage, [SELLER_A.id], nothingElse);
       const late = succeeds(save(storeOfA, 'trips', make.trip()));
       resume();
       await Promise.all([early, wiped]);
@@ -68,9 +67,9 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
       for (let after = 1, done = false; !done; after++) {
         const device = storage.clone();
         device.kill({ after });
-        done = await succeeds(wipeUser(device, SELLER_A.id, nothingElse));
+        done = await succeeds(wipeUsers(device, [SELLER_A.id], nothingElse));
         device.restart();
-        for (const id of await unfinishedWipes(device)) await wipeUser(device, id, nothingElse);
+        for (const id of await unfinishedWipes(device)) await wipeUsers(device, [id], nothingElse);
         expect([after, keysOfA(device)]).toEqual([after, []]);
         expect(await booksOnDisk(device, SELLER_B)).toEqual(booksOfB);
       }
@@ -78,7 +77,7 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
 
     test('works on a full disk', async () => {
       storage.fill();
-      await wipeUser(storage, SELLER_A.id, nothingElse);
+      await wipeUsers(storage, [SELLER_A.id], nothingElse);
       expect(keysOfA(storage)).toEqual([]);
     });
 
@@ -87,7 +86,7 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
       ['on a full disk', () => storage.fill()],
     ])('stays unfinished if the copies elsewhere cannot be removed, %s', async (_, prepare) => {
       prepare();
-      const wiped = wipeUser(storage, SELLER_A.id, () => Promise.reject(new Error('Locked')));
+      const wiped = wipeUsers(storage, [SELLER_A.id], () => Promise.reject(new Error('Locked')));
       await expect(wiped).rejects.toThrow('Locked');
       expect(await unfinishedWipes(storage.clone())).toEqual([SELLER_A.id]);
     });
@@ -120,4 +119,18 @@ describe.each(stores.PLATFORM_NAMES)('with two accounts on %s', (platform) => {
       expect(await findEarlierBooks(storage, signedUpAgain)).toEqual(found);
     });
   });
+});
+
+test('a wipe of two accounts that is killed at any write once both are marked takes both', async () => {
+  const storage = createFakeAsyncStorage('ios');
+  await storeHolding(storage, booksOfA, SELLER_A);
+  await storeHolding(storage, booksOfB, SELLER_B);
+  for (let after = 2, done = false; !done; after++) {
+    const device = storage.clone();
+    device.kill({ after });
+    done = await succeeds(wipeUsers(device, [SELLER_A.id, SELLER_B.id], nothingElse));
+    device.restart();
+    await wipeUsers(device, await unfinishedWipes(device), nothingElse);
+    expect([after, device.dump()]).toEqual([after, {}]);
+  }
 });

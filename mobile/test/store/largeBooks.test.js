@@ -1,3 +1,5 @@
+import { deleting } from '@mlm/books/books';
+import { checkFileSize, writeBooksFile } from '@mlm/books/file';
 import { profitOf } from '@mlm/books/profit';
 import { stockLookup } from '@mlm/books/stock';
 import * as stores from './support/stores';
@@ -52,4 +54,19 @@ test('a record of 500 lines, larger than a page, is stored whole between its nei
   );
   await stores.storeHolding(storage, booksWith({ trades }));
   expect((await booksOnDisk(storage)).trades).toEqual(trades);
+});
+
+test('saving stops before the books are too large to be restored', async () => {
+  const store = await openStore(android());
+  const large = () => make.expense({ note: '語'.repeat(2000) });
+  await restore(store, booksWith({ expenses: many(10_200, large) }));
+  while (await stores.succeeds(save(store, 'expenses', large())));
+
+  await expect(save(store, 'expenses', large())).rejects.toThrow(/limit of 60 MB/);
+  const { books } = store.snapshot();
+  const bytes = Buffer.byteLength(writeBooksFile(books));
+  expect(bytes).toBeGreaterThan(59.9 * 2 ** 20);
+  expect(() => checkFileSize(bytes)).not.toThrow();
+  await store.change(() => deleting('expenses', books.expenses[0].id));
+  await save(store, 'expenses', large());
 });

@@ -10,6 +10,7 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import App from '../../App';
 import { createBilling } from '../../src/services/billing';
 import { rememberSession } from '../../src/services/session';
+import { RESET_CODE } from './accountsStandIn';
 import { phone } from './phone';
 import { SELLER_A, storeBooks } from './sellers';
 
@@ -177,4 +178,22 @@ export async function addExpense(amount) {
 export async function addLine(product, quantity, side = 'Products') {
   await tap(control('Add product', field(side)), new RegExp(`^${product}, `));
   await fill({ [`Quantity of ${product}`]: String(quantity) });
+}
+
+// A finger lands at `spot`, and presses the control unless the app takes the touch first.
+export async function touch(name, { x = 100, y = 300 } = {}) {
+  const target = typeof name === 'string' || name instanceof RegExp ? control(name) : name;
+  const [window] = hosts(screen.root, ({ props }) => props.onStartShouldSetResponderCapture);
+  const isTaken = window.props.onStartShouldSetResponderCapture({
+    nativeEvent: { pageX: x, pageY: y },
+  });
+  if (!isTaken) fireEvent.press(target);
+  await wait(130);
+}
+
+// Shows that the signed-in account's email is hers.
+export async function proveEmail(password) {
+  await tap('Send code');
+  await fill({ Code: RESET_CODE, Password: password });
+  await tap('Confirm');
 }

@@ -1,15 +1,15 @@
 import { decimalsOf } from '@mlm/books/currency';
-import { decimalText } from '@mlm/books/numbers';
+import { amount } from '../../hooks/formValues';
 import { useCurrency } from '../../hooks/useBooks';
 import { CAN_SELECT_ON_FOCUS } from '../../services/keyboard';
 import TextField from './TextField';
 
 export default function AmountField(props) {
-  const decimals = decimalsOf(useCurrency());
+  const currency = useCurrency();
   return (
     <TextField
-      inputMode={decimals > 0 ? 'decimal' : 'numeric'}
-      placeholder={decimalText(0, decimals)}
+      inputMode={decimalsOf(currency) > 0 ? 'decimal' : 'numeric'}
+      placeholder={amount.toText(0, currency)}
       selectTextOnFocus={CAN_SELECT_ON_FOCUS}
       {...props}
     />

@@ -7,7 +7,8 @@ import Pills from '../Pills';
 import Segments from '../Segments';
 
 // Pills under their label, or with `segmented` one bar whose choices speak for themselves.
-export default function ChoiceField({ name, label, options, segmented }) {
+// `implied` stands chosen until she chooses for herself.
+export default function ChoiceField({ name, label, options, segmented, implied }) {
   const { field, fieldState } = useController({ name });
   const Choices = segmented ? Segments : Pills;
   return (
@@ -17,7 +18,12 @@ export default function ChoiceField({ name, label, options, segmented }) {
           {label}
         </AppText>
       )}
-      <Choices label={label} options={options} value={field.value} onChange={field.onChange} />
+      <Choices
+        label={label}
+        options={options}
+        value={field.value ?? implied}
+        onChange={field.onChange}
+      />
       <Notice message={fieldState.error?.message} />
     </View>
   );

@@ -1,5 +1,5 @@
 import { formatDay, yearOf } from '@mlm/books/days';
-import { parseDay } from '@mlm/books/typedDay';
+import { day as dayKind } from '../../hooks/formValues';
 import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
@@ -24,7 +24,10 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, ...p
   const today = useToday();
   const text = useWatch({ name });
   const [picking, setPicking] = useState(false);
-  const read = useMemo(() => (text === formatDay(today) ? today : parseDay(text)), [text, today]);
+  const read = useMemo(
+    () => (text === formatDay(today) ? today : dayKind.fromText(text)),
+    [text, today],
+  );
   const typed = typeof read === 'string' ? read : undefined;
 
   function pick(day) {
@@ -45,6 +48,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, ...p
           onPress: () => setPicking(true),
         }}
         {...props}
+        hint={typed && text !== formatDay(typed) ? `Read as ${formatDay(typed)}` : props.hint}
       />
       <Notice tone="warn" message={!anyYear && typed && doubtAbout(typed, today)} />
       {picking && (

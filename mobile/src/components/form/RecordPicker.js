@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSearch } from '../../hooks/useSearch';
@@ -25,18 +25,24 @@ function NewRecordSheet({ kind, name, onSaved, onClose }) {
 }
 
 // Chooses one of `records`, or makes a new one without leaving the form behind it. `kind` is
-// { type, noun, searchLabel, textOf, form, Fields }. `besideRow` may add a control to each row.
+// { type, noun, searchLabel, fieldsOf, form, Fields }. `besideRow` may add a control to each row.
+// An archived record shows only in a search, and is picked once `restore` has brought it back.
 export default function RecordPicker({
   kind,
   records,
   rowOf,
   besideRow,
   doneLabel,
+  restore,
   onPick,
   onClose,
 }) {
-  const { query, setQuery, matches, searching } = useSearch(records, kind.textOf);
+  const { query, setQuery, matches, searching } = useSearch(records, kind.fieldsOf);
   const [creating, setCreating] = useState(false);
+  const listed = useMemo(
+    () => (searching ? matches : matches.filter((record) => !record.archived)),
+    [matches, searching],
+  );
 
   function pick(record) {
     onPick(record);
@@ -70,7 +76,7 @@ export default function RecordPicker({
     >
       <SearchField label={kind.searchLabel} value={query} onChange={setQuery} />
       <CardList
-        items={matches}
+        items={listed}
         view={query}
         empty={{
           title: searching ? 'No match' : `No ${kind.noun}s yet`,
@@ -81,10 +87,10 @@ export default function RecordPicker({
             <ListRow
               title={record.name}
               {...rowOf(record)}
-              onPress={() => pick(record)}
+              onPress={async () => (!record.archived || (await restore(record))) && pick(record)}
               style={styles.choice}
             />
-            {besideRow?.(record)}
+            {!record.archived && besideRow?.(record)}
           </View>
         )}
       />

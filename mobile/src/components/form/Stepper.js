@@ -33,6 +33,8 @@ export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, r
       ) : (
         <IconAction
           icon="minus"
+          // The tap that turns it into the bin must not go on to remove the line.
+          repeats={!remove || count - 1 > least}
           label={`Decrease ${label}`}
           disabled={count <= least}
           onPress={() => onChange(String(count - 1))}
@@ -51,6 +53,7 @@ export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, r
       />
       <IconAction
         icon="plus"
+        repeats
         label={`Increase ${label}`}
         disabled={count >= most}
         onPress={() => onChange(String(count + 1))}

@@ -1,6 +1,8 @@
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/sizes';
 import FieldError from './FieldError';
+import NumberReading from './NumberReading';
 import Stepper from './Stepper';
 
 // A Stepper beside what it counts, or below it if that is `long`, with its error underneath.
@@ -11,6 +13,7 @@ export default function StepperRow({ long, children, ...stepper }) {
         <View style={[styles.subject, long && styles.long]}>{children}</View>
         <Stepper {...stepper} />
       </View>
+      <NumberReading text={useWatch({ name: stepper.name }) ?? ''} />
       <FieldError name={stepper.name} />
     </View>
   );

@@ -1,11 +1,15 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { GROWING_INPUT } from '../../services/keyboard';
 import { space, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
 import IconAction from '../IconAction';
 import Notice from '../Notice';
+import NumberReading from './NumberReading';
+
+const NUMBER_PADS = ['decimal', 'numeric'];
 
 // An outlined input with its error, or else its hint, underneath. `action` is an icon button
 // inside it, and `spoken` a fuller label for screen readers.
@@ -13,7 +17,7 @@ export default function TextField({ name, label, spoken, hint, action, style, ..
   const palette = usePalette();
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ name });
   return (
     <View style={[styles.field, style]}>
@@ -29,7 +33,11 @@ export default function TextField({ name, label, spoken, hint, action, style, ..
           onChangeText={onChange}
           onBlur={onBlur}
           style={{ backgroundColor: palette.field }}
-          contentStyle={[styles.input, action && styles.besideAction]}
+          contentStyle={[
+            styles.input,
+            action && styles.besideAction,
+            input.multiline && GROWING_INPUT,
+          ]}
           {...input}
         />
         {action && (
@@ -39,6 +47,7 @@ export default function TextField({ name, label, spoken, hint, action, style, ..
         )}
       </View>
       <Notice message={error?.message} />
+      {isDirty && !error && NUMBER_PADS.includes(input.inputMode) && <NumberReading text={value} />}
       {hint && !error ? (
         <AppText variant="caption" tone="muted">
           {hint}

@@ -1,9 +1,10 @@
 import { formatNumber, joinParts } from '@mlm/books/format';
-import { productSearchText } from '@mlm/books/types/product';
 import { sortedByName } from '@mlm/books/search';
 import { stockLookup } from '@mlm/books/stock';
-import { useMemo, useState } from 'react';
+import { productSearchFields } from '@mlm/books/types/product';
+import { useState } from 'react';
 import { useBooks } from '../../hooks/useBooks';
+import { useRecordActions } from '../../hooks/useRecordActions';
 import RecordPicker from '../form/RecordPicker';
 import IconAction from '../IconAction';
 import ProductFields, { PRODUCT_FORM } from './ProductFields';
@@ -12,19 +13,24 @@ const KIND = {
   type: 'products',
   noun: 'product',
   searchLabel: 'Search name or SKU',
-  textOf: productSearchText,
+  fieldsOf: productSearchFields,
   form: PRODUCT_FORM,
   Fields: ProductFields,
 };
+
+const ARCHIVED = { label: 'Archived', tone: 'neutral' };
+
+const restorePrompt = ({ name }) => ({
+  title: `Restore ${name}?`,
+  message: 'It is archived. Restoring it brings it back to your lists, with its stock and history.',
+  confirmLabel: 'Restore it',
+});
 
 // With `onAddOne`, each row has a plus that adds one and keeps the picker open, for long records.
 export default function ProductPicker({ onAddOne, ...picker }) {
   const books = useBooks();
   const stockOf = stockLookup(books);
-  const products = useMemo(
-    () => sortedByName(books.products).filter((product) => !product.archived),
-    [books.products],
-  );
+  const { setArchived } = useRecordActions();
   const [added, setAdded] = useState({});
 
   function addOne(product) {
@@ -35,15 +41,17 @@ export default function ProductPicker({ onAddOne, ...picker }) {
   return (
     <RecordPicker
       kind={KIND}
-      records={products}
-      rowOf={({ id, sku }) => ({
+      records={sortedByName(books.products)}
+      restore={(product) => setArchived(product, false, restorePrompt(product))}
+      rowOf={({ id, sku, archived }) => ({
         subtitle: joinParts(sku, `${formatNumber(stockOf(id).onHand)} on hand`),
-        badge: added[id] && { label: `${added[id]} added`, tone: 'good' },
+        badge: archived ? ARCHIVED : added[id] && { label: `${added[id]} added`, tone: 'good' },
       })}
       besideRow={
         onAddOne &&
         ((product) => (
           <IconAction
+            repeats
             icon="plus-circle-outline"
             label={`Add one ${product.name} and keep choosing`}
             onPress={() => addOne(product)}

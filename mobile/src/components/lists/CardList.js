@@ -4,6 +4,7 @@ import { GestureRoot } from '../../services/gestureRoot';
 import { radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import EmptyState from '../EmptyState';
+import { shieldLastTap } from '../TapShield';
 import LongList from './LongList';
 
 const FAB_CLEARANCE = 88;
@@ -38,7 +39,10 @@ export default function CardList({ items, renderRow, view, searching, header, em
         <FAB
           icon="plus"
           accessibilityLabel={add.label}
-          onPress={() => add.onPress()}
+          onPress={() => {
+            shieldLastTap();
+            add.onPress();
+          }}
           color={palette.onBand}
           style={[styles.fab, { backgroundColor: palette.band }]}
         />

@@ -9,7 +9,6 @@ import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { useSession } from '../../context/SessionContext';
-import { useStore } from '../../context/StoreContext';
 import { useTypedForm } from '../../hooks/useTypedForm';
 
 const schema = z.object({
@@ -21,11 +20,11 @@ const schema = z.object({
 
 export default function DeleteAccountScreen() {
   const { user, deleteAccount } = useSession();
-  const store = useStore();
+
   const editor = useTypedForm({
     initial: { word: '' },
     schema,
-    onSubmit: () => deleteAccount(store.close),
+    onSubmit: deleteAccount,
   });
   return (
     <Screen
@@ -45,7 +44,7 @@ export default function DeleteAccountScreen() {
     >
       <Scroll>
         <Panel title="This cannot be undone">
-          <AppText variant="small">{`It deletes the account ${user.email}, and all of its books on this device.`}</AppText>
+          <AppText variant="small">{`It deletes the account ${user.email}, and all the books on this device that were kept under that email, by this account or an earlier one.`}</AppText>
           <Hint>
             You may need these records for your taxes, so back them up first. Deleting needs a
             connection.

@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import TextField from '../../components/form/TextField';
 
-export default function PasswordField({ isNew, ...props }) {
+export default function PasswordField({
+  isNew,
+  hint = isNew && 'At least 8 characters',
+  ...props
+}) {
   const [revealed, setRevealed] = useState(false);
   return (
     <TextField
@@ -11,7 +15,7 @@ export default function PasswordField({ isNew, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      hint={isNew && 'At least 8 characters'}
+      hint={hint}
       action={{
         icon: revealed ? 'eye-off' : 'eye',
         label: revealed ? 'Hide what you typed' : 'Show what you typed',

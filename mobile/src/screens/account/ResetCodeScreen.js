@@ -1,9 +1,8 @@
 import { resetConfirmSchema } from '@mlm/books/credentials';
-import TextField from '../../components/form/TextField';
 import { useSession } from '../../context/SessionContext';
 import { useTypedForm } from '../../hooks/useTypedForm';
 import AccountForm from './AccountForm';
-import PasswordField from './PasswordField';
+import CodeFields from './CodeFields';
 
 export default function ResetCodeScreen({ navigation, route }) {
   const { email, message } = route.params;
@@ -24,19 +23,7 @@ export default function ResetCodeScreen({ navigation, route }) {
         { label: 'Back to sign in', onPress: navigation.popToTop },
       ]}
     >
-      <TextField
-        name="code"
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        hint={`Mailed to ${email}`}
-      />
-      <PasswordField
-        isNew
-        name="newPassword"
-        label="New password"
-        onSubmitEditing={editor.submit}
-      />
+      <CodeFields email={email} passwordLabel="New password" onSubmit={editor.submit} />
     </AccountForm>
   );
 }

@@ -11,15 +11,21 @@ export default function ResetRequestScreen({ navigation, route }) {
     schema: resetRequestSchema,
     onSubmit: async ({ email }) => {
       const { message } = await requestReset({ email });
-      navigation.navigate('ResetCode', { email, message });
+      if (navigation.isFocused()) navigation.navigate('ResetCode', { email, message });
     },
   });
+  const enterCode = editor.form.handleSubmit(({ email }) =>
+    navigation.navigate('ResetCode', { email }),
+  );
   return (
     <AccountForm
       editor={editor}
       title="Reset your password"
       submitLabel="Send code"
-      links={[{ label: 'Back to sign in', onPress: navigation.popToTop }]}
+      links={[
+        { label: 'I have a code', onPress: enterCode },
+        { label: 'Back to sign in', onPress: navigation.popToTop },
+      ]}
     >
       <EmailField
         autoComplete="email"

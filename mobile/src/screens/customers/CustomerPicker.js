@@ -1,6 +1,6 @@
 import { joinParts } from '@mlm/books/format';
 import { sortedByName } from '@mlm/books/search';
-import { customerSearchText } from '@mlm/books/types/customer';
+import { customerSearchFields } from '@mlm/books/types/customer';
 import RecordPicker from '../../components/form/RecordPicker';
 import { useBooks } from '../../hooks/useBooks';
 import CustomerFields, { CUSTOMER_FORM } from './CustomerFields';
@@ -9,7 +9,7 @@ const KIND = {
   type: 'customers',
   noun: 'customer',
   searchLabel: 'Search customers',
-  textOf: customerSearchText,
+  fieldsOf: customerSearchFields,
   form: CUSTOMER_FORM,
   Fields: CustomerFields,
 };

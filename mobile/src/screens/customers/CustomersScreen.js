@@ -2,7 +2,7 @@ import { purchasesOf } from '@mlm/books/customers';
 import { formatDay } from '@mlm/books/days';
 import { formatCount } from '@mlm/books/format';
 import { sortedByName } from '@mlm/books/search';
-import { customerSearchText } from '@mlm/books/types/customer';
+import { customerSearchFields } from '@mlm/books/types/customer';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
 import SearchField from '../../components/lists/SearchField';
@@ -22,7 +22,7 @@ export default function CustomersScreen() {
   const actions = useRecordActions();
   const { query, setQuery, matches, searching } = useSearch(
     sortedByName(books.customers),
-    customerSearchText,
+    customerSearchFields,
   );
 
   function renderRow(customer) {

@@ -1,5 +1,5 @@
 import { productName } from '@mlm/books/names';
-import { ADJUSTMENT_REASONS } from '@mlm/books/types/adjustment';
+import { ADJUSTMENT_REASONS, directionFor } from '@mlm/books/types/adjustment';
 import AppText from '../../components/AppText';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
@@ -18,7 +18,8 @@ import { useStockPreview } from '../../hooks/useStockPreview';
 
 const FORM = {
   fields: { date: day, qty: whole, note: text },
-  blank: ({ today }) => ({ date: today, direction: 'in', qty: 1 }),
+  blank: ({ today }) => ({ date: today, qty: 1 }),
+  prepare: (draft) => ({ ...draft, direction: draft.direction ?? directionFor(draft.reason) }),
 };
 
 export default function AdjustmentFormScreen() {
@@ -35,9 +36,11 @@ export default function AdjustmentFormScreen() {
           nameOf={(id) => productName(books, id)}
           Picker={ProductPicker}
         />
+        <ChoiceField name="reason" label="Reason" options={ADJUSTMENT_REASONS} />
         <ChoiceField
           segmented
           name="direction"
+          implied={record.direction}
           label="Direction"
           options={{ in: 'Add to stock', out: 'Take from stock' }}
         />
@@ -48,7 +51,6 @@ export default function AdjustmentFormScreen() {
       </Panel>
       <RemovedProducts effects={effects} lines={[record]} />
       <Panel>
-        <ChoiceField name="reason" label="Reason" options={ADJUSTMENT_REASONS} />
         <DateField />
         <NoteField />
       </Panel>

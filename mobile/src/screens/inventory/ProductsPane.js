@@ -2,7 +2,7 @@ import { formatNumber, joinParts } from '@mlm/books/format';
 import { inventoryOf, sortedByOnHand } from '@mlm/books/inventory';
 import { sortedByName } from '@mlm/books/search';
 import { stockLookup } from '@mlm/books/stock';
-import { productSearchText } from '@mlm/books/types/product';
+import { productSearchFields } from '@mlm/books/types/product';
 import { useMemo, useState } from 'react';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
@@ -43,7 +43,7 @@ export default function ProductsPane({ filter, onFilter }) {
   // A search covers every product, so that an archived one can be found by name.
   const { query, setQuery, matches, searching } = useSearch(
     sortedByName(books.products),
-    productSearchText,
+    productSearchFields,
   );
   const listed = searching ? matches : { all: active, low, archived }[filter];
   const products = useMemo(

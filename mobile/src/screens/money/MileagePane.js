@@ -27,6 +27,7 @@ export default function MileagePane() {
 
   const step = (icon, label, next) => (
     <IconAction
+      repeats
       icon={icon}
       label={label}
       disabled={next < FIRST_YEAR || next > LAST_YEAR}

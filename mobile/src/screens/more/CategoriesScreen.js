@@ -1,5 +1,5 @@
 import { changingSettings } from '@mlm/books/books';
-import { foldText } from '@mlm/books/search';
+import { foldText } from '@mlm/books/characters';
 import { categorySchema } from '@mlm/books/settings';
 import * as z from 'zod';
 import NameListEditor from '../../components/form/NameListEditor';

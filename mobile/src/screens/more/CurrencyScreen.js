@@ -1,24 +1,17 @@
 import { changingSettings } from '@mlm/books/books';
-import { CURRENCIES } from '@mlm/books/currency';
-import { useMemo } from 'react';
+import { findCurrencies } from '@mlm/books/currency';
+import { useState } from 'react';
 import CardList from '../../components/lists/CardList';
 import ListRow from '../../components/lists/ListRow';
 import SearchField from '../../components/lists/SearchField';
 import Screen from '../../components/Screen';
 import { useCurrency } from '../../hooks/useBooks';
 import { useAction } from '../../hooks/useCommit';
-import { useSearch } from '../../hooks/useSearch';
-
-const textOf = ({ code, name }) => `${code} ${name}`;
 
 export default function CurrencyScreen({ navigation }) {
   const current = useCurrency();
   const act = useAction();
-  const currencies = useMemo(
-    () => [...CURRENCIES].sort((a, b) => (b.code === current) - (a.code === current)),
-    [current],
-  );
-  const { query, setQuery, matches, searching } = useSearch(currencies, textOf);
+  const [query, setQuery] = useState('');
 
   const change = (currency) =>
     act((books) => changingSettings(books, { currency }), {
@@ -35,9 +28,9 @@ export default function CurrencyScreen({ navigation }) {
     <Screen title="Currency">
       <SearchField label="Search currencies" value={query} onChange={setQuery} />
       <CardList
-        items={matches}
+        items={findCurrencies(query, current)}
         view={query}
-        searching={searching}
+        searching
         renderRow={({ code, name }) => (
           <ListRow
             title={code}

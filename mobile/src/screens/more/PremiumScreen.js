@@ -44,9 +44,11 @@ export default function PremiumScreen() {
     setBusy(false);
   }
 
-  const restore = async () => ((await plan.restore()).source === 'own' ? 'restored' : 'nothing');
+  const restore = async () => ((await plan.restore()).premium ? 'restored' : 'nothing');
+  // Good news holds only as long as the plan does.
+  const stillTrue = last && (plan.premium || RESULTS[last.outcome].tone !== 'good') ? last : null;
   const { outcome, retry } =
-    last ?? (plan.checkFailed ? { outcome: 'unchecked', retry: plan.check } : {});
+    stillTrue ?? (plan.checkFailed ? { outcome: 'unchecked', retry: plan.check } : {});
 
   return (
     <Screen title="Premium">

@@ -1,16 +1,14 @@
 import { yearOf } from '@mlm/books/days';
-import { repeatedYearProblem } from '@mlm/books/rules';
-import { withRules } from '@mlm/books/schemaParts';
-import { mileageRateType, RATE_DECIMALS, rateInCentsProblem } from '@mlm/books/types/mileageRate';
+import { RATE_DECIMALS } from '@mlm/books/types/mileageRate';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Panel from '../../components/Panel';
-import { day, decimal, whole } from '../../hooks/formValues';
-import { useBooks } from '../../hooks/useBooks';
+import { day, preciseAmount, whole } from '../../hooks/formValues';
+import { useCurrency } from '../../hooks/useBooks';
 import { useFormScreen } from '../../hooks/useFormScreen';
 
-const rate = decimal(RATE_DECIMALS);
+const rate = preciseAmount(RATE_DECIMALS);
 
 const FORM = {
   fields: { year: whole, ratePerMile: rate, changeDate: day, changedRate: rate },
@@ -18,16 +16,10 @@ const FORM = {
 };
 
 export default function RateFormScreen() {
-  const books = useBooks();
-  const { currency } = books.settings;
-  const schema = withRules(mileageRateType.schema(), (draft) => ({
-    year: repeatedYearProblem(books, draft),
-    ratePerMile: rateInCentsProblem(draft.ratePerMile, currency),
-    changedRate: rateInCentsProblem(draft.changedRate, currency),
-  }));
+  const currency = useCurrency();
   const hint = `In ${currency}, not cents, with up to three decimals`;
   return (
-    <FormScreen editor={useFormScreen('mileageRates', { ...FORM, schema })}>
+    <FormScreen editor={useFormScreen('mileageRates', FORM)}>
       <Panel>
         <TextField name="year" label="Year" inputMode="numeric" />
         <TextField

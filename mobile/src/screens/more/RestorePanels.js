@@ -8,12 +8,16 @@ import Panel from '../../components/Panel';
 import ProgressDialog from '../../components/ProgressDialog';
 import { useStore } from '../../context/StoreContext';
 import { summarise } from '../../hooks/restorePrompts';
+import { useBooksQuery } from '../../hooks/useBooks';
 import { useRestore } from '../../hooks/useRestore';
+import EmailProof from '../account/EmailProof';
 
 // Every way to replace the books: those `found` on the device, a backup file, and undo.
 export default function RestorePanels({ found = [], canDiscard }) {
-  const { progress, fromFile, fromFound, discardFound, undo } = useRestore();
-  const { replaced } = useStore().snapshot();
+  const { progress, fromFile, fromFound, discardFound, searchAgain, undo, forgetUndo } =
+    useRestore();
+  const store = useStore();
+  const { replaced, books } = useBooksQuery().data ?? store.snapshot();
   const restoredOn = replaced && formatDay(dayOf(new Date(replaced.at)));
   usePreventRemove(Boolean(progress), () => {});
 
@@ -21,7 +25,9 @@ export default function RestorePanels({ found = [], canDiscard }) {
     <>
       {found.map((offer) => (
         <Panel key={offer.key} tinted title={offer.title}>
-          {offer.books ? (
+          {offer.locked ? (
+            <EmailProof onProven={searchAgain} />
+          ) : offer.books ? (
             <>
               <Hint>{`It holds ${summarise(offer.books)}.`}</Hint>
               <ActionButton
@@ -33,7 +39,7 @@ export default function RestorePanels({ found = [], canDiscard }) {
           ) : (
             <Notice message="It could not be read. Close the app fully and open it to try again." />
           )}
-          {canDiscard && (
+          {canDiscard && !offer.locked && (
             <ActionButton
               kind="text"
               destructive
@@ -51,11 +57,19 @@ export default function RestorePanels({ found = [], canDiscard }) {
       </Panel>
       {replaced && (
         <Panel title="Last restore" subtitle={restoredOn}>
-          <Hint>{`The books from ${replaced.undone ? 'that restore' : 'before it'} are kept until the next restore.`}</Hint>
+          <Hint>{`The books from ${replaced.undone ? 'that restore' : 'before it'} are set aside until the next restore.`}</Hint>
           <ActionButton
             label={replaced.undone ? 'Redo last restore' : 'Undo last restore'}
             onPress={undo}
           />
+          {books && (
+            <ActionButton
+              kind="text"
+              destructive
+              label="Delete the set-aside books"
+              onPress={forgetUndo}
+            />
+          )}
         </Panel>
       )}
       {progress && (

@@ -14,7 +14,7 @@ export default function DistributorField() {
   const books = useBooks();
   const { field } = useController({ name: 'distributor' });
   const search = useMemo(
-    () => createSearch(recentDistributors(books), ({ name, key }) => `${name} ${key}`),
+    () => createSearch(recentDistributors(books), ({ name }) => [name]),
     [books],
   );
   const typedKey = distributorKey(field.value);

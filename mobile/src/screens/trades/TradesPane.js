@@ -1,6 +1,6 @@
 import { formatNumber } from '@mlm/books/format';
 import { openLoans, overdueLoans } from '@mlm/books/loans';
-import { tradeSearchText } from '@mlm/books/tradeText';
+import { tradeSearchFields } from '@mlm/books/tradeText';
 import { useCallback, useMemo } from 'react';
 import SearchField from '../../components/lists/SearchField';
 import TypeList from '../../components/lists/TypeList';
@@ -33,8 +33,8 @@ export default function TradesPane({ filter, onFilter }) {
     }),
     [books, today],
   );
-  const textOf = useCallback((trade) => tradeSearchText(books, trade), [books]);
-  const { query, setQuery, matches, searching } = useSearch(trades[filter], textOf);
+  const fieldsOf = useCallback((trade) => tradeSearchFields(books, trade), [books]);
+  const { query, setQuery, matches, searching } = useSearch(trades[filter], fieldsOf);
   const filters = {
     all: 'All',
     open: `Open ${formatNumber(trades.open.length)}`,

@@ -1,5 +1,5 @@
 import { createBilling } from '../../../src/services/billing';
-import { eraseUser } from '../../../src/services/session';
+import { eraseUsers } from '../../../src/services/session';
 import { phone } from '../../support/phone';
 import { SELLER_A, SELLER_B } from '../../support/sellers';
 
@@ -88,7 +88,7 @@ describe('a shared plan', () => {
 
   test.each([
     ['is removed', () => subscriber.manageFamily([])],
-    ['loses the subscriber’s account', () => eraseUser(SELLER_A.id)],
+    ['loses the subscriber’s account', () => eraseUsers([SELLER_A.id])],
   ])('ends for a member who %s', async (_, end) => {
     await end();
     expect(await member.getStatus()).toEqual(FREE);
@@ -97,6 +97,15 @@ describe('a shared plan', () => {
   test('comes after a plan of one’s own', async () => {
     await subscriber.purchase('yearly');
     await member.purchase('monthly');
+    expect(await member.getStatus()).toEqual(premium('own', noonOf(4, 15)));
+  });
+
+  test('takes over from a plan of one’s own that is in its grace, while it is shared', async () => {
+    await subscriber.purchase('yearly');
+    await member.purchase('monthly');
+    jest.setSystemTime(noonOf(4, 17));
+    expect(await member.getStatus()).toEqual(premium('family', noonOf(4, 15, 2027)));
+    await subscriber.manageFamily([]);
     expect(await member.getStatus()).toEqual(premium('own', noonOf(4, 15)));
   });
 
