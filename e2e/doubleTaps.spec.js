@@ -204,8 +204,13 @@ const books = {
 async function take(app, step, taps) {
   if (step.act) return step.act(app);
   const control = typeof step === 'function' ? step(app) : app.button(step);
-  await control.tap({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
+  let box;
+  await expect(async () => {
+    await control.hover();
+    box = await control.boundingBox();
+    expect(box).not.toBeNull();
+  }).toPass({ timeout: 10_000 });
+  const { x, y, width, height } = box;
   // Each tap is sent on time, whether or not the page has answered the last.
   const sent = [];
   for (let tap = 0; tap < taps; tap += 1) {
