@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express from 'express';
+import { addressLimit } from './middleware/addressLimit.js';
 import { notFound, replyToError } from './middleware/errors.js';
-import { createRateLimits } from './middleware/rateLimits.js';
 import { securityHeaders } from './middleware/securityHeaders.js';
 import { accountRoutes } from './routes/account.js';
 import { authRoutes } from './routes/auth.js';
@@ -15,14 +15,14 @@ function neverCache(req, res, next) {
 }
 
 export function createApp({ settings, services, webRoot, log }) {
-  const limits = createRateLimits(services, settings, log);
+  const limit = addressLimit(settings, log);
   const app = express();
   app.set('trust proxy', settings.trustProxy);
   app.use(securityHeaders(), neverCache, cors({ origin: settings.corsOrigins }));
 
   app.use('/health', healthRoutes(services));
-  app.use('/auth', limits.address, authRoutes(services, limits), notFound);
-  app.use('/account', limits.address, accountRoutes(services), notFound);
+  app.use('/auth', limit, authRoutes(services), notFound);
+  app.use('/account', limit, accountRoutes(services), notFound);
   if (webRoot) app.use(webAppRoutes(webRoot));
 
   app.use(notFound, replyToError(log));

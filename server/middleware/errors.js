@@ -22,6 +22,5 @@ export const replyToError = (log) => (error, req, res, next) => {
     log(`${req.method} ${req.path} failed: ${error.stack}`);
     return res.status(500).json({ message: 'Something went wrong on the server. Try again soon.' });
   }
-  if (refusal.status === 401) res.set('WWW-Authenticate', 'Bearer');
-  return res.status(refusal.status).json({ message: refusal.message });
+  return res.status(refusal.status).set(refusal.headers).json({ message: refusal.message });
 };

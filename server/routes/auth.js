@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import {
   logInSchema,
   resetConfirmSchema,
@@ -7,7 +8,9 @@ import {
 } from '../../books/src/credentials.js';
 import { readBody } from '../middleware/readBody.js';
 
-export function authRoutes({ accounts, passwordResets, tokens }, limits) {
+const addressOf = (req) => ipKeyGenerator(req.ip);
+
+export function authRoutes({ accounts, passwordResets, tokens }) {
   const router = Router();
   const signedIn = (user) => ({
     token: tokens.issue(user),
@@ -18,28 +21,18 @@ export function authRoutes({ accounts, passwordResets, tokens }, limits) {
     res.status(201).json(signedIn(await accounts.signUp(req.body)));
   });
 
-  router.post('/login', readBody(logInSchema), limits.logIn, async (req, res) => {
-    res.json(signedIn(await accounts.logIn(req.body)));
+  router.post('/login', readBody(logInSchema), async (req, res) => {
+    res.json(signedIn(await accounts.logIn(req.body, addressOf(req))));
   });
 
-  router.post(
-    '/reset-request',
-    readBody(resetRequestSchema),
-    limits.resetRequest,
-    async (req, res) => {
-      await passwordResets.request(req.body);
-      res.json({ message: 'If that email has an account, a code is on its way.' });
-    },
-  );
+  router.post('/reset-request', readBody(resetRequestSchema), async (req, res) => {
+    await passwordResets.request(req.body, addressOf(req));
+    res.json({ message: 'If that email has an account, a code is on its way.' });
+  });
 
-  router.post(
-    '/reset-confirm',
-    readBody(resetConfirmSchema),
-    limits.resetConfirm,
-    async (req, res) => {
-      res.json(signedIn(await passwordResets.confirm(req.body)));
-    },
-  );
+  router.post('/reset-confirm', readBody(resetConfirmSchema), async (req, res) => {
+    res.json(signedIn(await passwordResets.confirm(req.body, addressOf(req))));
+  });
 
   return router;
 }

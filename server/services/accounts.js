@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { wrongPasswords } from './emailLimits.js';
 import { Refusal, signInAgain } from './Refusal.js';
 
-export function createAccounts({ db, hasher }) {
+export function createAccounts({ db, hasher, limiter }) {
   const findBy = (column, value) =>
     db.selectFrom('users').selectAll().where(column, '=', value).executeTakeFirst();
 
@@ -30,9 +31,13 @@ export function createAccounts({ db, hasher }) {
       return user;
     },
 
-    async logIn({ email, password }) {
+    async logIn({ email, password }, address) {
       const user = await findBy('email', email);
-      if (!(await hasher.matches(password, user?.password_hash))) {
+      const limits = wrongPasswords(email, address, user?.password_hash);
+      await limiter.refuseIfReached(limits);
+      const isRight = await hasher.matches(password, user?.password_hash);
+      await limiter.countGuess(limits, isRight);
+      if (!isRight) {
         throw new Refusal(400, 'Wrong email or password. Try again, or reset the password.');
       }
       return user;

@@ -3,6 +3,7 @@ import { openDatabase } from '../config/database.js';
 import { loadSigningSecret } from '../config/signingSecret.js';
 import { createAccounts } from './accounts.js';
 import { createHasher } from './hasher.js';
+import { createLimiter } from './limiter.js';
 import { createMailer } from './mailer.js';
 import { createPasswordResets } from './passwordResets.js';
 import { startSweeper } from './sweeper.js';
@@ -18,14 +19,14 @@ export async function openServices(settings, log) {
   // Emails and addresses that callers merely mention are stored only in this form. The label
   // keeps a digest from ever doubling as a token's signature.
   const digest = (text) => createHmac('sha256', secret).update(`digest ${text}`).digest('hex');
-  const accounts = createAccounts({ db, hasher });
+  const limiter = createLimiter({ db, digest });
+  const accounts = createAccounts({ db, hasher, limiter });
 
   return {
     db,
-    digest,
     accounts,
     tokens: createTokens(secret),
-    passwordResets: createPasswordResets({ db, accounts, hasher, mailer, digest }),
+    passwordResets: createPasswordResets({ db, accounts, hasher, limiter, mailer, digest }),
 
     async close() {
       sweeper.close();

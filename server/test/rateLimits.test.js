@@ -1,6 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { mailedCode, otherThan } from './support/mail.js';
-import { advanceClock, EMAIL, MINUTE, startFresh, statusCounts } from './support/testServer.js';
+import {
+  advanceClock,
+  EMAIL,
+  MINUTE,
+  NEW_PASSWORD,
+  startFresh,
+  statusCounts,
+} from './support/testServer.js';
 
 async function startBehindProxy() {
   const server = await startFresh({ TRUST_PROXY: '1' });
@@ -27,7 +34,7 @@ test('a forwarded address is ignored unless a proxy is declared', async () => {
 
 test('signing in with the right password is not held against anyone', async () => {
   const { owner } = await startBehindProxy();
-  for (let time = 0; time < 15; time += 1) expect((await owner.logIn()).status).toBe(200);
+  expect(await statusCounts(16, () => owner.logIn())).toEqual({ 200: 16 });
 });
 
 test("a stranger's wrong passwords stop the stranger, for 15 minutes, and not the owner", async () => {
@@ -45,11 +52,13 @@ test('one IPv6 network counts as one address', async () => {
   expect(await statusCounts(12, guess)).toEqual({ 400: 10, 429: 2 });
 });
 
-test("wrong passwords from many addresses meet the account's limit, and a reset still works", async () => {
+test("wrong passwords from many addresses meet the account's limit, until a reset", async () => {
   const { server, owner } = await startBehindProxy();
   const guess = (index) => server.from(`203.0.113.${index}`).logIn(EMAIL, 'a guess');
   expect(await statusCounts(105, guess)).toEqual({ 400: 100, 429: 5 });
+  await owner.logIn().expect(429);
   await owner.confirmCode(await mailedCode(server, owner)).expect(200);
+  await owner.logIn(EMAIL, NEW_PASSWORD).expect(200);
 });
 
 test.each([EMAIL, 'nobody@example.com'])('%s gets at most 20 codes an hour', async (email) => {
