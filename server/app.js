@@ -25,6 +25,6 @@ export function createApp({ settings, services, webRoot, log }) {
   app.use('/account', limit, accountRoutes(services), notFound);
   if (webRoot) app.use(webAppRoutes(webRoot));
 
-  app.use(notFound, replyToError(log));
+  app.use(notFound, replyToError(services.writeCheck, log));
   return app;
 }

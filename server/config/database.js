@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, SqliteDriver } from 'kysely';
 import pg from 'pg';
 import { migrate } from '../migrations/index.js';
 
@@ -18,7 +18,16 @@ function sqliteDialect(dataDir) {
   database.pragma('synchronous = FULL');
   // A deleted account's email should not linger in free pages.
   database.pragma('secure_delete = ON');
-  return new SqliteDialect({ database });
+
+  // A full SQLite rolls back by itself. A second rollback would fail, and its error hide the cause.
+  class Driver extends SqliteDriver {
+    async rollbackTransaction(connection) {
+      if (database.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new Driver({ database }),
+  });
 }
 
 function postgresDialect(connectionString, log) {

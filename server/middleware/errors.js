@@ -1,4 +1,4 @@
-import { Refusal } from '../services/Refusal.js';
+import { databaseUnavailable, Refusal } from '../services/Refusal.js';
 
 export function notFound() {
   throw new Refusal(404, 'There is nothing at this address. Check that the app is up to date.');
@@ -14,13 +14,18 @@ function asRefusal(error) {
   return undefined;
 }
 
-export const replyToError = (log) => (error, req, res, next) => {
+async function asFault(writeCheck) {
+  if (!(await writeCheck.passesNow())) return databaseUnavailable();
+  return new Refusal(500, 'Something went wrong on the server. Try again soon.');
+}
+
+export const replyToError = (writeCheck, log) => async (error, req, res, next) => {
   if (res.headersSent) return next(error);
-  const refusal = asRefusal(error);
+  let refusal = asRefusal(error);
   if (!refusal) {
     // The stack alone: a database error's other fields can hold a row's values.
     log(`${req.method} ${req.path} failed: ${error.stack}`);
-    return res.status(500).json({ message: 'Something went wrong on the server. Try again soon.' });
+    refusal = await asFault(writeCheck);
   }
   return res.status(refusal.status).set(refusal.headers).json({ message: refusal.message });
 };

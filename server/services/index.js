@@ -8,6 +8,7 @@ import { createMailer } from './mailer.js';
 import { createPasswordResets } from './passwordResets.js';
 import { startSweeper } from './sweeper.js';
 import { createTokens } from './tokens.js';
+import { createWriteCheck } from './writeCheck.js';
 
 export async function openServices(settings, log) {
   const hasher = await createHasher(settings.bcryptCost);
@@ -25,6 +26,7 @@ export async function openServices(settings, log) {
   return {
     db,
     accounts,
+    writeCheck: createWriteCheck(db, log),
     tokens: createTokens(secret),
     passwordResets: createPasswordResets({ db, accounts, hasher, limiter, mailer, digest }),
 
