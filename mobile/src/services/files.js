@@ -1,6 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const KINDS = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -22,15 +23,20 @@ export function removeExports(userId) {
   if (folder.exists) folder.delete();
 }
 
+// iOS always hands over a copy, which Expo Go can read only from the cache. Android would copy a
+// file of any size, to a folder that Expo Go cannot read, so there the app reads her own file.
+const PICKS_A_COPY = Platform.OS === 'ios';
+
 // The text of a file that she chooses, or null. `checkSize` may refuse it before it is read.
 export async function pickFileText(checkSize) {
-  const { assets } = await DocumentPicker.getDocumentAsync();
+  const { assets } = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: PICKS_A_COPY });
   if (!assets) return null;
-  const cachedCopy = new File(assets[0].uri);
+  const file = new File(assets[0].uri);
   try {
-    checkSize(cachedCopy.size);
-    return await cachedCopy.text();
+    checkSize(file.size);
+    return await file.text();
   } finally {
-    cachedCopy.delete();
+    // Anything but a copy is her real backup, and Android would let the app delete it.
+    if (PICKS_A_COPY) file.delete();
   }
 }

@@ -1,6 +1,12 @@
 // expo-file-system, expo-sharing and expo-document-picker over one map of address → text. They
 // refuse what the native modules refuse. `disk` gives the current createDisk().
 
+// Where she keeps the file that she picks. Android's picker grants writing and deleting too.
+export const HER_FILE = {
+  android: 'content://com.android.externalstorage.documents/document/primary%3ADownload%2Fb.json',
+  ios: 'file:///iCloud/b.json',
+};
+
 export function createDisk() {
   return {
     files: new Map(),
@@ -8,6 +14,10 @@ export function createDisk() {
     writeFault: null,
     deleteFails: false,
     readFails: false,
+    // Every address that was read or copied whole.
+    read: [],
+    // Expo Go gives a project its own cache and documents, and bars the rest of its data.
+    inExpoGo: false,
     // Files handed to the share sheet, and what the picker returns: { text, size? }, or a cancel.
     shared: [],
     picked: null,
@@ -21,7 +31,17 @@ export function fakeFileSystem(disk) {
   const join = (parts) => parts.map((part) => part.uri ?? part).join('/');
   const inside = (uri) => [...disk().files.keys()].filter((path) => path.startsWith(`${uri}/`));
 
+  // As checkPermission in FileSystemPath.kt, which lets any content:// address through.
+  const isAllowed = (uri) =>
+    !disk().inExpoGo || /^(content:|file:\/\/\/(cache|document)\/)/.test(uri);
+
+  function checkAllowed(uri, permission) {
+    if (!isAllowed(uri))
+      throw new Error(`Missing '${permission}' permission for accessing the file.`);
+  }
+
   function remove(entry, paths) {
+    checkAllowed(entry.uri, 'WRITE');
     if (!entry.exists) throw new Error('Unable to delete: path does not exist');
     if (disk().deleteFails) throw new Error('Unable to delete');
     paths.forEach((path) => disk().files.delete(path));
@@ -35,10 +55,11 @@ export function fakeFileSystem(disk) {
       return this.uri.split('/').at(-1);
     }
     get exists() {
-      return disk().files.has(this.uri);
+      return isAllowed(this.uri) && disk().files.has(this.uri);
     }
     get size() {
-      return disk().picked?.size ?? Buffer.byteLength(this.textSync());
+      const { files, picked } = disk();
+      return files.has(this.uri) ? (picked?.size ?? Buffer.byteLength(files.get(this.uri))) : null;
     }
     create({ intermediates, overwrite } = {}) {
       if (this.exists && !overwrite) throw new Error('Unable to create: it already exists');
@@ -46,13 +67,16 @@ export function fakeFileSystem(disk) {
       disk().files.set(this.uri, '');
     }
     write(text) {
+      checkAllowed(this.uri, 'WRITE');
       const { files, writeFault } = disk();
       files.set(this.uri, writeFault ? text.slice(0, text.length / 2) : text);
       if (writeFault === 'fail') throw new Error('No space left on device');
     }
     textSync() {
+      checkAllowed(this.uri, 'READ');
       if (!this.exists) throw new Error('No such file');
       if (disk().readFails) throw new Error('Unable to read');
+      disk().read.push(this.uri);
       return disk().files.get(this.uri);
     }
     text() {
@@ -107,12 +131,25 @@ export const fakeSharing = (disk, platform) => ({
   },
 });
 
-export const fakeDocumentPicker = (disk) => ({
-  async getDocumentAsync() {
-    const { files, picked } = disk();
+// Follows DocumentPickerModule.kt and .swift.
+export const fakeDocumentPicker = (disk, platform) => ({
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
+    const { files, picked, read, inExpoGo } = disk();
     if (!picked) return { canceled: true, assets: null };
-    const uri = 'file:///cache/DocumentPicker/copy.json';
+    let uri = HER_FILE[platform];
     files.set(uri, picked.text);
+
+    function copyTo(folder) {
+      read.push(uri);
+      uri = `file:///${folder}/copy.json`;
+      files.set(uri, picked.text);
+    }
+
+    // iOS itself makes a copy first, in a folder that it clears.
+    if (platform === 'ios') copyTo('tmp/Inbox');
+    // Android's picker uses the cache of the whole app, not the project's.
+    const cache = platform === 'android' && inExpoGo ? 'expo-go/cache' : 'cache';
+    if (copyToCacheDirectory) copyTo(`${cache}/DocumentPicker`);
     return { canceled: false, assets: [{ uri }] };
   },
 });

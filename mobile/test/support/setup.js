@@ -11,7 +11,9 @@ jest.mock('expo-secure-store', () =>
   require('./fakeSecureStore').fakeSecureStore(() => mockPhone().keychain),
 );
 jest.mock('expo-file-system', () => require('./fakeFiles').fakeFileSystem(mockDisk));
-jest.mock('expo-document-picker', () => require('./fakeFiles').fakeDocumentPicker(mockDisk));
+jest.mock('expo-document-picker', () =>
+  require('./fakeFiles').fakeDocumentPicker(mockDisk, require('react-native').Platform.OS),
+);
 jest.mock('expo-sharing', () =>
   require('./fakeFiles').fakeSharing(mockDisk, require('react-native').Platform.OS),
 );
