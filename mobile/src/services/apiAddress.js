@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { TurboModuleRegistry } from 'react-native';
 
 // In development the API runs on the computer that serves the bundle. A release build has only
 // the address that it was built with, and sends passwords over HTTPS or not at all.
@@ -8,6 +8,7 @@ export function apiAddress() {
     if (/^https:\/\//i.test(configured ?? '')) return configured;
     throw new Error('This build of the app has no HTTPS address for its server');
   }
-  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  const { scriptURL } = TurboModuleRegistry.getEnforcing('SourceCode').getConstants();
+  const host = scriptURL?.startsWith('http') ? new URL(scriptURL).hostname : 'localhost';
   return configured || `http://${host}:${process.env.EXPO_PUBLIC_API_PORT || 3001}`;
 }
