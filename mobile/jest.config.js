@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   'color',
+  'yoga-layout',
 ].join('|');
 
 const screens = (platform) => ({
