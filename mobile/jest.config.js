@@ -26,4 +26,7 @@ const config = { displayName: 'config', testMatch: ['<rootDir>/test/config/**/*.
 module.exports = {
   projects: [store, config, screens('ios'), screens('android')],
   testTimeout: 120000,
+  // Each file loads React Native anew, and V8 lets the garbage pile up to gigabytes. A worker of
+  // that size takes longer to exit than the half second that Jest waits before it kills it.
+  workerIdleMemoryLimit: '512MB',
 };
