@@ -41,6 +41,8 @@ function isTooDense(json) {
 }
 
 function parseEnvelope(text) {
+  // Some of a phone's file providers report no size.
+  checkFileSize(text.length);
   const json = text.trim();
   if (json === '') throw new Refusal('The file is empty');
   if (isTooDense(json)) throw new Refusal(NOT_A_BACKUP);

@@ -2,13 +2,15 @@ import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/days';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Sheet from '../Sheet';
 
 registerTranslation('en', en);
 
 export default function CalendarSheet({ title, day, onPick, onClose }) {
   // The calendar's list of years cannot scroll freely inside a ScrollView.
-  const Frame = useWindowDimensions().height < SHORTEST_WINDOW ? ScrollView : View;
+  const { top, bottom } = useSafeAreaInsets();
+  const Frame = useWindowDimensions().height - top - bottom < SHORTEST_WINDOW ? ScrollView : View;
   const theme = useTheme();
   // The library fades the month's name, which leaves our muted colour too faint.
   const colors = { ...theme.colors, onSurfaceVariant: theme.palette.text };
@@ -37,7 +39,7 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
 // The library's buttons are 40 points, so the calendar is drawn larger. Its height holds six weeks.
 const SCALE = 1.125;
 const HEIGHT = 448;
-const SHORTEST_WINDOW = 620;
+const SHORTEST_WINDOW = 600;
 // The outer days are wider than their columns on a narrow phone.
 const WIDTH_PERCENT = 97.5;
 
