@@ -1,6 +1,7 @@
 import { PASSWORD } from './support/App.js';
 import * as enter from './support/enter.js';
 import { mailedCode } from './support/server.js';
+import { readDatabase, readLocalStorage } from './support/storage.js';
 import { expect, test } from './support/test.js';
 
 const UNREACHABLE = "Can't reach the server, try again";
@@ -121,7 +122,8 @@ test('deleting an account wipes its books alone, and only on success', async ({
 }) => {
   allowFailed('/account');
   allowFailed('/auth/login');
-  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  const stored = async () =>
+    JSON.stringify([await readDatabase(page), await readLocalStorage(page)]);
   const kept = app.email;
   await enter.addExpense(app, '15');
   await app.signOut();

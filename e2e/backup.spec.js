@@ -1,6 +1,8 @@
+import { execFileSync } from 'node:child_process';
 import { App } from './support/App.js';
 import { customers, record, trips, workedYear, YEAR_END } from './support/books.js';
 import * as enter from './support/enter.js';
+import { fillDatabase, limitStorage, readDatabase } from './support/storage.js';
 import { expect, test } from './support/test.js';
 
 const VIEWS = [
@@ -95,7 +97,7 @@ test('an unreadable page is an error that offers restore, never empty books', as
   await app.tap('Try again');
   await expect(app.alert('Page 1 of expenses is damaged')).toBeVisible();
   await expect(page.getByRole('tab')).toHaveCount(0);
-  expect(await page.evaluate((name) => localStorage.getItem(name), key)).toBe(damaged);
+  expect((await readDatabase(page))[key]).toBe(damaged);
 
   await app.chooseBackup(workedYear());
   await app.answer('Restore these books?', 'Restore');
@@ -103,30 +105,19 @@ test('an unreadable page is an error that offers restore, never empty books', as
 });
 
 test('full storage keeps the form, and the next save works once there is room', async ({
-  app,
+  visitor: app,
   page,
 }) => {
-  // A stored page has room to spare, so the expense is the first of its kind.
+  const makeRoom = await limitStorage(page, 500_000);
+  await app.signUp();
   await enter.addCommission(app, '40');
   await enter.fillExpense(app, '15', { Payee: 'Payee A' });
-  await page.evaluate(() => {
-    for (let size = 2 ** 23, count = 0; size >= 1; count += 1) {
-      try {
-        localStorage.setItem(`filler/${count}`, 'x'.repeat(size));
-      } catch {
-        size /= 2;
-      }
-    }
-  });
+  await fillDatabase(page, 256);
   await app.tap('Save expense');
   await expect(app.alert('Storage is full, so nothing was saved')).toBeInViewport();
   await app.expectValues({ Amount: '15', Payee: 'Payee A' });
 
-  await page.evaluate(() => {
-    for (const key of Object.keys(localStorage)) {
-      if (key.startsWith('filler/')) localStorage.removeItem(key);
-    }
-  });
+  await makeRoom();
   await app.save('expense');
   await page.reload();
   await app.expectTotals({ income: '$40.00', expenses: '$15.00' });
@@ -141,4 +132,25 @@ test('a second tab waits, then carries on with what the first saved', async ({ a
   await app.page.close();
   await enter.addExpense(second, '7');
   await second.expectTotals({ expenses: '$22.00' });
+});
+
+test('the large sample books restore, take a save and restore again', async ({ app, page }) => {
+  test.slow();
+  const command = ['tools/sample-books.js', '--size', 'large', '--today', '2026-12-31'];
+  const large = execFileSync(process.execPath, command, { encoding: 'utf8', maxBuffer: 2 ** 26 });
+  const books = JSON.parse(large);
+  const backUpAfterReload = async () => {
+    await page.reload();
+    await app.openBackup();
+    return JSON.parse((await app.download('Back up now')).text);
+  };
+
+  await app.restore(large, { timeout: 60_000 });
+  await enter.addExpense(app, '7', { Payee: 'Payee A' });
+  const added = expect.objectContaining({ amount: 700, payee: 'Payee A' });
+  expect(await backUpAfterReload()).toEqual({ ...books, expenses: [...books.expenses, added] });
+
+  await app.restore(large, { timeout: 60_000 });
+  expect(await backUpAfterReload()).toEqual(books);
+  await expect(app.button('Undo last restore')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { Controls } from './Controls.js';
 import { mailedCode } from './server.js';
+import { readDatabase, writeDatabase } from './storage.js';
 
 export const PASSWORD = 'plain password';
 export const newEmail = () => `seller-${randomUUID().slice(0, 8)}@example.com`;
@@ -90,12 +91,12 @@ export class App extends Controls {
   }
 
   // Damages the first stored page of `collection`. Gives its key and what it now holds.
-  cutPageShort(collection) {
-    return this.page.evaluate((ending) => {
-      const key = Object.keys(localStorage).find((name) => name.endsWith(ending));
-      localStorage.setItem(key, localStorage.getItem(key).slice(0, 40));
-      return [key, localStorage.getItem(key)];
-    }, `/${collection}/0`);
+  async cutPageShort(collection) {
+    const stored = await readDatabase(this.page);
+    const key = Object.keys(stored).find((name) => name.endsWith(`/${collection}/0`));
+    const damaged = stored[key].slice(0, 40);
+    await writeDatabase(this.page, { [key]: damaged });
+    return [key, damaged];
   }
 
   async buyPremium(plan = 'Yearly') {
@@ -131,11 +132,12 @@ export class App extends Controls {
     return () => timers.evaluate(({ held }) => held.forEach((run) => run()));
   }
 
-  async restore(contents) {
+  async restore(contents, { timeout } = {}) {
     await this.openBackup();
     await this.chooseBackup(contents);
+    await expect(this.dialog('Restore these books?').root).toBeVisible({ timeout });
     await this.answer('Restore these books?', 'Restore');
-    await expect(this.text('Books restored')).toBeVisible();
+    await expect(this.text('Books restored')).toBeVisible({ timeout });
   }
 
   async download(label) {

@@ -1,4 +1,6 @@
+import { backend } from '../storage/backend';
+
 // A browser has no keychain, so secrets sit beside the books in this site's own storage.
-export const readSecret = async (key) => localStorage.getItem(`secret/${key}`);
-export const writeSecret = async (key, value) => localStorage.setItem(`secret/${key}`, value);
-export const removeSecret = async (key) => localStorage.removeItem(`secret/${key}`);
+export const readSecret = (key) => backend.getItem(`secret/${key}`);
+export const writeSecret = (key, value) => backend.setItem(`secret/${key}`, value);
+export const removeSecret = (key) => backend.removeItem(`secret/${key}`);

@@ -1,4 +1,8 @@
+import { backend } from '../storage/backend';
+
 const NOTICE_AFTER_MS = 300;
+const NO_STORAGE =
+  'This browser’s storage did not open, and may be full. Nothing has been deleted. Free some space, then reload.';
 
 // Two tabs would overwrite each other's pages, so one holds the books until it closes. Resolves
 // once this tab has them, and calls `onWaiting` if another does.
@@ -12,7 +16,7 @@ export function claimBooks(onWaiting) {
   return new Promise((resolve, reject) => {
     const holdForever = () => {
       clearTimeout(notice);
-      resolve();
+      backend.takeOver().then(resolve, (cause) => reject(new Error(NO_STORAGE, { cause })));
       return new Promise(() => {});
     };
     navigator.locks.request('books', holdForever).catch(reject);

@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { backend } from './backend';
 import { readJson, writeJson } from './values';
 
-export const deviceStorage = AsyncStorage;
+export const deviceStorage = backend;
 
 // A value that the app can start without: one that cannot be read counts as not set.
 const deviceValue = (key) => ({
-  read: () => readJson(AsyncStorage, key).catch(() => null),
-  write: (value) => writeJson(AsyncStorage, key, value),
-  remove: () => AsyncStorage.removeItem(key),
+  read: () => readJson(backend, key).catch(() => null),
+  write: (value) => writeJson(backend, key, value),
+  remove: () => backend.removeItem(key),
 });
 
 // The user is kept apart from the token, so a locked keychain cannot hide the books.
