@@ -54,8 +54,8 @@ describe.each(stores.PLATFORM_NAMES)('a full disk on %s', (platform) => {
   );
 });
 
-test('a browser that has run out of room can delete a record to make some', async () => {
-  const storage = createFakeAsyncStorage('web', { capacity: 100_000 });
+test('an Android store at its cap can delete a record to make room', async () => {
+  const storage = createFakeAsyncStorage('android', { capacity: 100_000 });
   const store = await openStore(storage);
   while (await succeeds(save(store, 'expenses', longExpense())));
   const [first, ...rest] = store.snapshot().books.expenses;

@@ -1,6 +1,7 @@
 // AsyncStorage as each platform really behaves, since the library's own mock has no limits and
-// never fails. `createFakeAsyncStorage(platform, { capacity })` gives its methods (without
-// `clear`, which the app must never call) and these controls:
+// never fails. On web it is the app's own browser storage, over a fake of IndexedDB.
+// `createFakeAsyncStorage(platform, { capacity })` gives its methods (without `clear`, which the
+// app must never call) and these controls:
 //
 //   fail({ after, times })  `times` disk writes fail (default 1), once `after` more have succeeded
 //   kill({ after })         the app dies once `after` more disk writes have landed; calls then
@@ -14,7 +15,9 @@
 //   load(values), dump()    replace or give all that is on the disk, as { key: value }
 //   writes(), used()        disk writes tried so far, and space taken
 //
-// One call can be several disk writes: on iOS a value's file and the manifest, on web each key.
+// One call can be several disk writes: on iOS, a value's file and the manifest.
+import { createBrowserStorage } from '../../src/storage/browser/browserStorage';
+import { fakeDatabase } from './fakeDatabase';
 
 const IOS_INLINE_LENGTH = 1024;
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
@@ -23,9 +26,8 @@ const MANIFEST = 'manifest.json';
 const bytesOf = (text) => Buffer.byteLength(text);
 const fileOf = (key) => `file:${key}`;
 
-// Android and web keep each value as a row. `batches` says which changes land together.
-const rows = (batches, check) => (disk) => {
-  const change = (entries) => batches(entries).forEach((batch) => disk.write(batch));
+// Android and web keep each value as a row. The changes of one call land together.
+const rows = (check) => (disk) => {
   return {
     keys: () => disk.names(),
     get(key) {
@@ -33,8 +35,8 @@ const rows = (batches, check) => (disk) => {
       if (value !== null) check?.(value);
       return value;
     },
-    set: change,
-    remove: (keys) => change(keys.map((key) => [key, null])),
+    set: disk.write,
+    remove: (keys) => disk.write(keys.map((key) => [key, null])),
   };
 };
 
@@ -106,9 +108,21 @@ function manifestAndFiles(disk) {
   };
 }
 
+const nativeMethods = (native) => ({
+  // No platform promises an order, so give an unhelpful one.
+  getAllKeys: () => native.keys().reverse(),
+  getItem: (key) => native.get(key),
+  multiGet: (keys) => keys.map((key) => [key, native.get(key)]),
+  setItem: (key, value) => native.set([[key, value]]),
+  multiSet: (entries) => native.set(entries),
+  removeItem: (key) => native.remove([key]),
+  multiRemove: (keys) => native.remove(keys),
+});
+
 const PLATFORMS = {
   ios: {
     start: manifestAndFiles,
+    methodsOver: nativeMethods,
     capacity: Infinity,
     sizeOf: bytesOf,
     // An atomic write makes a whole new file before it drops the old one.
@@ -116,22 +130,23 @@ const PLATFORMS = {
     fullError: () => new Error('No space left on device'),
   },
   android: {
-    start: rows(
-      (entries) => [entries],
-      (value) => {
-        if (bytesOf(value) > ANDROID_ROW_BYTES) throw new Error('Row too big for CursorWindow');
-      },
-    ),
+    start: rows((value) => {
+      if (bytesOf(value) > ANDROID_ROW_BYTES) throw new Error('Row too big for CursorWindow');
+    }),
+    methodsOver: nativeMethods,
     capacity: 6 * 1024 * 1024,
     sizeOf: bytesOf,
     fullError: () => new Error('database or disk is full (code 13 SQLITE_FULL)'),
   },
   web: {
-    start: rows((entries) => entries.map((entry) => [entry])),
-    capacity: 5_000_000,
+    start: rows(),
+    methodsOver: (native) => createBrowserStorage(fakeDatabase(native), () => ({})),
+    capacity: Infinity,
     sizeOf: (text) => text.length,
+    // Chromium counts all that a transaction puts, and nothing that it replaces.
+    needsRoomForCopy: true,
     fullError: () =>
-      Object.assign(new Error('Setting the value exceeded the quota.'), {
+      Object.assign(new Error(''), {
         name: 'QuotaExceededError',
       }),
   },
@@ -140,9 +155,10 @@ const PLATFORMS = {
 export const PLATFORM_NAMES = Object.keys(PLATFORMS);
 
 export function createFakeAsyncStorage(platform = 'android', options = {}, files = new Map()) {
-  const { start, sizeOf, needsRoomForCopy, fullError, ...defaults } = PLATFORMS[platform];
+  const { start, methodsOver, sizeOf, needsRoomForCopy, fullError, ...defaults } =
+    PLATFORMS[platform];
   const capacity = options.capacity ?? defaults.capacity;
-  let limit, failing, unreadable, writesToLive, dead, paused, native;
+  let limit, failing, unreadable, writesToLive, dead, paused, native, methods;
   let writes = 0;
 
   const used = () => [...files.values()].reduce((total, { size }) => total + size, 0);
@@ -180,11 +196,11 @@ export function createFakeAsyncStorage(platform = 'android', options = {}, files
   };
 
   const call =
-    (perform) =>
+    (method) =>
     async (...args) => {
       await paused;
       checkAlive();
-      const result = perform(...args);
+      const result = await methods[method](...args);
       // A write can land without the app living to hear of it.
       checkAlive();
       return result;
@@ -202,19 +218,19 @@ export function createFakeAsyncStorage(platform = 'android', options = {}, files
     dead = false;
     paused = undefined;
     native = start(disk);
+    methods = methodsOver(native);
   }
 
   restart();
 
   return {
-    // No platform promises an order, so give an unhelpful one.
-    getAllKeys: call(() => native.keys().reverse()),
-    getItem: call((key) => native.get(key)),
-    multiGet: call((keys) => keys.map((key) => [key, native.get(key)])),
-    setItem: call((key, value) => native.set([[key, value]])),
-    multiSet: call((entries) => native.set(entries)),
-    removeItem: call((key) => native.remove([key])),
-    multiRemove: call((keys) => native.remove(keys)),
+    getAllKeys: call('getAllKeys'),
+    getItem: call('getItem'),
+    multiGet: call('multiGet'),
+    setItem: call('setItem'),
+    multiSet: call('multiSet'),
+    removeItem: call('removeItem'),
+    multiRemove: call('multiRemove'),
 
     heal,
     restart,
