@@ -1,8 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { App } from './App.js';
+import { Profile } from './Profile.js';
 
 // Paper asks for the native animation driver, which a browser lacks.
 const PAPER_WARNING = /useNativeDriver/;
+const BLOCKED_WORKER = 'Service Worker registration blocked by Playwright';
 const FAILED_REQUEST = /^Failed to load resource/;
 
 export const test = base.extend({
@@ -19,6 +21,7 @@ export const test = base.extend({
       context.on('console', (message) => {
         const [text, { url }] = [message.text(), message.location()];
         if (!['error', 'warning'].includes(message.type()) || PAPER_WARNING.test(text)) return;
+        if (text === BLOCKED_WORKER) return;
         if (FAILED_REQUEST.test(text) && allowed.has(new URL(url).pathname)) return;
         complaints.push(`${text} (${url})`);
       });
@@ -39,6 +42,13 @@ export const test = base.extend({
   app: async ({ visitor }, provide) => {
     await visitor.signUp();
     await provide(visitor);
+  },
+
+  // A browser of the test's own, to kill and start again.
+  profile: async ({ launchOptions, now }, provide, testInfo) => {
+    const profile = new Profile(testInfo.outputPath('profile'), launchOptions, now);
+    await provide(profile);
+    await profile.close();
   },
 });
 
