@@ -4,7 +4,15 @@ import { join } from 'node:path';
 import { EXPO_CLI, EXPO_ENV, fromRoot, runStep } from './command.js';
 
 const FOLDERS = ['books/src', 'mobile/src', 'mobile/assets'];
-const FILES = ['App.js', 'index.js', 'app.json', 'babel.config.js', 'metro.config.js'];
+const FILES = [
+  'App.js',
+  'index.js',
+  'app.json',
+  'babel.config.js',
+  'metro.config.js',
+  'serviceWorker.js',
+];
+const BUILD_WORKER = 'tools/run/buildServiceWorker.js';
 
 export const WEB_ROOT = fromRoot('mobile/dist');
 const STAMP = join(WEB_ROOT, '.sources');
@@ -12,6 +20,7 @@ const STAMP = join(WEB_ROOT, '.sources');
 function hashSources() {
   const paths = [
     'package-lock.json',
+    BUILD_WORKER,
     ...FILES.map((name) => join('mobile', name)),
     ...FOLDERS.flatMap((folder) =>
       readdirSync(fromRoot(folder), { recursive: true }).map((name) => join(folder, name)),
@@ -33,5 +42,7 @@ export function buildWeb() {
     cwd: 'mobile',
     env: { ...EXPO_ENV, NODE_ENV: 'production' },
   });
+  // A step of its own, since its libraries may only just have been installed.
+  runStep(process.execPath, [BUILD_WORKER, WEB_ROOT]);
   writeFileSync(STAMP, sources);
 }

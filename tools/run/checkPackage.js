@@ -55,6 +55,11 @@ async function checkFiles(address) {
     const found = [...paths].some((path) => path.endsWith(ending));
     assert.ok(found, `The app names no ${ending} file`);
   }
+
+  // One file that the service worker cannot fetch keeps the whole app from working offline.
+  const cached = pathsIn(await download('/serviceWorker.js'), /"?url"?: ?"([^"]+)"/g);
+  assert.ok(cached.includes('index.html'), 'The service worker does not keep the page');
+  for (const path of cached) await download(`/${path}`);
   return paths.size;
 }
 
@@ -79,7 +84,9 @@ try {
   const address = await addressOf(server);
   const count = await checkFiles(address);
   await checkAccounts(address);
-  console.log(`The installed package serves the page, the ${count} files it names, and a sign-up.`);
+  console.log(
+    `The installed package serves the page, the ${count} files it names, its service worker and a sign-up.`,
+  );
 } finally {
   server.kill();
 }
