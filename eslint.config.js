@@ -7,6 +7,7 @@ const FLOORS = [
   'navigation',
   'screens',
   'components',
+  'forms',
   'hooks',
   'context',
   'services',
@@ -83,6 +84,11 @@ export default [
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}|rgba?\\(.*)$/i]',
           message: 'Colours belong in theme/.',
+        },
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/Text$|^Hint$/]) > :matches(JSXText[value=/^[^\\n]+$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'Text outside a text component stops the app on a phone.',
         },
       ],
     },

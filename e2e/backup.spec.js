@@ -54,7 +54,7 @@ test('a bad file is refused with its cause, and the books stay', async ({ app })
     ['', 'The file is empty'],
     ['Date,Amount\n2026-01-01,5', 'not a backup from this app'],
     [JSON.stringify(workedYear()).slice(0, 900), 'damaged or cut short'],
-    [{ ...workedYear(), version: 2 }, 'from a newer version'],
+    [{ ...workedYear(), version: 3 }, 'from a newer version'],
     [{ ...workedYear(), products: [] }, 'names a product that is not in the books'],
     [overSettled, 'That settles 5 Pink, but only 4 are still owed'],
   ];

@@ -108,6 +108,16 @@ const JOURNEYS = {
     'Cancel',
     'Settle…',
     'Cancel',
+    /^All trades with/,
+    'Settle up',
+    'Save',
+    /^Settled up/,
+    'Delete settling up',
+    inDialog('Delete'),
+    'Rename',
+    typing({ Name: 'Ana' }),
+    'Save name',
+    'Back',
     'All returned',
     'Close loan',
     /^All trades with/,
@@ -204,13 +214,8 @@ const books = {
 async function take(app, step, taps) {
   if (step.act) return step.act(app);
   const control = typeof step === 'function' ? step(app) : app.button(step);
-  let box;
-  await expect(async () => {
-    await control.hover();
-    box = await control.boundingBox();
-    expect(box).not.toBeNull();
-  }).toPass({ timeout: 10_000 });
-  const { x, y, width, height } = box;
+  await control.hover();
+  const { x, y, width, height } = await control.boundingBox();
   // Each tap is sent on time, whether or not the page has answered the last.
   const sent = [];
   for (let tap = 0; tap < taps; tap += 1) {

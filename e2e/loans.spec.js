@@ -113,3 +113,29 @@ test.describe('in the worked year', () => {
     await app.expectFacts('Pink: 4 lent · 3 settled, 1 owed');
   });
 });
+
+test('loans both ways are settled up from the distributor’s page, and two names are merged', async ({
+  app,
+  page,
+}) => {
+  await app.restore(stocked({ Red: 10, Pink: 0 }));
+  await enter.addTrade(app, { kind: 'Lend', who: 'Dee O’Neil', give: { Red: 6 } });
+  await enter.addTrade(app, { kind: 'Borrow', who: 'D. Neil', get: { Pink: 4 } });
+  await enter.openTrade(app, 'Borrowed from');
+  await app.tap('All trades with D. Neil', 'Rename');
+  await app.fill({ Name: "dee o'neil" });
+  await app.dialog('Rename').expectFacts('Difference after cash: $20.00');
+  await app.answer('Rename', 'Merge');
+
+  await app.tap('Settle up');
+  await app.expectValues({ Amount: '20.00' });
+  await app.fill({ Amount: 13 });
+  await app.tap('Save');
+  await expect(app.text(/^Dee O’Neil is ahead by \$7\.00/)).toBeVisible();
+  await page.reload();
+  await app.expectRows(/^Settled up/, [
+    'Settled up with Dee O’Neil, Dec 31, 2026, 6 Red set off against 4 Pink, +$13.00',
+  ]);
+  await app.expectStock({ Red: 4, Pink: 4 });
+  await app.expectTotals({ tradeCash: '+$13.00' });
+});

@@ -217,11 +217,17 @@ const TOURS = {
     await stop('Edit trade', 'Cancel', 'Edit');
     await stop('You get', app.group('You get').button('Edit values'));
     await stop('They owe you', 'Back', /^All trades with/);
+    await stop('Rename', 'Rename');
+    await app.fill({ Name: 'Distributor B' });
+    await stop('In all your trades');
+    await stop(/^Settle up with/, 'Cancel', 'Discard', 'Settle up');
+    await stop('Settling up', 'Save', /^Settled up/);
+    await app.tap('Delete settling up', 'Delete');
     await app.go('Home');
     await stop('Still owed to you', '1 loan is overdue', /^Lent to/);
     await stop('Everything returned?', 'All returned');
     await stop('New settlement', 'Cancel', 'Settle…', /^Increase paid for/);
-    await stop('Settlement', 'Save settlement', app.button(/^Cash for/).first());
+    await stop('Settlement', 'Save settlement', app.button(/ paid for, /).first());
   },
 };
 

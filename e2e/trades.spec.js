@@ -60,7 +60,9 @@ test.describe('in the worked year', () => {
     const prompt = app.dialog('Delete this trade?').root;
     await expect(prompt).toContainText('Plum: on hand 2 → 3');
     await expect(prompt).toContainText('Serum: on hand 4 → 3');
-    await expect(prompt).toContainText('The $14.00 paid comes out of your profit figures.');
+    await expect(prompt).toContainText(
+      'Without the $14.00 paid, your profit goes up by that much.',
+    );
     await app.answer('Delete this trade?', 'Delete');
     await expect(app.heading('Inventory')).toBeVisible();
     await app.expectStock({ Plum: 3, Serum: { onHand: 3, borrowed: 1 } });
@@ -74,8 +76,8 @@ test.describe('in the worked year', () => {
     await app.save('trade');
     await app.go('Inventory', 'Trades');
 
-    const lent = 'Lent to Distributor A, Mar 1, 2026, 4 Pink, Overdue';
-    const borrowed = 'Borrowed from Distributor B, Apr 2, 2026, 2 Serum, Open';
+    const lent = 'Lent to Distributor A, Mar 1, 2026, 1 Pink still owed · due Apr 1, 2026, Overdue';
+    const borrowed = 'Borrowed from Distributor B, Apr 2, 2026, 1 Serum still owed, Open';
     const swaps = [
       'Swap with Distributor A, Nov 1, 2026, Gave 1 Plum · Got 1 Serum, −$14.00',
       'Swap with Distributor B, May 10, 2026, Gave 1 Serum · Got 2 Red, +$5.00',
@@ -104,7 +106,7 @@ test.describe('in the worked year', () => {
     await app.expectRows(TRADE_ROWS, [
       'Returned to Distributor B, Sep 2, 2026, 1 Serum returned',
       'Swap with Distributor B, May 10, 2026, Gave 1 Serum · Got 2 Red, +$5.00',
-      'Borrowed from Distributor B, Apr 2, 2026, 2 Serum, Open',
+      'Borrowed from Distributor B, Apr 2, 2026, 1 Serum still owed, Open',
     ]);
   });
 
@@ -115,9 +117,9 @@ test.describe('in the worked year', () => {
     await expect(app.group('They owe you').text('1 Pink')).toBeVisible();
     await expect(app.group('You owe them').text('2 Red')).toBeVisible();
     await app.expectFacts(
-      'Cash received: $10.00',
-      'Cash paid: $14.00',
-      'At cost: Given $71.00, Received $88.00, Difference +$17.00',
+      'Cash: Given $14.00, Received $10.00',
+      'At cost: Given $71.00, Received $88.00',
+      'Difference after cash: $13.00',
     );
     await expect(app.button(TRADE_ROWS)).toHaveCount(7);
     await app.tap('New trade');
@@ -146,6 +148,10 @@ test.describe('in the worked year', () => {
       'Balance with Distributor A, Dec 31, 2026',
       'Distributor A still owes me ($10.00 at cost):',
       '• 1 Pink',
+      'Cash so far:',
+      '• I received $10.00',
+      '• I paid $14.00',
+      'Over all our trades, at cost and after cash: Distributor A is ahead by $7.00.',
     ]);
   });
 

@@ -1,25 +1,31 @@
+import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame';
 import TapShield from './src/components/TapShield';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { FeedbackProvider } from './src/context/FeedbackContext';
 import { SessionProvider } from './src/context/SessionContext';
-import SessionGate from './src/navigation/SessionGate';
+import Navigation from './src/navigation/Navigation';
+import { GestureRoot } from './src/services/gestureRoot';
 
 export default function App() {
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <SessionProvider>
-        <AppearanceProvider>
-          <FeedbackProvider>
-            <TapShield>
-              <AppFrame>
-                <SessionGate />
-              </AppFrame>
-            </TapShield>
-          </FeedbackProvider>
-        </AppearanceProvider>
-      </SessionProvider>
-    </SafeAreaProvider>
+    <GestureRoot style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SessionProvider>
+          <AppearanceProvider>
+            <FeedbackProvider>
+              <TapShield>
+                <AppFrame>
+                  <Navigation />
+                </AppFrame>
+              </TapShield>
+            </FeedbackProvider>
+          </AppearanceProvider>
+        </SessionProvider>
+      </SafeAreaProvider>
+    </GestureRoot>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { checkFileSize, readBooksFile } from '../books/src/file.js';
-import { ALL_TIME, profitOf } from '../books/src/profit.js';
-import { day } from '../books/src/schemaParts.js';
-import { stockLookup } from '../books/src/stock.js';
+import { checkFileSize, readBooksFile } from '../books/src/files/backup.js';
+import { ALL_TIME, profitOf } from '../books/src/money/profit.js';
+import { day } from '../books/src/records/schemaParts.js';
+import { stockLookup } from '../books/src/stock/onHand.js';
 
 const USAGE = 'Usage: node tools/report.js FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]';
 

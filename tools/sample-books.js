@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { parseArgs } from 'node:util';
-import { writeBooksFile } from '../books/src/file.js';
+import { writeBooksFile } from '../books/src/files/backup.js';
 import { generateBooks } from './sample-books/generate.js';
 
 const USAGE =

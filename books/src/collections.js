@@ -1,24 +1,3 @@
-const idIndexes = new WeakMap();
-
-// Read from the result at once: a later save may take the Map over.
-export function byId(records) {
-  if (!idIndexes.has(records)) {
-    const index = new Map();
-    for (const record of records) index.set(record.id, record);
-    idIndexes.set(records, index);
-  }
-  return idIndexes.get(records);
-}
-
-// The index moves to the changed collection. The old one builds another if it is asked again.
-export function handOverIds(from, to, { id, record }) {
-  const index = byId(from);
-  idIndexes.delete(from);
-  if (record) index.set(id, record);
-  else index.delete(id);
-  idIndexes.set(to, index);
-}
-
 export function sumOf(items, valueOf) {
   let total = 0;
   for (const item of items) total += valueOf(item);

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { parseAmount } from '../src/currency.js';
-import { formatAmount } from '../src/format.js';
-import { MAX_AMOUNT } from '../src/limits.js';
-import { decimalText, parseDecimal, spellOutNumber } from '../src/numbers.js';
-import { Unreadable } from '../src/refusal.js';
-import { amount } from '../src/schemaParts.js';
+import { MAX_AMOUNT } from '../src/records/limits.js';
+import { Mistyped } from '../src/records/refusal.js';
+import { amount } from '../src/records/schemaParts.js';
+import { parseAmount } from '../src/text/currency.js';
+import { formatAmount } from '../src/text/format.js';
+import { decimalText, parseDecimal, spellOutNumber } from '../src/text/numbers.js';
 import { always } from './support/plays.js';
 
 const messageFor = (typed, currency) =>
@@ -127,7 +127,7 @@ test('any text gives a whole number, a message or nothing', () => {
     (typed) => {
       const read = parseDecimal(typed, 2, { currency: 'USD' });
       if (typed.trim() === '') expect(read).toBeUndefined();
-      else expect(read instanceof Unreadable || (Number.isInteger(read) && read >= 0)).toBe(true);
+      else expect(read instanceof Mistyped || (Number.isInteger(read) && read >= 0)).toBe(true);
     },
     3000,
   );

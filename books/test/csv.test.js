@@ -1,12 +1,12 @@
 import Papa from 'papaparse';
-import { emptyBooks } from '../src/books.js';
 import { sumOf } from '../src/collections.js';
-import { CSV_LISTS, writeCsv } from '../src/csv.js';
+import { CSV_LISTS, writeCsv } from '../src/files/csv.js';
+import { emptyBooks } from '../src/records/books.js';
 import { booksWith, inCurrency } from './support/books.js';
 import { fixtureBooks } from './support/fixtures.js';
 import * as oracle from './support/oracle.js';
 import { always, anyBooks } from './support/plays.js';
-import { customer, expense, product, red, sale, sold, swap, given } from './support/records.js';
+import { customer, expense, given, product, red, sale, sold, swap } from './support/records.js';
 
 const LISTS = Object.keys(CSV_LISTS);
 

@@ -1,6 +1,7 @@
-import { changingSettings, emptyBooks } from '../src/books.js';
-import { decimalsOf } from '../src/currency.js';
-import { profitOf } from '../src/profit.js';
+import { profitOf } from '../src/money/profit.js';
+import { changingSettings } from '../src/records/actions.js';
+import { emptyBooks } from '../src/records/books.js';
+import { decimalsOf } from '../src/text/currency.js';
 import { booksWith, commit, refusalOf } from './support/books.js';
 import * as make from './support/records.js';
 

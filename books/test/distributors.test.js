@@ -1,8 +1,19 @@
-import { distributorOf, recentDistributors, standingWith } from '../src/distributors.js';
-import { evenCash } from '../src/tradeValue.js';
+import { distributorOf, recentDistributors, standingWith } from '../src/trades/distributors.js';
+import { evenCash } from '../src/trades/value.js';
 import { booksWith, save } from './support/books.js';
 import { fixtureBooks, named } from './support/fixtures.js';
-import { given, got, lend, pink, plum, red, settlement, swap, units } from './support/records.js';
+import {
+  cleared,
+  given,
+  got,
+  lend,
+  pink,
+  plum,
+  red,
+  settlement,
+  swap,
+  units,
+} from './support/records.js';
 
 const swapWith = (distributor, fields) => swap({ distributor, lines: [given(1, red)], ...fields });
 const namesOf = (trades) => recentDistributors(booksWith({ trades })).map(({ name }) => name);
@@ -11,6 +22,8 @@ test.each([
   ['Distributor A', 'DISTRIBUTOR a'],
   ['Distributor A', 'Distributor \u00a0 A'],
   ['Distributor A', 'DistributorA'],
+  ["Dee O'Neil", 'Dee O’Neil'],
+  ['Zoé-Ann', 'Zoe Ann'],
   ['Distributor É', 'distributor e\u0301'],
   ['Διανομέας Β', 'ΔΙΑΝΟΜΈΑΣ Β'],
 ])('%j and %j are one person, shown as first spelled', (first, second) => {
@@ -21,13 +34,13 @@ test('distributors come most recent first, and a settlement counts as dealing wi
   const loan = lend({ date: '2026-01-01', lines: [given(1, pink)] });
   const trades = [loan, swapWith('Distributor B', { date: '2026-02-01' })];
   expect(namesOf(trades)).toEqual(['Distributor B', 'Distributor A']);
-  const settled = settlement(loan, { date: '2026-03-01', clears: [units(1, pink)] });
+  const settled = settlement(loan, { date: '2026-03-01', clears: [cleared(1, pink)] });
   expect(namesOf([...trades, settled])).toEqual(['Distributor A', 'Distributor B']);
 });
 
 test('a settlement follows its loan to another distributor', () => {
   const loan = lend({ lines: [given(1, pink)] });
-  const settled = settlement(loan, { clears: [units(1, pink)] });
+  const settled = settlement(loan, { clears: [cleared(1, pink)] });
   const books = booksWith({ trades: [loan, settled] });
   expect(distributorOf(books, settled).name).toBe('Distributor A');
   const moved = save(books, 'trades', { ...loan, distributor: 'Distributor B' });

@@ -1,5 +1,5 @@
-import { MAX_AMOUNT } from '../src/limits.js';
-import { profitOf } from '../src/profit.js';
+import { profitOf } from '../src/money/profit.js';
+import { MAX_AMOUNT } from '../src/records/limits.js';
 import { booksWith, refusalOf, save, throughFile } from './support/books.js';
 import * as make from './support/records.js';
 

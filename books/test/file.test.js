@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
-import { emptyBooks } from '../src/books.js';
-import { checkFileSize, readBooksFile, writeBooksFile } from '../src/file.js';
+import { checkFileSize, readBooksFile, writeBooksFile } from '../src/files/backup.js';
+import { emptyBooks } from '../src/records/books.js';
 import { booksWith, refusalOf, throughFile } from './support/books.js';
 import { fixtureText } from './support/fixtures.js';
 import { always, anyBooks } from './support/plays.js';
@@ -25,6 +25,10 @@ test('a backup of format 1 is read and written back with every field', () => {
   expect(JSON.parse(writeBooksFile(readBooksFile(text)))).toMatchObject({
     ...JSON.parse(text),
     version: expect.any(Number),
+    // A settlement's clears and lines take another form.
+    trades: JSON.parse(text).trades.map(({ clears, lines, ...trade }) =>
+      clears ? trade : { ...trade, lines },
+    ),
   });
 });
 

@@ -1,7 +1,7 @@
-import { mileageOf } from '../src/mileage.js';
-import { parseDecimal } from '../src/numbers.js';
-import { RATE_DECIMALS } from '../src/types/mileageRate.js';
-import { formatMiles, MILE_DECIMALS, odometerMiles } from '../src/types/trip.js';
+import { mileageOf } from '../src/money/mileage.js';
+import { RATE_DECIMALS } from '../src/records/types/mileageRate.js';
+import { formatMiles, MILE_DECIMALS, odometerMiles } from '../src/records/types/trip.js';
+import { parseDecimal } from '../src/text/numbers.js';
 import { booksWith, inCurrency, refusalOf, save } from './support/books.js';
 import { many, mileageRate, trip } from './support/records.js';
 

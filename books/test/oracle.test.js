@@ -1,9 +1,9 @@
-import { purchasesOf } from '../src/customers.js';
 import { compareEntered } from '../src/collections.js';
-import { openLoans } from '../src/loans.js';
-import { profitOf } from '../src/profit.js';
-import { checkChange } from '../src/rules.js';
-import { historyOf, isProductUsed } from '../src/stock.js';
+import { purchasesOf } from '../src/money/customers.js';
+import { profitOf } from '../src/money/profit.js';
+import { checkAction } from '../src/records/check.js';
+import { historyOf, isProductUsed } from '../src/stock/movements.js';
+import { openLoans } from '../src/trades/loans.js';
 import { allStock, refusalOf, warningsOf } from './support/books.js';
 import * as oracle from './support/oracle.js';
 import {
@@ -41,7 +41,7 @@ test('a change is refused exactly when it would break an order, a loan or a used
   const seen = { allowed: 0, refused: 0 };
   always([anyBooks, anyMoves], (books, moves) => {
     for (const change of moves.map((move) => changeFor(books, move))) {
-      const allowed = refusalOf(() => checkChange(books, change, PREMIUM)) === null;
+      const allowed = refusalOf(() => checkAction(books, change, PREMIUM)) === null;
       expect({ change, allowed }).toEqual({ change, allowed: oracle.allows(books, change) });
       seen[allowed ? 'allowed' : 'refused'] += 1;
     }

@@ -1,5 +1,5 @@
-import { profitOf } from '../src/profit.js';
-import { cancelled, receiptUndone, receivedOn } from '../src/types/order.js';
+import { profitOf } from '../src/money/profit.js';
+import { arrivalUndone, cancelled, receivedOn } from '../src/records/types/order.js';
 import { booksWith, refusalOf, remove, save, stockOf, throughFile } from './support/books.js';
 import { bought, order, red } from './support/records.js';
 
@@ -24,7 +24,7 @@ test('receiving moves the stock, and the cost falls on the received date', () =>
 });
 
 test('undoing a receipt reverses it and clears the received date', () => {
-  const books = save(holding(arrived), 'orders', receiptUndone(arrived));
+  const books = save(holding(arrived), 'orders', arrivalUndone(arrived));
   expect(figures(books)).toEqual({ onHand: 0, onOrder: 12, cost: 0 });
   expect(books.orders[0].receivedDate).toBeUndefined();
 });

@@ -1,4 +1,10 @@
-import { chartPeriod, monthsOf, NAMED_PERIODS, periodBefore, yearEarlier } from '../src/periods.js';
+import {
+  chartPeriod,
+  monthsOf,
+  NAMED_PERIODS,
+  periodBefore,
+  yearEarlier,
+} from '../src/money/periods.js';
 
 const period = (text) => ({ from: text.slice(0, 10), to: text.slice(11) });
 

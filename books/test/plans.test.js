@@ -1,4 +1,4 @@
-import { expiryAfterBuying, FREE_STATUS, statusAt } from '../src/plans.js';
+import { expiryAfterBuying, FREE_STATUS, statusAt } from '../src/account/plans.js';
 import { booksWith, remove, save, throughFile } from './support/books.js';
 import { customer, many, trip } from './support/records.js';
 

@@ -1,9 +1,9 @@
-import { emptyBooks } from '../src/books.js';
 import { sumOf } from '../src/collections.js';
-import { purchasesOf } from '../src/customers.js';
-import { customerName } from '../src/names.js';
-import { wholeYear } from '../src/periods.js';
-import { entriesBehind, FIGURES, netByMonth, profitOf } from '../src/profit.js';
+import { purchasesOf } from '../src/money/customers.js';
+import { wholeYear } from '../src/money/periods.js';
+import { entriesBehind, FIGURES, netByMonth, profitOf } from '../src/money/profit.js';
+import { emptyBooks } from '../src/records/books.js';
+import { customerName } from '../src/records/names.js';
 import { booksWith, remove, stockOf } from './support/books.js';
 import { fixtureBooks } from './support/fixtures.js';
 import { always, anyBooks, anyPeriod } from './support/plays.js';

@@ -1,8 +1,18 @@
-import { recentDistributors } from '../src/distributors.js';
-import { balanceReceipt, tradeReceipt } from '../src/receipts.js';
+import { recentDistributors } from '../src/trades/distributors.js';
+import { balanceReceipt, tradeReceipt } from '../src/trades/receipts.js';
 import { booksWith } from './support/books.js';
 import { fixtureBooks } from './support/fixtures.js';
-import { borrow, given, got, lend, pink, red, settlement, swap, units } from './support/records.js';
+import {
+  borrow,
+  cleared,
+  given,
+  got,
+  lend,
+  pink,
+  red,
+  settlement,
+  swap,
+} from './support/records.js';
 
 const year = fixtureBooks('trade-year');
 
@@ -29,12 +39,16 @@ test('a swap’s receipt says who, when, what moved and who paid', () => {
   ]);
 });
 
-test('a loan’s receipt gives its due date and what is owed now', () => {
+test('a loan’s receipt gives its due date, each settlement and what is owed now', () => {
   expect(receiptOn('2026-03-01')).toEqual([
     'Lent to Distributor A, Mar 1, 2026',
     'I gave:',
     '• 4 Pink',
     'Due Apr 1, 2026',
+    'Settled:',
+    '• Mar 20, 2026: 1 Pink returned',
+    '• Jun 1, 2026: 1 Plum in place of 1 Pink',
+    '• Jul 15, 2026: 1 Pink paid for · I received $10.00',
     'Distributor A still owes me:',
     '• 1 Pink',
   ]);
@@ -50,6 +64,7 @@ test('a settlement’s receipt names its loan and what is left of it', () => {
     '• 1 Serum',
   ]);
   expect(receiptOn('2026-07-15')).toContain('I received $10.00');
+  expect(receiptOn('2026-03-20').at(-1)).toBe('• 3 Pink');
 });
 
 test('a receipt sums repeated lines and leaves out the private note', () => {
@@ -69,12 +84,21 @@ test('an open balance sums the loans each way without netting them', () => {
     '• 3 Pink',
     'I still owe Distributor A ($10.00 at cost):',
     '• 1 Pink',
+    'Over all our trades, at cost and after cash: Distributor A is ahead by $22.50.',
+  ]);
+});
+
+test('a balance includes the cash, so a swap that was paid for is even', () => {
+  expect(balanceOf([swap({ cash: 8600, lines: [given(1, red, 8600)] })]).slice(2)).toEqual([
+    'Cash so far:',
+    '• I received $86.00',
+    'Over all our trades, at cost and after cash: We are even.',
   ]);
 });
 
 test('a closed loan owes nothing', () => {
   const loan = lend({ lines: [given(1, pink)] });
-  const trades = [loan, settlement(loan, { clears: [units(1, pink)] })];
+  const trades = [loan, settlement(loan, { clears: [cleared(1, pink)] })];
   expect(linesOf(booksWith({ trades }), loan).at(-1)).toBe('Nothing is still owed.');
-  expect(balanceOf(trades).at(-1)).toBe('Nothing is owed either way.');
+  expect(balanceOf(trades)[1]).toBe('Nothing is owed either way.');
 });

@@ -1,5 +1,5 @@
-import { findCurrencies } from '../src/currency.js';
-import { createSearch } from '../src/search.js';
+import { findCurrencies } from '../src/text/currency.js';
+import { createSearch } from '../src/text/search.js';
 
 const ITEMS = [
   ['Lip-Gloss', 'LP-002'],

@@ -1,57 +1,39 @@
 import fc from 'fast-check';
-import { loanOf } from '../src/loans.js';
-import { quantitiesOf } from '../src/names.js';
-import { profitOf } from '../src/profit.js';
-import * as settle from '../src/settlements.js';
-import { describeSettlement } from '../src/tradeText.js';
-import { tradeValue } from '../src/tradeValue.js';
-import { booksWith, save, stockOf } from './support/books.js';
-import { always, anyBooks } from './support/plays.js';
+import { profitOf } from '../src/money/profit.js';
+import { saving } from '../src/records/actions.js';
+import { doubtAbout } from '../src/records/check.js';
+import { recentDistributors, standingWith } from '../src/trades/distributors.js';
+import { loanOf, settledQuantity, WAYS } from '../src/trades/loans.js';
+import { tradeReceipt } from '../src/trades/receipts.js';
+import {
+  balanceWithout,
+  cashAtCost,
+  returningAll,
+  usesWay,
+  waysOf,
+} from '../src/trades/settlements.js';
+import { describeSettlement } from '../src/trades/wording.js';
+import { booksWith, save, stockOf, throughFile } from './support/books.js';
+import { always } from './support/plays.js';
 import * as make from './support/records.js';
 
-const { given, got, newId, pink, plum, red, settlement } = make;
+const { cleared, given, got, pink, plum, red, settlement, ways } = make;
 
 const loan = make.lend({ lines: [given(4, pink), given(4, red, 700, 1500)] });
 const lent = booksWith({ trades: [loan] });
 const balance = loanOf(lent, loan.id);
 
-const ways = (item, counts) => ({
-  productId: item.id,
-  returned: 0,
-  replaced: 0,
-  paid: 0,
-  writtenOff: 0,
-  ...counts,
-});
-
-const entered = (allWays, instead = []) =>
-  settlement(loan, {
-    ...settle.settlementParts(balance, allWays, { instead, newId }),
-    cash: settle.cashAtCost(balance, allWays),
-  });
-
-/** A stored settlement opened in its form and saved untouched. */
-function savedAgain(books, saved) {
-  const open = settle.balanceWithout(loanOf(books, saved.loanId), saved.id);
-  const { instead } = settle.splitSettlement(saved);
-  const allWays = settle.waysOf(open, saved);
-  return { ...saved, ...settle.settlementParts(open, allWays, { instead, saved, newId }) };
-}
-
-// The order of a record's lines and clears carries no meaning.
-const meaningOf = (record) => ({
-  ...record,
-  clears: quantitiesOf(record.clears),
-  lines: [...record.lines].sort((a, b) => a.id.localeCompare(b.id)),
-});
+const entered = (clears, lines = []) =>
+  settlement(loan, { clears, lines, cash: cashAtCost(balance, clears) });
 
 describe.each([
   ['returned', [], { pink: -3, plum: 0, cash: 0 }, '1 Pink returned'],
   ['replaced', [got(1, plum)], { pink: -4, plum: 1, cash: 0 }, '1 Plum in place of 1 Pink'],
-  ['paid', [], { pink: -4, plum: 0, cash: 1000 }, 'Cash for 1 Pink'],
+  ['paid', [], { pink: -4, plum: 0, cash: 1000 }, '1 Pink paid for'],
   ['writtenOff', [], { pink: -4, plum: 0, cash: 0 }, '1 Pink written off'],
+  ['setOff', [], { pink: -4, plum: 0, cash: 0 }, '1 Pink set off'],
 ])('a unit that is %s', (way, instead, figures, words) => {
-  const record = entered([ways(pink, { [way]: 1 })], instead);
+  const record = entered([cleared(1, pink, way)], instead);
 
   test('is no longer owed, and moves only its own stock and cash', () => {
     const books = save(lent, 'trades', record);
@@ -61,7 +43,7 @@ describe.each([
   });
 
   test('reads back the way it was entered', () => {
-    expect(settle.waysOf(balance, record)).toEqual([ways(pink, { [way]: 1 }), ways(red)]);
+    expect(waysOf(balance, record)).toEqual([ways(pink, { [way]: 1 }), ways(red)]);
     expect(describeSettlement(lent, record)).toBe(words);
   });
 });
@@ -69,48 +51,74 @@ describe.each([
 test('units paid for are offered at the loan’s cost, and paid out on a borrow', () => {
   const borrowed = make.borrow({ lines: [got(3, pink, 850)] });
   const owed = loanOf(booksWith({ trades: [borrowed] }), borrowed.id);
-  expect(settle.cashAtCost(owed, [ways(pink, { paid: 2 })])).toBe(-1700);
+  expect(cashAtCost(owed, [ways(pink, { paid: 2 })])).toBe(-1700);
 });
 
-test('returned units keep the loan’s values after a price change', () => {
+test('returned units take the loan’s values as they stand, whatever the prices do', () => {
   const repriced = save(lent, 'products', { ...red, defaultCost: 9999, retailPrice: 9999 });
-  const owed = loanOf(repriced, loan.id);
-  const { lines } = settle.settlementParts(owed, settle.allReturned(owed), { newId });
+  const returned = save(repriced, 'trades', returningAll(balance, make.expense(), '2026-03-01'));
+  const valueIn = (books) => standingWith(books, recentDistributors(books)[0]).value;
   const even = (value) => ({ given: value, received: value, difference: 0 });
-  expect(tradeValue([...loan.lines, ...lines])).toEqual({ cost: even(6800), retail: even(14000) });
-});
-
-test('any mix of ways saves back as the same record', () => {
-  const anyCounts = fc.record(Object.fromEntries(settle.WAYS.map((way) => [way, fc.nat(1)])));
-  const anyInstead = fc.array(
-    fc.tuple(fc.integer({ min: 1, max: 3 }), fc.constantFrom(pink, red, plum)),
-    { maxLength: 3 },
-  );
-  always(
-    [anyCounts, anyCounts, anyInstead, fc.integer({ min: -3000, max: 3000 })],
-    (ofPink, ofRed, instead, extraCash) => {
-      const lines = instead.map(([qty, item]) => got(qty, item));
-      const record = entered([ways(pink, ofPink), ways(red, ofRed)], lines);
-      fc.pre(record.clears.length > 0);
-      record.cash += extraCash;
-      const books = save(lent, 'trades', record);
-      expect(meaningOf(savedAgain(books, record))).toEqual(meaningOf(record));
-      const counts = settle
-        .waysOf(balance, record)
-        .flatMap((its) => settle.WAYS.map((w) => its[w]));
-      expect(Math.min(...counts)).toBe(0);
-    },
-    500,
-  );
-});
-
-test('so does any settlement among others, however it was entered', () => {
-  let settlements = 0;
-  always([anyBooks], (books) => {
-    for (const saved of books.trades.filter((trade) => trade.loanId)) {
-      expect(meaningOf(savedAgain(books, saved))).toEqual(meaningOf(saved));
-      settlements += 1;
-    }
+  expect(valueIn(returned)).toEqual({ cost: even(6800), retail: even(14000) });
+  const corrected = save(returned, 'trades', {
+    ...loan,
+    lines: [given(4, pink, 1500), loan.lines[1]],
   });
-  expect(settlements).toBeGreaterThan(100);
+  expect(valueIn(corrected).cost).toEqual(even(8800));
+});
+
+test('any mix of ways reopens as it was entered, and its wording names each', () => {
+  const anyWays = fc
+    .record(Object.fromEntries(WAYS.map((way) => [way, fc.nat(2)])))
+    .filter((counts) => [1, 2, 3, 4].includes(settledQuantity(counts)));
+  const words = {
+    returned: '$ returned',
+    replaced: 'in place of $',
+    paid: '$ paid for',
+    writtenOff: '$ written off',
+    setOff: '$ set off',
+  };
+  always(
+    [anyWays, anyWays, fc.constantFrom(pink, red, plum), fc.integer({ min: -3000, max: 3000 })],
+    (ofPink, ofRed, other, cash) => {
+      const clears = [ways(pink, ofPink), ways(red, ofRed)];
+      const record = settlement(loan, {
+        clears,
+        cash,
+        lines: usesWay(clears, 'replaced') ? [got(1, other)] : [],
+      });
+      const books = throughFile(save(lent, 'trades', record));
+      const saved = books.trades[1];
+      expect(saved).toEqual(record);
+      expect(waysOf(balanceWithout(loanOf(books, loan.id), saved.id), saved)).toEqual(clears);
+      for (const text of [
+        describeSettlement(books, saved),
+        tradeReceipt(books, saved),
+        tradeReceipt(books, loan),
+      ]) {
+        for (const way of WAYS) {
+          const units = [ofPink[way] && `${ofPink[way]} Pink`, ofRed[way] && `${ofRed[way]} Red`]
+            .filter(Boolean)
+            .join(' and ');
+          expect([way, text.includes(words[way].replace('$', units))]).toEqual([way, units !== '']);
+        }
+      }
+    },
+    300,
+  );
+});
+
+test.each([
+  ['with no unit paid for', [cleared(1, pink, 'returned')], 1500, /No unit is paid for/],
+  ['against the loan', [cleared(1, pink, 'paid')], -1000, /You lent these/],
+])('cash %s is asked about once', (_, clears, cash, message) => {
+  const record = settlement(loan, { clears, cash });
+  expect(doubtAbout(lent, [saving('trades', record)]).message).toMatch(message);
+  const books = save(lent, 'trades', record);
+  expect(doubtAbout(books, [saving('trades', { ...record, note: 'Agreed' })])).toBeUndefined();
+});
+
+test('an agreed price is not asked about', () => {
+  const record = settlement(loan, { clears: [cleared(3, pink, 'paid')], cash: 2000 });
+  expect(doubtAbout(lent, [saving('trades', record)])).toBeUndefined();
 });

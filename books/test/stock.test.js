@@ -1,7 +1,8 @@
-import { deleting, saving } from '../src/books.js';
-import { profitOf } from '../src/profit.js';
-import { historyOf, isLowStock } from '../src/stock.js';
-import { receiptUndone } from '../src/types/order.js';
+import { profitOf } from '../src/money/profit.js';
+import { deleting, saving } from '../src/records/actions.js';
+import { arrivalUndone } from '../src/records/types/order.js';
+import { historyOf } from '../src/stock/movements.js';
+import { isLowStock } from '../src/stock/onHand.js';
 import {
   booksWith,
   commit,
@@ -43,7 +44,7 @@ describe('the negative-stock warning', () => {
 
   test('covers undoing a receipt after selling', () => {
     const books = stocked(5, { sales: [sale({ lines: [sold(4, red)] })] });
-    const change = saving('orders', receiptUndone(books.orders[0]));
+    const change = saving('orders', arrivalUndone(books.orders[0]));
     expect(outcome(books, change)).toEqual({ warnings: [['2026-03-01', -4]], onHand: -4 });
     expect(stockOf(commit(books, change), red).onOrder).toBe(5);
   });
@@ -84,7 +85,7 @@ test('deleting a sale gives its stock back', () => {
 
 test('undoing one of two identical receipts leaves its twin alone', () => {
   const orders = make.many(2, () => received('2026-01-01', [bought(1, red)]));
-  const books = save(booksWith({ orders }), 'orders', receiptUndone(orders[1]));
+  const books = save(booksWith({ orders }), 'orders', arrivalUndone(orders[1]));
   expect(stockOf(books, red)).toMatchObject({ onHand: 1, onOrder: 1 });
   expect(profitOf(books).totals.costOfGoods).toBe(1000);
 });

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { deleting } from '../src/books.js';
-import { loanOf } from '../src/loans.js';
-import { profitOf } from '../src/profit.js';
-import { TYPE_NAMES } from '../src/recordTypes.js';
-import { allReturned, settlementParts } from '../src/settlements.js';
-import { historyOf } from '../src/stock.js';
-import { stockEffects } from '../src/stockEffects.js';
+import { profitOf } from '../src/money/profit.js';
+import { deleting } from '../src/records/actions.js';
+import { TYPE_NAMES } from '../src/records/recordTypes.js';
+import { stockEffects } from '../src/stock/effects.js';
+import { historyOf } from '../src/stock/movements.js';
+import { loanOf } from '../src/trades/loans.js';
+import { returningAll } from '../src/trades/settlements.js';
 import { allStock, booksWith, commit, save, stockOf } from './support/books.js';
 import { allows } from './support/oracle.js';
 import { always, anyBooks, anyMove, anyMoves, changeFor, play, PREMIUM } from './support/plays.js';
-import { newId, settlement } from './support/records.js';
+import * as make from './support/records.js';
 
 const figuresOf = (books) => ({ stock: allStock(books), ...profitOf(books) });
 
@@ -57,8 +57,7 @@ test('a loan followed by its full return leaves every figure as it was and nothi
     fc.pre(loan.kind !== 'swap');
     const lent = save(books, 'trades', loan);
     const balance = loanOf(lent, loan.id);
-    const parts = settlementParts(balance, allReturned(balance), { newId });
-    const returned = save(lent, 'trades', settlement(loan, parts));
+    const returned = save(lent, 'trades', returningAll(balance, make.expense(), loan.date));
     expect(figuresOf(returned)).toEqual(figuresOf(books));
     expect(loanOf(returned, loan.id)).toMatchObject({ open: false, owing: [], owedCost: 0 });
   });

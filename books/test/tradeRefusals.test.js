@@ -1,49 +1,58 @@
-import { deleting, saving } from '../src/books.js';
-import { checkChange } from '../src/rules.js';
+import { deleting, saving } from '../src/records/actions.js';
+import { checkAction } from '../src/records/check.js';
 import { booksWith, refusalOf, remove, save, stockOf, throughFile } from './support/books.js';
 import { applied } from './support/oracle.js';
 import * as make from './support/records.js';
 
-const { borrow, given, got, lend, pink, plum, red, settlement, swap, units } = make;
+const { borrow, given, got, lend, pink, plum, red, settlement, swap, cleared } = make;
 
 // Of 3 Pink and 1 Red lent on Mar 1, 2 Pink came back on Mar 20.
 const loan = lend({ date: '2026-03-01', lines: [given(3, pink), given(1, red)] });
 const back = settlement(loan, {
   date: '2026-03-20',
-  clears: [units(2, pink)],
-  lines: [got(2, pink)],
+  clears: [cleared(2, pink, 'returned')],
+  lines: [got(1, plum)],
 });
 const swapped = swap({ lines: [given(1, pink)] });
 const books = booksWith({ trades: [loan, back, swapped] });
 
 const adding = (trade) => saving('trades', trade);
-const settling = (fields) => adding(settlement(loan, { clears: [units(1, pink)], ...fields }));
+const settling = (fields) => adding(settlement(loan, { clears: [cleared(1, pink)], ...fields }));
 const editingLoan = (fields) => adding({ ...loan, ...fields });
 const out = () => [given(1, pink)];
 
 test.each([
-  ['clearing more than is owed', settling({ clears: [units(2, pink)] }), /still owed/],
-  ['clearing 1 and 1 of 1', settling({ clears: [units(1, red), units(1, red)] }), /only 1 is/],
-  ['clearing a product not on the loan', settling({ clears: [units(1, plum)] }), /Plum is not on/],
+  ['clearing more than is owed', settling({ clears: [cleared(2, pink)] }), /still owed/],
+  ['clearing 1 and 1 of 1', settling({ clears: [cleared(1, red), cleared(1, red)] }), /only 1 is/],
+  [
+    'clearing a product not on the loan',
+    settling({ clears: [cleared(1, plum)] }),
+    /Plum is not on/,
+  ],
+  [
+    'replacing with nothing',
+    settling({ clears: [cleared(1, pink, 'replaced')] }),
+    /took its place/,
+  ],
   ['clearing nothing', settling({ clears: [] }), /at least one unit/],
-  ['clearing 0 units', settling({ clears: [units(0, pink)] }), /at least 1/],
+  ['clearing 0 units', settling({ clears: [cleared(0, pink)] }), /at least 1/],
   ['a settlement before its loan', settling({ date: '2026-02-28' }), /Mar 1, 2026 or later/],
   ['a settlement that moves with its loan', settling({ lines: out() }), /opposite/],
   ['a settlement of a swap', settling({ loanId: swapped.id }), /lend or a borrow/],
   ['a settlement of a settlement', settling({ loanId: back.id }), /lend or a borrow/],
   ['a settlement of no loan', settling({ loanId: undefined }), /needs its loan/],
   ['a settlement with a distributor', settling({ distributor: 'Distributor B' }), /its loan’s/],
-  ['raising a settlement too far', adding({ ...back, clears: [units(4, pink)] }), /only 3 are/],
+  ['raising a settlement too far', adding({ ...back, clears: [cleared(4, pink)] }), /only 3 are/],
   ['a swap of nothing', adding(swap({ cash: 500, lines: [] })), /at least one product/],
   ['a swap with nobody', adding(swap({ distributor: ' ', lines: out() })), /distributor’s name/],
   ['a swap that falls due', adding(swap({ dueDate: '2026-04-01', lines: out() })), /due date/],
-  ['a swap that clears', adding(swap({ clears: [units(1, pink)], lines: out() })), /Only a sett/],
+  ['a swap that clears', adding(swap({ clears: [cleared(1, pink)], lines: out() })), /Only a sett/],
   ['a lend that gets', adding(lend({ lines: [...out(), got(1, red)] })), /lend only gives/],
   ['a borrow that gives', adding(borrow({ lines: out() })), /borrow only gets/],
   ['cash on a loan', adding(lend({ cash: 1, lines: out() })), /no cash/],
   ['a loan due before its date', editingLoan({ dueDate: '2026-02-28' }), /due date cannot/],
 ])('%s is refused, in a save and in a file', (_, change, reason) => {
-  expect(refusalOf(() => checkChange(books, change))).toMatch(reason);
+  expect(refusalOf(() => checkAction(books, change))).toMatch(reason);
   expect(refusalOf(() => throughFile(applied(books, change)))).toMatch(reason);
 });
 
@@ -56,7 +65,7 @@ test.each([
   ['made a borrow', editingLoan({ kind: 'borrow', lines: [got(3, pink)] }), /become/, /opposite/],
   ['deleted', deleting('trades', loan.id), /1 settlement first/, /not in the books/],
 ])('a loan with a settlement cannot be %s', (_, change, inSave, inFile) => {
-  expect(refusalOf(() => checkChange(books, change))).toMatch(inSave);
+  expect(refusalOf(() => checkAction(books, change))).toMatch(inSave);
   const message = refusalOf(() => throughFile(applied(books, change)));
   expect(message).toMatch(inFile);
   expect(message).toContain(back.id);
@@ -65,15 +74,15 @@ test.each([
 test.each([
   [
     'settling the rest on the loan’s own day',
-    settling({ clears: [units(1, pink), units(1, red)] }),
+    settling({ clears: [cleared(1, pink), cleared(1, red)] }),
   ],
   ['cash of either sign on a settlement', settling({ cash: -1000 })],
-  ['raising a settlement to the whole loan', adding({ ...back, clears: [units(3, pink)] })],
+  ['raising a settlement to the whole loan', adding({ ...back, clears: [cleared(3, pink)] })],
   ['shrinking a loan to what is settled', editingLoan({ lines: [given(1, pink), given(1, pink)] })],
   ['moving a loan to its settlement’s day', editingLoan({ date: '2026-03-20' })],
   ['a swap with a product on both sides', adding(swap({ lines: [given(2, red), got(1, red)] }))],
 ])('%s is allowed, in a save and in a file', (_, change) => {
-  expect(refusalOf(() => checkChange(books, change))).toBeNull();
+  expect(refusalOf(() => checkAction(books, change))).toBeNull();
   expect(refusalOf(() => throughFile(applied(books, change)))).toBeNull();
 });
 

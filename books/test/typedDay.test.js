@@ -1,5 +1,5 @@
-import { Unreadable } from '../src/refusal.js';
-import { parseDay } from '../src/typedDay.js';
+import { Mistyped } from '../src/records/refusal.js';
+import { parseDay } from '../src/text/typedDay.js';
 
 test.each([
   ['2026-03-05', '2026-03-05'],
@@ -34,7 +34,7 @@ test.each([
   '2026-03-05 x',
   'soon',
 ])('%j is refused', (typed) => {
-  expect(parseDay(typed)).toEqual(new Unreadable(expect.stringMatching(/Enter a real date/)));
+  expect(parseDay(typed)).toEqual(new Mistyped(expect.stringMatching(/Enter a real date/)));
 });
 
 test('blank text is no date', () => {
@@ -58,5 +58,5 @@ test.each([
 });
 
 test.each(['1/5/2', '1/5/202', '31/12/26', '2/30/26'])('%j is no date on a US phone', (typed) => {
-  expect(parseDay(typed, { dateOrder: 'MDY', today: '2027-01-06' })).toBeInstanceOf(Unreadable);
+  expect(parseDay(typed, { dateOrder: 'MDY', today: '2027-01-06' })).toBeInstanceOf(Mistyped);
 });

@@ -1,8 +1,8 @@
-import { saving } from '../src/books.js';
-import { overdueLoans } from '../src/loans.js';
-import { profitOf } from '../src/profit.js';
-import { entryOf, oldestFirst } from '../src/recordTypes.js';
-import { stockEffects } from '../src/stockEffects.js';
+import { profitOf } from '../src/money/profit.js';
+import { saving } from '../src/records/actions.js';
+import { entryOf, oldestFirst } from '../src/records/recordTypes.js';
+import { stockEffects } from '../src/stock/effects.js';
+import { overdueLoans } from '../src/trades/loans.js';
 import { booksWith, save, stockOf, warningsOf } from './support/books.js';
 import { fixtureBooks, named } from './support/fixtures.js';
 import { given, swap } from './support/records.js';

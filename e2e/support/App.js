@@ -27,14 +27,17 @@ export class App extends Controls {
   // Steps back to the tabs from wherever it is, then opens one, and a pane within it.
   async go(tab, pane) {
     const [target, back] = [this.role('tab', tab), this.button('Back')];
-    await expect(target.or(back)).toBeVisible();
-    while (!(await target.isVisible())) {
+    const stepBack = async () => {
       const leaving = await back.elementHandle();
       await leaving.click();
       await leaving.waitForElementState('hidden');
-      await expect(target.or(back)).toBeVisible();
-    }
+      await expect(target.or(back).first()).toBeVisible();
+    };
+    await expect(target.or(back).first()).toBeVisible();
+    while (!(await target.isVisible())) await stepBack();
     await target.click();
+    await expect(target).toHaveAttribute('aria-selected', 'true');
+    while (await back.isVisible()) await stepBack();
     if (pane) await this.pick(pane);
   }
 
@@ -189,10 +192,9 @@ export class App extends Controls {
   async swipe(name) {
     const row = this.button(name);
     const actions = row
-      .locator('xpath=../../preceding-sibling::*[1]')
+      .locator('xpath=../preceding-sibling::*[1]')
       .getByRole('button', { includeHidden: true });
-    // A row gains its swipe a moment after it appears.
-    await expect(actions.filter({ hasText: 'Edit' })).toBeAttached();
+    await row.hover();
     const { x, y, width, height } = await row.boundingBox();
     const { mouse } = this.page;
     await mouse.move(x + width - 20, y + height / 2);

@@ -5,7 +5,7 @@ import {
   resetConfirmSchema,
   resetRequestSchema,
   signUpSchema,
-} from '../../books/src/credentials.js';
+} from '../../books/src/account/credentials.js';
 import { readBody } from '../middleware/readBody.js';
 
 const addressOf = (req) => ipKeyGenerator(req.ip);

@@ -1,4 +1,4 @@
-import { shiftDays } from '../../books/src/periods.js';
+import { shiftDays } from '../../books/src/money/periods.js';
 import { times } from './random.js';
 
 // Days are numbered from 0, three years ago, to today.

@@ -1,7 +1,7 @@
-import { emptyBooks } from '../../books/src/books.js';
 import { addToGroup, compareEntered } from '../../books/src/collections.js';
-import { TYPE_NAMES } from '../../books/src/recordTypes.js';
-import { day as daySchema } from '../../books/src/schemaParts.js';
+import { emptyBooks } from '../../books/src/records/books.js';
+import { TYPE_NAMES } from '../../books/src/records/recordTypes.js';
+import { day as daySchema } from '../../books/src/records/schemaParts.js';
 import { createCalendar, TODAY } from './calendar.js';
 import { makeCustomers, makeProducts } from './catalogue.js';
 import { makeAdjustment, makeOrder, makeSale } from './goods.js';

@@ -1,7 +1,7 @@
-import { readBooksFile, writeBooksFile } from '../../books/src/file.js';
-import { openLoans, overdueLoans } from '../../books/src/loans.js';
-import { RECORD_TYPES, typesWith } from '../../books/src/recordTypes.js';
-import { stockLookup } from '../../books/src/stock.js';
+import { readBooksFile, writeBooksFile } from '../../books/src/files/backup.js';
+import { RECORD_TYPES, typesWith } from '../../books/src/records/recordTypes.js';
+import { stockLookup } from '../../books/src/stock/onHand.js';
+import { openLoans, overdueLoans } from '../../books/src/trades/loans.js';
 import { generateBooks } from './generate.js';
 
 const today = '2028-02-29';

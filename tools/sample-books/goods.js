@@ -1,5 +1,5 @@
 import { sumOf } from '../../books/src/collections.js';
-import { saleLineTotal } from '../../books/src/types/sale.js';
+import { saleLineTotal } from '../../books/src/records/types/sale.js';
 import { TODAY } from './calendar.js';
 import { times } from './random.js';
 
@@ -20,6 +20,8 @@ export function makeOrder({ random, calendar, shelf }, day) {
     receivedDate: status === 'received' ? calendar.dateOf(arrival) : undefined,
     status,
     shipping: random.pick([0, 595, 895, 1250]),
+    discount: 0,
+    tax: 0,
     note: random.sometimes(0.1, random.pick(['Party order', 'Seasonal launch', 'Restock'])),
     lines,
   };
@@ -64,6 +66,7 @@ export function makeAdjustment({ random, calendar, shelf }, day) {
     direction: found ? 'in' : 'out',
     qty,
     reason,
+    unitCost: product.defaultCost,
     note: random.sometimes(0.15, random.pick(['At the fair', 'Stock count', 'At a party'])),
   };
 }

@@ -1,5 +1,5 @@
-import { formatMonth, yearOf } from '../../books/src/days.js';
-import { DEFAULT_SETTINGS } from '../../books/src/settings.js';
+import { DEFAULT_SETTINGS } from '../../books/src/records/settings.js';
+import { formatMonth, yearOf } from '../../books/src/text/days.js';
 import { TODAY } from './calendar.js';
 import { times } from './random.js';
 
@@ -10,6 +10,7 @@ export const makeCommission = ({ random, calendar }, day) => ({
   ...calendar.stampMaybeLate(day),
   date: calendar.dateOf(day),
   amount: random.few(1500, 40000),
+  reversed: false,
   periodLabel: random.sometimes(0.8, formatMonth(calendar.dateOf(day))),
   note: random.sometimes(0.1, 'Team bonus'),
 });
@@ -19,6 +20,7 @@ export const makeExpense = ({ random, calendar }, day) => ({
   date: calendar.dateOf(day),
   category: random.favourite(DEFAULT_SETTINGS.expenseCategories),
   amount: random.few(300, 15000),
+  reversed: false,
   payee: random.sometimes(0.7, random.pick(PAYEES)),
   note: random.sometimes(0.15, 'Receipt in the folder'),
 });

@@ -1,4 +1,5 @@
-import { evenCash } from '../../books/src/tradeValue.js';
+import { clearing } from '../../books/src/trades/settlements.js';
+import { evenCash } from '../../books/src/trades/value.js';
 import { TODAY } from './calendar.js';
 import { times } from './random.js';
 
@@ -49,17 +50,20 @@ function settlement(world, { id, kind, owed }) {
     const { product } = item;
     const qty = whole ? item.qty : random.between(1, item.qty);
     item.qty -= qty;
-    record.clears.push({ productId: product.id, qty });
+    const clear = (way) => record.clears.push(...clearing([{ productId: product.id, qty }], way));
     const canReturn = kind === 'lend' || shelf.countOf(product) >= qty;
     if (canReturn && random.chance(0.6)) {
       shelf.add(product, sign * qty);
-      record.lines.push(lineOf(world, direction, { product, qty }));
+      clear('returned');
     } else if (random.chance(0.45)) {
       record.lines.push(lineOf(world, direction, moveAny(world, direction, qty)));
+      clear('replaced');
     } else if (random.chance(0.85)) {
       record.cash += sign * qty * product.defaultCost;
+      clear('paid');
+    } else {
+      clear('writtenOff');
     }
-    // Otherwise it is written off.
   }
   return record;
 }

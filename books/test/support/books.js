@@ -1,9 +1,10 @@
-import { applyChange, deleting, emptyBooks, saving } from '../../src/books.js';
-import { readBooksFile, writeBooksFile } from '../../src/file.js';
-import { Refusal } from '../../src/refusal.js';
-import { checkChange } from '../../src/rules.js';
-import { stockLookup } from '../../src/stock.js';
-import { stockEffects } from '../../src/stockEffects.js';
+import { readBooksFile, writeBooksFile } from '../../src/files/backup.js';
+import { applyAction, deleting, saving } from '../../src/records/actions.js';
+import { emptyBooks } from '../../src/records/books.js';
+import { checkAction } from '../../src/records/check.js';
+import { Refusal } from '../../src/records/refusal.js';
+import { stockEffects } from '../../src/stock/effects.js';
+import { stockLookup } from '../../src/stock/onHand.js';
 import { pink, plum, red } from './records.js';
 
 /** Books that hold Red, Pink and Plum and the given collections, unchecked. */
@@ -14,7 +15,7 @@ export const inCurrency = (currency, books) => ({
   settings: { ...books.settings, currency },
 });
 
-export const commit = (books, change, plan) => applyChange(books, checkChange(books, change, plan));
+export const commit = (books, change, plan) => applyAction(books, checkAction(books, change, plan));
 export const save = (books, type, record, plan) => commit(books, saving(type, record), plan);
 export const remove = (books, type, { id }) => commit(books, deleting(type, id));
 

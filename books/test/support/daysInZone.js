@@ -1,7 +1,7 @@
 // Prints what the date rules give in this process's time zone. The argument is a moment in time.
-import { dateOfDay, dayOf, formatDay } from '../../src/days.js';
-import { monthsOf, NAMED_PERIODS, periodBefore, shiftDays } from '../../src/periods.js';
-import { parseDay } from '../../src/typedDay.js';
+import { monthsOf, NAMED_PERIODS, periodBefore, shiftDays } from '../../src/money/periods.js';
+import { dateOfDay, dayOf, formatDay } from '../../src/text/days.js';
+import { parseDay } from '../../src/text/typedDay.js';
 
 const year = Array.from({ length: 365 }, (_, index) =>
   new Date(Date.UTC(2026, 0, 1 + index)).toISOString().slice(0, 10),

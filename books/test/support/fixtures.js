@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { readBooksFile } from '../../src/file.js';
+import { readBooksFile } from '../../src/files/backup.js';
 
 export const fixtureText = (name) =>
   readFileSync(new URL(`../../../fixtures/${name}.json`, import.meta.url), 'utf8');

@@ -13,11 +13,27 @@ const going = (direction, lines) => lines.filter((line) => line.direction === di
 
 const withStatus = (books, status) => books.orders.filter((order) => order.status === status);
 
+const inWays = (clears, ways = ['returned', 'replaced', 'paid', 'writtenOff', 'setOff']) =>
+  (clears ?? []).map((entry) => ({
+    productId: entry.productId,
+    qty: sum(ways, (way) => entry[way]),
+  }));
+
+const loanFor = (books, settlement) => books.trades.find((trade) => trade.id === settlement.loanId);
+
+const linesMovedBy = (books, trade) => [
+  ...inWays(trade.clears, ['returned']).map((line) => ({
+    ...line,
+    direction: loanFor(books, trade).kind === 'lend' ? 'in' : 'out',
+  })),
+  ...trade.lines,
+];
+
 /** On hand at the end of `day`, or over all records without one. */
 export function onHand(books, productId, day = '9999-12-31') {
   const upToDay = (records) => records.filter((record) => record.date <= day);
   const received = withStatus(books, 'received').filter((order) => order.receivedDate <= day);
-  const tradeLines = upToDay(books.trades).flatMap((trade) => trade.lines);
+  const tradeLines = upToDay(books.trades).flatMap((trade) => linesMovedBy(books, trade));
   const adjustments = upToDay(books.adjustments);
   return (
     sum(received, (order) => qtyOf(order.lines, productId)) +
@@ -36,7 +52,7 @@ export const owed = (books, loan, productId) =>
   qtyOf(loan.lines, productId) -
   sum(
     books.trades.filter((trade) => trade.loanId === loan.id),
-    (settlement) => qtyOf(settlement.clears, productId),
+    (settlement) => qtyOf(inWays(settlement.clears), productId),
   );
 
 const owedOnAll = (books, kind, productId) =>
@@ -96,7 +112,7 @@ export function loansHold(books) {
   return books.trades
     .filter((trade) => trade.kind === 'settlement')
     .every((settlement) => {
-      const loan = books.trades.find((trade) => trade.id === settlement.loanId);
+      const loan = loanFor(books, settlement);
       if (loan?.kind !== 'lend' && loan?.kind !== 'borrow') return false;
       const back = loan.kind === 'lend' ? 'in' : 'out';
       return (
@@ -107,32 +123,59 @@ export function loansHold(books) {
     });
 }
 
-export function applied(books, { type, id, record }) {
+const lastOfEach = (action) =>
+  [action]
+    .flat()
+    .filter((change, index, all) => index === all.findIndex(isLike(change)))
+    .map((change) => [action].flat().findLast(isLike(change)));
+
+const isLike = (change) => (other) => other.type === change.type && other.id === change.id;
+
+export const applied = (books, action) => lastOfEach(action).reduce(withChange, books);
+
+function withChange(books, { type, id, record }) {
   if (type === 'settings') return { ...books, settings: record };
   const isNew = !books[type].some((other) => other.id === id);
   const records = books[type].map((other) => (other.id === id ? record : other));
   return { ...books, [type]: [...records, isNew && record].filter(Boolean) };
 }
 
-/** Whether the books may take a change whose record is well formed in itself. */
-export function allows(books, change) {
-  const { type, id, record } = change;
+function permits(books, after, { type, id, record }) {
   if (type === 'settings') return true;
   const saved = books[type].find((other) => other.id === id);
   if (type === 'orders') {
     if (saved?.status === 'received') return Boolean(record) && record.status !== 'cancelled';
     return saved?.status !== 'cancelled';
   }
-  if (type === 'trades') {
-    const isSettled = books.trades.some((trade) => trade.loanId === id);
-    return (!isSettled || record?.kind === saved.kind) && loansHold(applied(books, change));
+  if (type === 'trades' && saved && record) {
+    const settlements = after.trades.filter((trade) => trade.loanId === id);
+    const person = (trade) => trade.distributor.toLowerCase().replaceAll(' ', '');
+    const together = after.trades.filter(
+      ({ settleUpId }) => settleUpId && settlements.some((own) => own.settleUpId === settleUpId),
+    );
+    return (
+      (settlements.length === 0 || record.kind === saved.kind) &&
+      together.every((other) => person(loanFor(after, other)) === person(record))
+    );
   }
   if (type === 'products' && record) {
-    return record.name === saved?.name || books.products.every(({ name }) => name !== record.name);
-  }
-  if (type === 'products') {
-    const lines = [...books.orders, ...books.trades, ...books.sales].flatMap((its) => its.lines);
-    return qtyOf([...lines, ...books.adjustments], id) === 0;
+    return (
+      record.name === saved?.name ||
+      after.products.every((other) => other.id === id || other.name !== record.name)
+    );
   }
   return true;
+}
+
+/** Whether the books may take an action whose records are well formed in themselves. */
+export function allows(books, action) {
+  const after = applied(books, action);
+  const lines = [...after.orders, ...after.trades, ...after.sales].flatMap((its) => its.lines);
+  return (
+    [...lines, ...after.adjustments].every(({ productId }) =>
+      after.products.some(({ id }) => id === productId),
+    ) &&
+    loansHold(after) &&
+    lastOfEach(action).every((change) => permits(books, after, change))
+  );
 }

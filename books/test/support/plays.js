@@ -1,9 +1,11 @@
 // Random use of the books. A move is plain data, so that fast-check can shrink a failing run;
 // `changeFor` reads it against the books as they then stand. Some changes are ones to refuse.
 import fc from 'fast-check';
-import { changingSettings, deleting, saving } from '../../src/books.js';
+import { changingSettings, deleting, saving } from '../../src/records/actions.js';
+import { recentDistributors, renaming } from '../../src/trades/distributors.js';
+import { settleUpChoices, settlingUp } from '../../src/trades/settleUp.js';
 import { booksWith, commit } from './books.js';
-import { allows } from './oracle.js';
+import { allows, applied } from './oracle.js';
 import * as make from './records.js';
 
 // Few days, so that records collide on them, and all at the edge of a month or a year.
@@ -47,16 +49,21 @@ function exchange(books, move, kind) {
 
 function settle(books, move, loan) {
   const back = loan.kind === 'lend' ? make.got : make.given;
-  const clears = move.lines.slice(0, 2).map(({ item, qty }) => ({
-    productId: pick(loan.lines, item).productId,
-    qty: Math.ceil(qty / 4),
-  }));
-  const returned = clears.map(({ productId, qty }) => back(qty, { id: productId }, 1000, 2000));
+  const clears = move.lines
+    .slice(0, 2)
+    .map(({ item, qty, price }) =>
+      make.cleared(
+        Math.ceil(qty / 4),
+        { id: pick(loan.lines, item).productId },
+        pick(['returned', 'returned', 'replaced', 'paid', 'writtenOff'], price),
+      ),
+    );
+  const hasLines = clears.some((ways) => ways.replaced > 0) || move.amount % 9 === 0;
   return make.settlement(loan, {
     date: move.pick % 7 ? later(move.day, loan.date) : move.day,
     clears,
     cash: move.flag ? move.amount - 1000 : 0,
-    lines: pick([returned, linesOf(books, move, back), []], move.amount),
+    lines: hasLines ? linesOf(books, move, back) : [],
     note: move.note,
   });
 }
@@ -137,6 +144,33 @@ const ACTIONS = {
     const loans = books.trades.filter(({ kind }) => kind === 'lend' || kind === 'borrow');
     return loans.length > 0 && saving('trades', settle(books, move, pick(loans, move.pick)));
   },
+  settleUp(books, move) {
+    const distributor = pick(recentDistributors(books), move.pick);
+    const chosen = distributor ? settleUpChoices(books, distributor) : [];
+    const entered = { settleUpId: make.newId(), date: DAYS.at(-1), cash: move.amount - 2500 };
+    return chosen.length > 0 && settlingUp(entered, chosen, [], () => make.expense());
+  },
+  rename(books, move) {
+    const distributor = pick(recentDistributors(books), move.pick);
+    return (
+      distributor && renaming(books, distributor, pick([...NAMES, 'Distributor C'], move.amount))
+    );
+  },
+  // Several changes of several types, each made from the books as the one before leaves them.
+  several(books, move) {
+    const changes = [];
+    for (const [index, type] of ['products', move.type, 'trades', 'expenses'].entries()) {
+      const before = applied(books, changes);
+      const action = pick(
+        ['add', 'add', 'edit', 'delete', 'settle'],
+        move.pick + index * move.amount,
+      );
+      const change = changeFor(before, { ...move, type, action });
+      changes.push(change);
+      if (!allows(before, change)) break;
+    }
+    return changes;
+  },
   settings: (books, move) => changingSettings(books, { lowStockDefault: move.pick }),
 };
 
@@ -157,6 +191,9 @@ export const anyMove = fc.record({
     receive: 2,
     undoReceipt: 2,
     cancel: 1,
+    settleUp: 1,
+    rename: 1,
+    several: 3,
     settings: 1,
   }),
   type: weighted({

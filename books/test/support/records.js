@@ -19,7 +19,13 @@ export const product = builder({
   lowStockAt: 2,
   archived: false,
 });
-export const order = builder({ orderDate: date, status: 'ordered', shipping: 0 });
+export const order = builder({
+  orderDate: date,
+  status: 'ordered',
+  shipping: 0,
+  discount: 0,
+  tax: 0,
+});
 export const sale = builder({
   date,
   discount: 0,
@@ -28,10 +34,16 @@ export const sale = builder({
   paymentMethod: 'cash',
   paid: true,
 });
-export const adjustment = builder({ date, direction: 'in', qty: 1, reason: 'count_correction' });
+export const adjustment = builder({
+  date,
+  direction: 'in',
+  qty: 1,
+  reason: 'count_correction',
+  unitCost: 1000,
+});
 export const customer = builder({ name: 'Customer A' });
-export const commission = builder({ date, amount: 4000 });
-export const expense = builder({ date, category: 'Supplies', amount: 1500 });
+export const commission = builder({ date, amount: 4000, reversed: false });
+export const expense = builder({ date, category: 'Supplies', amount: 1500, reversed: false });
 export const trip = builder({ date, purpose: 'Delivery', miles: 1000, roundTrip: false });
 export const mileageRate = builder({ year: 2026, ratePerMile: 700 });
 
@@ -43,6 +55,16 @@ export const settlement = (loan, fields) =>
   builder({ date: loan.date, kind: 'settlement', loanId: loan.id, cash: 0, lines: [] })(fields);
 
 export const units = (qty, { id }) => ({ productId: id, qty });
+export const ways = ({ id }, counts) => ({
+  productId: id,
+  returned: 0,
+  replaced: 0,
+  paid: 0,
+  writtenOff: 0,
+  setOff: 0,
+  ...counts,
+});
+export const cleared = (qty, item, way = 'writtenOff') => ways(item, { [way]: qty });
 const line = (qty, item, fields) => ({ id: newId(), ...units(qty, item), ...fields });
 export const bought = (qty, item, unitCost = item.defaultCost) => line(qty, item, { unitCost });
 export const sold = (qty, item, unitPrice = item.retailPrice) => line(qty, item, { unitPrice });

@@ -1,10 +1,10 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 
 // Fills the screen down to the keyboard. That hides the home indicator, so a Footer's room for it
 // goes behind the keyboard too.
 export default function AboveKeyboard({ hasFooter, style, children }) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
+import { shielded } from '../services/taps';
 import { radius, space, textStyles, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
-import { shieldLastTap } from './TapShield';
 
 const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
 
@@ -32,10 +32,7 @@ export default function ActionButton({
       icon={icon}
       mode={MODES[kind]}
       accessibilityLabel={spoken ?? label}
-      onPress={() => {
-        shieldLastTap();
-        onPress();
-      }}
+      onPress={shielded(onPress)}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={narrow ? styles.narrowLabel : !icon && styles.label}

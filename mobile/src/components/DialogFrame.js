@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useModal } from '../hooks/useModal';
 import { radius, space } from '../theme/sizes';
 import AppText from './AppText';
 import Scroll from './Scroll';
-import { useModal } from './useModal';
 
 // On iOS, Paper would take a percentage as a share of the dialog's own height.
 const MOST_OF_WINDOW = 0.85;

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { useFits } from '../hooks/useFits';
 import { space } from '../theme/sizes';
 import AppText from './AppText';
 import Fact from './Fact';
-import { useFits } from './useFits';
 
 // Rows of { label, cells } under `columns`, inside a Panel. Where the figures are too wide for a
 // table, each row becomes a short list.

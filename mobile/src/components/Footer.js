@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
 // Pinned below the content, and clear of the home indicator even when it is empty.
 export default function Footer({ children }) {
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View style={{ paddingBottom: bottom }}>
       {children ? (

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { List } from 'react-native-paper';
+import { shielded } from '../services/taps';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
 import Glyph from './Glyph';
-import Tappable from './Tappable';
+import Hint from './Hint';
 
 // A row that leads somewhere, on its own or among others in a LinkGroup.
 export default function LinkRow({
@@ -17,34 +19,24 @@ export default function LinkRow({
 }) {
   const palette = usePalette();
   return (
-    <Tappable
-      label={detail ? `${title}, ${detail}` : title}
-      onPress={() => onPress()}
+    <List.Item
+      role="button"
+      aria-label={detail ? `${title}, ${detail}` : title}
+      title={() => <AppText tone={tone}>{title}</AppText>}
+      description={detail && (() => <Hint variant="caption">{detail}</Hint>)}
+      left={icon && (() => <Glyph name={icon} tone={tone ?? iconTone} />)}
+      right={() => <Glyph name={trailingIcon} />}
+      onPress={shielded(onPress)}
+      borderless
       style={[styles.row, { backgroundColor: palette.card }]}
-    >
-      {icon && <Glyph name={icon} tone={tone ?? iconTone} />}
-      <View style={styles.texts}>
-        <AppText tone={tone}>{title}</AppText>
-        {detail ? (
-          <AppText variant="caption" tone="muted">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
-      <Glyph name={trailingIcon} />
-    </Tappable>
+      containerStyle={styles.content}
+      contentStyle={styles.texts}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.gap,
-    minHeight: 52,
-    paddingHorizontal: space.page,
-    paddingVertical: space.small + 2,
-    borderRadius: radius.card,
-  },
-  texts: { flex: 1 },
+  row: { paddingLeft: space.page, paddingRight: space.page, borderRadius: radius.card },
+  content: { alignItems: 'center', gap: space.gap },
+  texts: { paddingLeft: 0 },
 });

@@ -1,17 +1,7 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-
-const CoverContext = createContext(null);
-
-// For a sheet or dialog: while it is mounted, the content of the nearest host is out of reach.
-export function useCover() {
-  const setCovers = useContext(CoverContext);
-  useEffect(() => {
-    setCovers((covers) => covers + 1);
-    return () => setCovers((covers) => covers - 1);
-  }, [setCovers]);
-}
+import { CoverContext } from '../context/CoverContext';
 
 // Draws portals, and `above`, over its children. Dimming them would not stop a screen reader or
 // the Tab key, so each platform is told in its own way.

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Card } from 'react-native-paper';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
@@ -7,32 +8,36 @@ import AppText from './AppText';
 export default function Panel({ title, subtitle, aside, tinted, style, children, ...props }) {
   const palette = usePalette();
   return (
-    <View
-      style={[styles.panel, { backgroundColor: tinted ? palette.panel : palette.card }, style]}
+    <Card
+      mode="contained"
+      style={[styles.card, { backgroundColor: tinted ? palette.panel : palette.card }, style]}
       {...props}
     >
-      {title ? (
-        <View style={styles.heading}>
-          <View style={styles.titles}>
-            <AppText variant="title" role="heading" aria-level={2}>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="caption" tone="muted">
-                {subtitle}
+      <Card.Content style={styles.panel}>
+        {title ? (
+          <View style={styles.heading}>
+            <View style={styles.titles}>
+              <AppText variant="title" role="heading" aria-level={2}>
+                {title}
               </AppText>
-            ) : null}
+              {subtitle ? (
+                <AppText variant="caption" tone="muted">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {aside}
           </View>
-          {aside}
-        </View>
-      ) : null}
-      {children}
-    </View>
+        ) : null}
+        {children}
+      </Card.Content>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.card, padding: space.page, gap: space.gap },
+  card: { borderRadius: radius.card },
+  panel: { gap: space.gap },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   titles: { flex: 1 },
 });

@@ -1,6 +1,7 @@
+import { byId } from '@mlm/books/cache/indexes';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useRecord } from '../hooks/useBooks';
+import { useBooks } from '../hooks/useBooks';
 
 // Stands in for a page whose subject has been deleted, and steps back once it is in view.
 export function Gone() {
@@ -15,7 +16,9 @@ export function Gone() {
 // Makes a screen of a component that shows the record named by the route.
 export function recordPage(type, Page) {
   return function RecordPage() {
-    const record = useRecord(type, useRoute().params.id);
+    const books = useBooks();
+    const { id } = useRoute().params;
+    const record = byId(books[type]).get(id);
     return record ? <Page record={record} /> : <Gone />;
   };
 }

@@ -4,7 +4,7 @@ import AboveKeyboard from './AboveKeyboard';
 import Band from './Band';
 import Footer from './Footer';
 
-// A screen above the tabs. With `root` it has no way back.
+// A screen that another leads to. With `root` it has no way back.
 export default function Screen({ root, footer, children, ...band }) {
   const navigation = useNavigation();
   const palette = usePalette();

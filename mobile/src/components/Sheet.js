@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useModal } from '../hooks/useModal';
+import { shielded } from '../services/taps';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
 import Footer from './Footer';
 import IconAction from './IconAction';
-import { shieldLastTap } from './TapShield';
-import { useModal } from './useModal';
 
 // A panel that rises over the screen. Render it inside a Portal, together with any state that
 // its fields hold: a field fed from outside the Portal lags a render behind the typing.
@@ -22,10 +22,7 @@ export default function Sheet({ title, onClose, tall, raised, footer, children }
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => {
-          shieldLastTap();
-          onClose();
-        }}
+        onPress={shielded(onClose)}
         style={[styles.backdrop, { minHeight: top + space.large }]}
       />
       <View

@@ -1,61 +1,21 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-// The second half of a double tap would land on whatever the first has put there: a dialog's
-// backdrop, the Save button behind a sheet, the next row's bin. So the spot that was tapped is
-// covered for a moment. The rest of the screen answers as usual.
-const DOUBLE_TAP_MS = 350;
-const REACH = 32;
-
-let lastTouch = null;
-let shield = null;
-let timer;
-let redraw;
-
-function moveShield(spot) {
-  shield = spot;
-  redraw?.(spot);
-}
-
-// For a control that has just been pressed. A key leaves no spot to cover.
-export function shieldLastTap() {
-  if (!lastTouch) return;
-  moveShield(lastTouch);
-  lastTouch = null;
-  clearTimeout(timer);
-  timer = setTimeout(moveShield, DOUBLE_TAP_MS, null);
-}
-
-// Also takes a touch that a busy phone aimed before the shield was drawn.
-function noteTouch({ nativeEvent: { pageX: x, pageY: y } }) {
-  const isShielded = shield && Math.abs(x - shield.x) < REACH && Math.abs(y - shield.y) < REACH;
-  lastTouch = isShielded ? null : { x, y };
-  return Boolean(isShielded);
-}
+import { noteTouch, onShieldMoving, SHIELD_REACH } from '../services/taps';
 
 function Shield() {
   const [spot, setSpot] = useState(null);
-  useEffect(() => {
-    redraw = setSpot;
-    return () => {
-      clearTimeout(timer);
-      lastTouch = shield = redraw = null;
-    };
-  }, []);
+  useEffect(() => onShieldMoving(setSpot), []);
   return (
-    spot && (
-      <View
-        collapsable={false}
-        style={[styles.shield, { left: spot.x - REACH, top: spot.y - REACH }]}
-      />
-    )
+    spot && <View collapsable={false} style={[styles.shield, { left: spot.x, top: spot.y }]} />
   );
 }
 
-// Fills the window, around the whole app.
+const takesTouch = ({ nativeEvent }) => noteTouch(nativeEvent.pageX, nativeEvent.pageY);
+
+// Fills the window, and draws the shield of services/taps.js over the whole app.
 export default function TapShield({ children }) {
   return (
-    <View onStartShouldSetResponderCapture={noteTouch} style={styles.window}>
+    <View onStartShouldSetResponderCapture={takesTouch} style={styles.window}>
       {children}
       <Shield />
     </View>
@@ -64,5 +24,11 @@ export default function TapShield({ children }) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, userSelect: 'none' },
+  shield: {
+    position: 'absolute',
+    width: 2 * SHIELD_REACH,
+    height: 2 * SHIELD_REACH,
+    margin: -SHIELD_REACH,
+    userSelect: 'none',
+  },
 });

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shielded } from '../services/taps';
 import { TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
-import { shieldLastTap } from './TapShield';
 
 // A browser presses a button with Space by itself, but not a radio or a checkbox.
 const pressOnSpace = (onPress) => (event) => {
@@ -14,13 +14,10 @@ const pressOnSpace = (onPress) => (event) => {
 // one half of a double tap, unless it `repeats`.
 export default function Tappable({ label, repeats, onPress, style, children, ...props }) {
   const palette = usePalette();
-  function press() {
-    if (!repeats) shieldLastTap();
-    onPress();
-  }
+
   return (
     <Pressable
-      onPress={press}
+      onPress={repeats ? onPress : shielded(onPress)}
       onKeyDown={props.role && pressOnSpace(onPress)}
       role="button"
       aria-label={label}

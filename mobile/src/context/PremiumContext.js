@@ -1,4 +1,5 @@
-import { isRunning, PLANS, statusAt } from '@mlm/books/plans';
+import { graceEnd, isRunning, PLANS, statusAt } from '@mlm/books/account/plans';
+import { dayOf, formatDay } from '@mlm/books/text/days';
 import {
   createContext,
   useCallback,
@@ -22,6 +23,13 @@ const approvalPrompt = (plan) => ({
   message: `It adds ${PLANS[plan].length} of Premium. No money is taken.`,
   confirmLabel: 'Start plan',
 });
+
+function describePlan({ premium, source, expiresAt }, ended) {
+  if (!premium) return 'Free plan';
+  const name = source === 'family' ? 'Premium from a family plan' : 'Premium';
+  if (!ended) return `${name} until ${formatDay(dayOf(new Date(expiresAt)))}`;
+  return `${name} has ended, and keeps working until ${formatDay(dayOf(graceEnd(expiresAt)))}`;
+}
 
 export function PremiumProvider({ user, children }) {
   const { ask } = useFeedback();
@@ -63,7 +71,7 @@ export function PremiumProvider({ user, children }) {
   const value = useMemo(
     () => ({
       ...status,
-      ended,
+      title: describePlan(status, ended),
       checkFailed,
       check,
       restore: () => billing.restore().then(accept),

@@ -1,17 +1,17 @@
-import { formatDay } from '@mlm/books/days';
-import { formatNumber } from '@mlm/books/format';
-import { productName } from '@mlm/books/names';
-import { stockEffects } from '@mlm/books/stockEffects';
+import { productName } from '@mlm/books/records/names';
+import { stockEffects } from '@mlm/books/stock/effects';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber } from '@mlm/books/text/format';
 
 const GOES_NEGATIVE = 'Stock would go negative';
 
 export const describeShortfall = ({ date, balance }) =>
   `${formatNumber(balance)} on ${formatDay(date)}`;
 
-// What to ask before a change, if anything. An action's own `prompt` gains the effect on on hand,
+// What to ask before an action, if anything. Its own `prompt` gains the effect on on hand,
 // and the negative-stock warning joins it, so that she is asked once.
-export function promptFor(books, change, prompt) {
-  const effects = [...stockEffects(books, change).values()];
+export function promptFor(books, action, prompt) {
+  const effects = [...stockEffects(books, action).values()];
   const named = (effect, text) => `${productName(books, effect.productId)}: ${text}`;
   const shortfalls = effects
     .filter((effect) => effect.shortfall)

@@ -1,4 +1,4 @@
-import { createSearch } from '@mlm/books/search';
+import { createSearch } from '@mlm/books/text/search';
 import { useMemo, useState } from 'react';
 
 // `fieldsOf` gives what an item is searched by, and must keep its identity between renders.

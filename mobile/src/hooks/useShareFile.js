@@ -1,7 +1,7 @@
 import { useFeedback } from '../context/FeedbackContext';
 import { useSession } from '../context/SessionContext';
 import { shareFile } from '../services/files';
-import { letScreenDraw } from './letScreenDraw';
+import { letScreenDraw } from './useDrawn';
 import { useOneAtATime } from './useOneAtATime';
 import { useToday } from './useToday';
 

@@ -4,16 +4,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import AppText from '../components/AppText';
-import CrashBoundary from '../components/CrashBoundary';
 import Glyph from '../components/Glyph';
 import { useDrawn } from '../hooks/useDrawn';
-import CustomersScreen from '../screens/customers/CustomersScreen';
-import ProfitScreen from '../screens/home/ProfitScreen';
-import StockScreen from '../screens/inventory/StockScreen';
-import MoneyScreen from '../screens/money/MoneyScreen';
-import MoreScreen from '../screens/more/MoreScreen';
 import { space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
+import { TABS } from './routes';
+import StackHost from './StackHost';
 
 // Off by default on the web, where a tab that is not in view would stay in the keyboard's path.
 enableScreens();
@@ -23,31 +19,20 @@ const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
 const PRELOAD_AFTER_MS = 30;
 
-// Inventory is where she most often goes next, so it is drawn out of sight once Home is up.
-function HomeTab({ navigation }) {
+function TabStack({ navigation, route }) {
+  // Inventory is where she most often goes next, so it is drawn out of sight once Home is up.
   const drawn = useDrawn(PRELOAD_AFTER_MS);
   useEffect(() => {
-    if (drawn && navigation.isFocused()) navigation.preload('Inventory');
-  }, [drawn, navigation]);
-  return <ProfitScreen navigation={navigation} />;
+    if (drawn && route.name === 'Home' && navigation.isFocused()) navigation.preload('Inventory');
+  }, [drawn, navigation, route.name]);
+  return <StackHost inTab routes={TABS[route.name].routes} />;
 }
-
-const TABS = [
-  { name: 'Home', icon: 'chart-line', getScreen: () => HomeTab },
-  { name: 'Inventory', icon: 'package-variant-closed', getScreen: () => StockScreen },
-  { name: 'Money', icon: 'cash-multiple', getScreen: () => MoneyScreen },
-  { name: 'Customers', icon: 'account-group', getScreen: () => CustomersScreen },
-  { name: 'More', icon: 'dots-horizontal', getScreen: () => MoreScreen },
-];
-
-const screenLayout = ({ children }) => <CrashBoundary>{children}</CrashBoundary>;
 
 export default function MainTabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
@@ -55,11 +40,11 @@ export default function MainTabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(({ name, icon, getScreen }) => (
+      {Object.entries(TABS).map(([name, { icon }]) => (
         <Tabs.Screen
           key={name}
           name={name}
-          getComponent={getScreen}
+          component={TabStack}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarIcon: ({ color }) => <Glyph name={icon} color={color} />,

@@ -1,39 +1,59 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
-import { useTheme } from 'react-native-paper';
+import { Fragment, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
+import EmptyState from '../components/EmptyState';
 import ModalHost from '../components/ModalHost';
-import { navigationTheme } from '../theme/themes';
+import Screen from '../components/Screen';
+import { useSnapshotGetter } from '../hooks/useBooks';
 
 export const Stack = createNativeStackNavigator();
 
 const NO_HEADER = { headerShown: false };
-const DOCUMENT_TITLE = { enabled: false };
 
-// Each screen has its own portal host, so that a sheet keeps its screen's navigation and stays
-// behind when another screen opens above it.
-const screenLayout = ({ navigation, children }) => (
-  <CrashBoundary onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
-    <ModalHost>{children}</ModalHost>
-  </CrashBoundary>
-);
-
-// A stack of `children`, then of `routes`: name → a function that gives the screen. A screen's
-// code runs only when it is first opened.
-export default function StackHost({ routes = {}, children }) {
-  const theme = useTheme();
+// An address can name anything, so it is checked once, before its screen is drawn.
+function IfThere({ isThere, route, children }) {
+  const latest = useSnapshotGetter();
+  const [found] = useState(() => isThere(latest().books, route.params ?? {}, route.name));
+  if (found) return children;
   return (
-    <NavigationContainer
-      theme={useMemo(() => navigationTheme(theme), [theme])}
-      documentTitle={DOCUMENT_TITLE}
-    >
-      <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>
-        {children}
-        {Object.entries(routes).map(([name, getScreen]) => (
-          <Stack.Screen key={name} name={name} getComponent={getScreen} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <Screen title="Not found">
+      <EmptyState
+        icon="magnify"
+        title="This is not in your books"
+        message="It may have been deleted, or the address may be wrong."
+      />
+    </Screen>
+  );
+}
+
+// A stack of `children`, then of `routes`. Each screen has its own portal host, so that a sheet
+// stays behind when another screen opens above it. A stack `inTab` uses that of the tabs, so that
+// its sheets cover the tab bar.
+export default function StackHost({ routes = {}, inTab, children }) {
+  const Host = inTab ? Fragment : ModalHost;
+  function screenLayout({ navigation, route, children: screen }) {
+    const isThere = routes[route.name]?.isThere;
+    const isFirst = navigation.getState().routes[0].key === route.key;
+    return (
+      <CrashBoundary onLeave={isFirst ? undefined : navigation.goBack}>
+        <Host>
+          {isThere ? (
+            <IfThere isThere={isThere} route={route}>
+              {screen}
+            </IfThere>
+          ) : (
+            screen
+          )}
+        </Host>
+      </CrashBoundary>
+    );
+  }
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout}>
+      {children}
+      {Object.entries(routes).map(([name, { screen }]) => (
+        <Stack.Screen key={name} name={name} getComponent={screen} />
+      ))}
+    </Stack.Navigator>
   );
 }

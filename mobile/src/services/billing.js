@@ -4,8 +4,8 @@ import {
   FREE_STATUS,
   isInForce,
   isRunning,
-} from '@mlm/books/plans';
-import { Refusal } from '@mlm/books/refusal';
+} from '@mlm/books/account/plans';
+import { Refusal } from '@mlm/books/records/refusal';
 import { deviceStorage } from '../storage/device';
 import { readAllPurchases, readPurchase, writePurchase } from '../storage/purchases';
 import { readCachedStatus, removeCachedStatus, writeCachedStatus } from './premiumCache';

@@ -1,4 +1,4 @@
-import { dayOf } from '@mlm/books/days';
+import { dayOf } from '@mlm/books/text/days';
 import { AppState } from 'react-native';
 
 export const currentDay = () => dayOf(new Date());

@@ -1,4 +1,4 @@
-import { diallable } from '@mlm/books/phoneNumbers';
+import { diallable } from '@mlm/books/text/phoneNumbers';
 import * as Linking from 'expo-linking';
 import { Platform } from 'react-native';
 

@@ -1,6 +1,6 @@
-import { byId } from '@mlm/books/collections';
-import { readBooksFile, writeBooksFile } from '@mlm/books/file';
-import { TYPE_NAMES } from '@mlm/books/recordTypes';
+import { byId } from '@mlm/books/cache/indexes';
+import { readBooksFile, writeBooksFile } from '@mlm/books/files/backup';
+import { TYPE_NAMES } from '@mlm/books/records/recordTypes';
 import { Directory, File, Paths } from 'expo-file-system';
 
 // Android deletes a damaged AsyncStorage without a word, so the books are also kept as a file.
@@ -29,7 +29,7 @@ function orElse(fallback, attempt) {
 // What cannot be read today may be all that is left of her books, so it counts as more.
 const holdsMoreThan = (books, file) =>
   orElse(true, () => {
-    const copy = JSON.parse(file.textSync());
+    const copy = readBooksFile(file.textSync());
     return TYPE_NAMES.some((type) => copy[type].some(({ id }) => !byId(books[type]).has(id)));
   });
 

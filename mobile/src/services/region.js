@@ -1,4 +1,4 @@
-import { once } from '@mlm/books/memo';
+import { once } from '@mlm/books/cache/cached';
 import { getLocales } from 'expo-localization';
 
 // A date whose day, month and year cannot be taken for one another.

@@ -1,13 +1,15 @@
-import { applyChange, emptyBooks, recordCount } from '@mlm/books/books';
-import { checkChange } from '@mlm/books/rules';
+import { FORMAT_VERSION } from '@mlm/books/files/upgrade';
+import { applyAction } from '@mlm/books/records/actions';
+import { emptyBooks, recordCount } from '@mlm/books/records/books';
+import { checkAction } from '@mlm/books/records/check';
 import { UnreadableBooks } from './errors';
-import { readGeneration, readHead, removeGenerations, writeHead } from './generations';
-import { pageKey } from './keys';
-import { checkRoom, lengthOfPages, rewritePage } from './pages';
+import { readGeneration, tidyPages } from './generations';
+import { generationIn, newHead, readHead, writeHead } from './head';
+import { lengthOfPages, rewritePages } from './pages';
 import { enqueue } from './queue';
-import { firstHead, replaceBooks } from './replaceBooks';
-import { writeValue } from './values';
+import { replaceBooks } from './replaceBooks';
 import { watchForWipe } from './wipes';
+import { writePages } from './writePages';
 
 // One user's books in `storage` (AsyncStorage). Memory changes only after a write has succeeded.
 // Each method that changes the books resolves with the new snapshot.
@@ -27,17 +29,20 @@ export function createBooksStore(storage, user) {
         return task(...args);
       });
 
+  const isOld = () => Boolean(stored.head) && generationIn(stored.head).format < FORMAT_VERSION;
+
   // `isNew` is true until something is saved: deleting every record still leaves pages behind.
+  // While they `needRoom` to be upgraded, the books can be read and backed up.
   const snapshot = () => ({
     books,
     isNew: stored.readable && Object.values(pages).every((collection) => collection.length === 0),
+    needRoom: stored.readable && isOld(),
     replaced: stored.head?.replaced,
   });
 
   function adopt(generation) {
     ({ books, pages } = generation);
     stored.readable = true;
-    return snapshot();
   }
 
   async function setHead(head) {
@@ -45,81 +50,87 @@ export function createBooksStore(storage, user) {
     stored.head = head;
   }
 
-  // The head goes in before any page, so pages without one always mean damage.
-  async function ensureHead() {
-    if (!stored.head) await setHead(firstHead(user));
+  async function replace(next, options) {
+    const written = await replaceBooks(storage, user, stored.head, next, options);
+    stored.head = written.head;
+    adopt({ books: next, pages: written.pages });
   }
+
+  // The head goes in before any page, so pages without one always mean damage. Books of an earlier
+  // format move to a new generation, and the old one goes only once that is in use.
+  async function makeWritable() {
+    const replaced = stored.head?.replaced;
+    if (!stored.head) await setHead(newHead(user));
+    else if (isOld() && snapshot().isNew)
+      await setHead({ ...newHead(user, stored.head.generation), replaced });
+    else if (isOld()) await replace(books, { replaced });
+  }
+
+  // A full disk must not keep the books from opening. The first save tries again.
+  const tryToMakeWritable = () => makeWritable().then(snapshot, snapshot);
 
   async function open() {
     Object.assign(stored, { head: null, readable: false });
     try {
       const keys = await storage.getAllKeys();
       stored.head = await readHead(storage, user.id, keys);
-      const { generation } = stored.head ?? firstHead(user);
-      const read = await readGeneration(storage, user.id, generation, keys);
-      // A full disk must not keep new books from opening. The first save tries again.
-      await ensureHead().catch(() => {});
-      opened = read.books;
-      return adopt(read);
+      adopt(await readGeneration(storage, user.id, stored.head ?? newHead(user), keys));
     } catch (error) {
       throw error instanceof UnreadableBooks
         ? error
         : new UnreadableBooks('The storage on this device did not answer', error);
     }
+    opened = books;
+    return tryToMakeWritable();
   }
 
-  // `makeChange` gets the latest books, inside the queue.
-  async function change(makeChange, plan) {
+  // `makeAction` gets the latest books, inside the queue.
+  async function change(makeAction, circumstances) {
     if (!stored.readable) throw new UnreadableBooks('Nothing can be saved until the books open');
-    const checked = checkChange(books, makeChange(books), plan);
-    const collection = pages[checked.type];
-    const rewrite = rewritePage(collection, checked);
-    if (!rewrite) return snapshot();
-    checkRoom(pages, rewrite.page, collection[rewrite.number]);
-    await ensureHead();
-    const key = pageKey(user.id, stored.head.generation, checked.type, rewrite.number);
-    await writeValue(storage, key, rewrite.json, () =>
-      JSON.stringify(collection[rewrite.number]?.records),
-    );
-    collection[rewrite.number] = rewrite.page;
-    books = applyChange(books, checked);
+    const changes = checkAction(books, makeAction(books), circumstances);
+    await makeWritable();
+    const rewrites = rewritePages(pages, changes);
+    if (rewrites.length === 0) return snapshot();
+
+    stored.head = await writePages(storage, user.id, stored.head, rewrites);
+    for (const { collection, number, page } of rewrites) pages[collection][number] = page;
+    books = applyAction(books, changes);
     return snapshot();
   }
 
   // `restored` has come through readBooksFile, or from another store.
-  async function restore(restored, options) {
-    if (stored.readable) await ensureHead();
-    const written = await replaceBooks(storage, user, stored.head, restored, options);
-    stored.head = written.head;
-    return adopt({ books: restored, pages: written.pages });
+  async function restore(restored, { at, onProgress }) {
+    if (stored.readable && !stored.head) await makeWritable();
+    const replaced = stored.head ? { ...generationIn(stored.head), at, undone: false } : undefined;
+    await replace(restored, { replaced, onProgress });
+    return snapshot();
   }
 
   async function readReplaced() {
     const replaced = stored.head?.replaced;
     if (!replaced) throw new Error('There is no restore to undo');
-    return readGeneration(storage, user.id, replaced.generation, await storage.getAllKeys());
+    return readGeneration(storage, user.id, replaced, await storage.getAllKeys());
   }
 
   // The two generations trade places, so an undo loses nothing and can itself be undone.
   async function undoRestore() {
     const earlier = await readReplaced();
-    const { generation, replaced } = stored.head;
+    const { replaced } = stored.head;
     await setHead({
       ...stored.head,
-      generation: replaced.generation,
-      replaced: { ...replaced, generation, undone: !replaced.undone },
+      ...generationIn(replaced),
+      replaced: { ...replaced, ...generationIn(stored.head), undone: !replaced.undone },
     });
-    return adopt(earlier);
+    adopt(earlier);
+    return tryToMakeWritable();
   }
 
-  // Gives up the undo. Pages that a kill leaves behind are cleared by the next restore.
+  // Gives up the undo, which may be what makes room for an upgrade.
   async function forgetReplaced() {
     const { generation } = stored.head.replaced;
     await setHead({ ...stored.head, replaced: undefined });
-    await removeGenerations(storage, user.id, (candidate) => candidate === generation).catch(
-      () => {},
-    );
-    return snapshot();
+    await tidyPages(storage, user.id, (page) => page.generation === generation);
+    return tryToMakeWritable();
   }
 
   // Hands the books to `copy`, unless it has had them or they are empty. The first time, it also

@@ -1,5 +1,6 @@
-import { recordCount } from '@mlm/books/books';
-import { readGeneration, readHead } from './generations';
+import { recordCount } from '@mlm/books/records/books';
+import { readGeneration } from './generations';
+import { readHead } from './head';
 import { headKey, userOfHeadKey } from './keys';
 import { enqueue } from './queue';
 import { readJson } from './values';
@@ -24,7 +25,7 @@ export const findEarlierBooks = (storage, user) =>
     const found = [];
     for (const userId of await findEarlierAccounts(storage, user)) {
       const books = await readHead(storage, userId, keys)
-        .then((head) => readGeneration(storage, userId, head.generation, keys))
+        .then((head) => readGeneration(storage, userId, head, keys))
         .then(
           (read) => read.books,
           () => null,

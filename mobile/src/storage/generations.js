@@ -1,51 +1,15 @@
-import { emptyBooks } from '@mlm/books/books';
 import { sumOf } from '@mlm/books/collections';
-import { TYPE_NAMES } from '@mlm/books/recordTypes';
+import { upgradeBooks } from '@mlm/books/files/upgrade';
+import { emptyBooks } from '@mlm/books/records/books';
+import { TYPE_NAMES } from '@mlm/books/records/recordTypes';
 import { UnreadableBooks } from './errors';
-import { headKey, listPages, pageKey } from './keys';
+import { generationIn } from './head';
+import { listPages, pageKey, pageName } from './keys';
 import { paginate } from './pages';
-import { storedLength, writeValue } from './values';
+import { parseValue, storedLength, writeValue } from './values';
 
-// A generation is one whole set of a user's pages. The head says which is in use:
-// { version, email, generation, replaced?: { generation, at, undone } }
-export const STORE_VERSION = 1;
-
+// A generation is one whole set of a user's pages, all in one format.
 const COLLECTIONS = ['settings', ...TYPE_NAMES];
-
-// A key that is listed but reads as null has failed to read, and must not pass for empty.
-function parseValue(text, isValid, what) {
-  let value;
-  try {
-    value = JSON.parse(text);
-  } catch (error) {
-    throw new UnreadableBooks(`${what} is damaged`, error);
-  }
-  if (!isValid(value)) throw new UnreadableBooks(`${what} could not be read`);
-  return value;
-}
-
-const isHead = (head) => Number.isInteger(head?.version) && Number.isInteger(head.generation);
-
-// Gives null only for a user who has nothing stored.
-export async function readHead(storage, userId, keys) {
-  if (!keys.includes(headKey(userId))) {
-    if (listPages(keys, userId).length === 0) return null;
-    throw new UnreadableBooks('The first page of the books is missing');
-  }
-  const head = parseValue(await storage.getItem(headKey(userId)), isHead, 'The first page');
-  if (head.version > STORE_VERSION) {
-    throw new UnreadableBooks('They were saved by a newer version of the app. Update the app');
-  }
-  return head;
-}
-
-export const writeHead = (storage, userId, head, previous) =>
-  writeValue(
-    storage,
-    headKey(userId),
-    JSON.stringify(head),
-    () => previous && JSON.stringify(previous),
-  );
 
 const isPage = (collection) => (records) =>
   Array.isArray(records) &&
@@ -60,21 +24,29 @@ function booksOf(pages) {
   return { ...books, settings: pages.settings[0]?.records[0] ?? books.settings };
 }
 
+// Of a page's two places, the head says which one counts.
+export const isLeftOver = ({ collection, number, isSpare }, spares) =>
+  isSpare !== spares.includes(pageName(collection, number));
+
 // iOS stops listing a key that fails to read, and a lost last page leaves no gap. A generation
 // never loses pages, so their number is noted before any is read, and may not fall.
-async function countedPages(storage, userId, generation, keys) {
+async function countedPages(storage, userId, { generation, spares }, keys) {
   const countKey = pageKey(userId, generation, 'count', 0);
   const listed = listPages(keys, userId).filter(
-    (page) => page.generation === generation && page.key !== countKey,
+    (page) => page.generation === generation && page.key !== countKey && !isLeftOver(page, spares),
   );
   const counted = keys.includes(countKey) ? Number(await storage.getItem(countKey)) : 0;
-  if (listed.length < counted) throw new UnreadableBooks('A page of the books is missing');
+  if (listed.length < counted || listed.filter((page) => page.isSpare).length < spares.length)
+    throw new UnreadableBooks('A page of the books is missing');
   if (listed.length > counted) await storage.setItem(countKey, `${listed.length}`).catch(() => {});
   return listed;
 }
 
-// Gives { books, pages }. Records were checked when saved, so only their outline is checked here.
-export async function readGeneration(storage, userId, generation, keys) {
+// Reads the generation that a head describes, as { books, pages }. The books are brought to the
+// current format, and the pages are as stored. Records were checked when saved, so only their
+// outline is checked here.
+export async function readGeneration(storage, userId, described, keys) {
+  const generation = generationIn(described);
   const listed = await countedPages(storage, userId, generation, keys);
   const texts = new Map(
     listed.length > 0 ? await storage.multiGet(listed.map(({ key }) => key)) : [],
@@ -88,7 +60,7 @@ export async function readGeneration(storage, userId, generation, keys) {
     const records = parseValue(text, isPage(collection), `Page ${number + 1} of ${collection}`);
     pages[collection].push({ records, length: text.length });
   }
-  return { books: booksOf(pages), pages };
+  return { books: upgradeBooks(booksOf(pages), generation.format), pages };
 }
 
 // iOS writes a whole new head, and its own list of keys, before it drops the old ones.
@@ -118,8 +90,14 @@ export async function writeGeneration(storage, userId, generation, books, onProg
   return pages;
 }
 
-export async function removeGenerations(storage, userId, shouldRemove) {
-  const pages = listPages(await storage.getAllKeys(), userId);
-  const keys = pages.filter((page) => shouldRemove(page.generation)).map((page) => page.key);
-  if (keys.length > 0) await storage.multiRemove(keys);
+// Whatever stays behind is never read, and goes at the next tidying.
+export async function tidyPages(storage, userId, shouldRemove) {
+  try {
+    const keys = listPages(await storage.getAllKeys(), userId)
+      .filter(shouldRemove)
+      .map((page) => page.key);
+    if (keys.length > 0) await storage.multiRemove(keys);
+  } catch {
+    // It only takes up room until then.
+  }
 }

@@ -1,4 +1,4 @@
-import { WriteFailure } from './errors';
+import { UnreadableBooks, WriteFailure } from './errors';
 
 // iOS keeps values of up to 1,024 characters in a manifest, and deletes a value's file before
 // moving it there. Longer values are replaced atomically.
@@ -28,4 +28,16 @@ export const readJson = async (storage, key) => JSON.parse(await storage.getItem
 export async function writeJson(storage, key, value) {
   const previous = await storage.getItem(key);
   await writeValue(storage, key, JSON.stringify(value), () => previous);
+}
+
+// A key that is listed but reads as null has failed to read, and must not pass for empty.
+export function parseValue(text, isValid, what) {
+  let value;
+  try {
+    value = JSON.parse(text);
+  } catch (error) {
+    throw new UnreadableBooks(`${what} is damaged`, error);
+  }
+  if (!isValid(value)) throw new UnreadableBooks(`${what} could not be read`);
+  return value;
 }

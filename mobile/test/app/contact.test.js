@@ -1,4 +1,4 @@
-import { diallable } from '@mlm/books/phoneNumbers';
+import { diallable } from '@mlm/books/text/phoneNumbers';
 import { Linking } from 'react-native';
 import { onAndroid, openApp, tap, title } from '../support/driver';
 import { make } from '../support/sellers';

@@ -1,3 +1,4 @@
+import { sumOf } from '@mlm/books/collections';
 import tradeYear from '../../../fixtures/trade-year.json';
 import { clippedIn, heightOf, pointsToScroll, safeArea, scrollIn } from '../support/clipping';
 import { fill, onAndroid, openApp, startExpense, tap, wait } from '../support/driver';
@@ -84,7 +85,8 @@ describe.each(PHONES)('on a $name phone', (window) => {
       release();
       return wait(100);
     });
-    expect(heightOf(dialog)).toBeCloseTo(heightOf(dialog.children[0]));
+    expect(pointsToScroll(dialog)).toBe(0);
+    expect(heightOf(dialog)).toBeCloseTo(sumOf(dialog.children, heightOf));
   });
 
   test('the picker scrolls its list between the search field and the buttons', async () => {

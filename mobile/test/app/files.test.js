@@ -1,4 +1,4 @@
-import { readBooksFile, writeBooksFile } from '@mlm/books/file';
+import { readBooksFile, writeBooksFile } from '@mlm/books/files/backup';
 import tradeYear from '../../../fixtures/trade-year.json';
 import {
   doubleTap,
@@ -106,7 +106,7 @@ describe('backup and restore', () => {
   test.each([
     ['damaged', { text: YEAR.slice(0, 500) }, /damaged or cut short/],
     ['foreign', { text: 'Date,Amount' }, /not a backup from this app/],
-    ['newer', { text: JSON.stringify({ ...tradeYear, version: 2 }) }, /newer version/],
+    ['newer', { text: JSON.stringify({ ...tradeYear, version: 3 }) }, /newer version/],
     ['too large', { text: YEAR, size: 65 * 1024 * 1024 }, /over 64 MB/],
   ])('a file that is %s is refused with the cause', async (_, file, cause) => {
     await pick(file);

@@ -12,6 +12,7 @@ import {
   relaunch,
   shown,
   startExpense,
+  swipeLeft,
   tap,
   title,
   wait,
@@ -88,7 +89,7 @@ describe('a row', () => {
   test('offers Delete behind a swipe, which asks first', async () => {
     await openApp(oneExpense);
     await tap('Money', 'Expenses');
-    await wait(500);
+    await swipeLeft();
     await tap(screen.getByLabelText('Delete', { includeHiddenElements: true }));
     expect(title()).toBe('Delete this expense?');
     await tap('Delete');

@@ -1,5 +1,5 @@
 import { BackHandler } from 'react-native';
-import { profitOf } from '@mlm/books/profit';
+import { profitOf } from '@mlm/books/money/profit';
 import {
   expectShown,
   field,
@@ -14,8 +14,8 @@ import {
 } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
 
-jest.mock('@mlm/books/profit', () => {
-  const actual = jest.requireActual('@mlm/books/profit');
+jest.mock('@mlm/books/money/profit', () => {
+  const actual = jest.requireActual('@mlm/books/money/profit');
   return { ...actual, profitOf: jest.fn(actual.profitOf) };
 });
 
@@ -106,7 +106,8 @@ if (onAndroid) {
 
 describe('a screen that throws', () => {
   const fault = new Error('A fault in a screen');
-  const mend = () => profitOf.mockImplementation(jest.requireActual('@mlm/books/profit').profitOf);
+  const mend = () =>
+    profitOf.mockImplementation(jest.requireActual('@mlm/books/money/profit').profitOf);
   let logged;
 
   function breakProfit() {

@@ -1,4 +1,4 @@
-import { readBooksFile } from '@mlm/books/file';
+import { readBooksFile } from '@mlm/books/files/backup';
 import { Platform } from 'react-native';
 import tradeYear from '../../../fixtures/trade-year.json';
 import { onAndroid, openApp, shown, tap, title, wait } from '../support/driver';

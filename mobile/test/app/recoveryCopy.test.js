@@ -1,4 +1,5 @@
-import { readBooksFile } from '@mlm/books/file';
+import { readBooksFile } from '@mlm/books/files/backup';
+import storedFormatOne from '../../../fixtures/stored-books-v1.json';
 import { createAccountsStandIn } from '../support/accountsStandIn';
 import {
   addExpense,
@@ -173,4 +174,37 @@ test('an unreadable store with no copy never looks like an empty account', async
   });
   expectShown('Your books could not be opened', 'Restore from a file');
   expect(shown()).not.toContain('Use these books');
+});
+
+test('a copy of format 1 is replaced like any other, and opens with its figures if it is needed', async () => {
+  const [name] = copyNames();
+  const copy = JSON.parse(phone.disk.files.get(name));
+  const expenses = copy.expenses.map(({ reversed, ...expense }) => expense);
+  const putBack = () =>
+    (phone.disk.files = new Map([
+      [
+        name,
+        JSON.stringify({ ...copy, version: 1, expenses, counts: undefined, returns: undefined }),
+      ],
+    ]));
+  await relaunch(putBack);
+  await addExpense('7');
+  await leaveAndReturn();
+  expect(copiedAmounts()).toEqual([[1500, 700]]);
+
+  putBack();
+  await loseStoreDaysLater();
+  await tap('Use these books', 'Restore');
+  expectShown('Expenses, $15.00');
+});
+
+test('books that have no room to be upgraded say what to do, and show their figures', async () => {
+  await relaunch(() => {
+    phone.storage.load({ ...storedFormatOne, user: phone.storage.dump().user });
+    phone.storage.fill();
+  });
+  await tap('This year');
+  expectShown('Income, CA$172.50');
+  await tap(/^Free some space on this device/);
+  expectShown('Back up now');
 });

@@ -40,6 +40,7 @@ describe.each([
       '• 4 Pink',
       'I still owe Distributor A ($10.00 at cost):',
       '• 1 Red',
+      'Over all our trades, at cost and after cash: Distributor A is ahead by $30.00.',
     ].join('\n'),
   },
 ])('$name', ({ path, button, text }) => {

@@ -1,5 +1,5 @@
 import { Share } from 'react-native';
-import { addLine, expectShown, fill, openApp, shown, tap, title } from '../support/driver';
+import { addLine, expectShown, field, fill, openApp, shown, tap, title } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
 
 const { red, pink, plum } = make;
@@ -37,7 +37,7 @@ test('a loan stands beside on hand, and shows on Home once it is overdue', async
   expectShown('Pink, 0 on order · 4 lent, Low stock, 2 on hand');
 
   await tap('Home', '1 loan is overdue');
-  expectShown('Lent to Distributor A, Mar 1, 2026, 4 Pink, Overdue');
+  expectShown('Lent to Distributor A, Mar 1, 2026, 4 Pink still owed · due Mar 10, 2026, Overdue');
 });
 
 test('a part settlement takes one back and cash for another, and leaves the rest owed', async () => {
@@ -81,12 +81,119 @@ test('a receipt goes to the share sheet as text', async () => {
 });
 
 test('editing a settlement changes its cash only as she says', async () => {
-  const paid = make.settlement(loan, { clears: [make.units(2, pink)], cash: 2000 });
+  const paid = make.settlement(loan, { clears: [make.cleared(2, pink, 'paid')], cash: 2000 });
   await openApp({ ...stock, trades: [loan, paid] });
   await tap('Inventory', 'Trades', /^Settled with/, 'Edit');
   await fill({ 'Paid for: Pink': '1', 'Returned: Pink': '1' });
   await tap('Save settlement');
   expectShown('Keep the cash at $20.00?', 'The units paid for now come to $10.00 at cost.');
   await tap('Keep it');
-  expect((await storedBooks()).trades[1]).toMatchObject({ cash: 2000, lines: [{ qty: 1 }] });
+  expect((await storedBooks()).trades[1]).toMatchObject({
+    cash: 2000,
+    clears: [{ returned: 1, paid: 1 }],
+  });
+});
+
+const storedTrades = async () => (await storedBooks()).trades;
+
+test('a settlement at an agreed price reopens as it was entered', async () => {
+  await openLoan();
+  await tap('Settle…');
+  await fill({ 'Paid for: Pink': '3', 'Written off: Pink': '1' });
+  await fill({ Amount: '20' });
+  await tap('Save settlement', /^3 Pink paid for · 1 Pink written off, /, 'Edit');
+  expect(
+    ['Paid for: Pink', 'Written off: Pink', 'Amount'].map((label) => field(label).props.value),
+  ).toEqual(['3', '1', '20.00']);
+});
+
+test('cash that is left over from another way, or runs against the loan, is asked about', async () => {
+  await openLoan();
+  await tap('Settle…', 'Increase paid for: Pink', 'I paid', 'Save settlement');
+  expect(title()).toBe('Save with $10.00 paid?');
+  await tap('Go back', 'I received');
+  await fill({ Amount: '15' });
+  await tap('Decrease paid for: Pink', 'Increase returned: Pink', 'Save settlement');
+  expect(title()).toBe('Save with $15.00 received?');
+  expect(await storedTrades()).toEqual([loan]);
+});
+
+test('a product given instead goes when nothing is replaced any more', async () => {
+  await openLoan();
+  await tap('Settle…', 'Increase another product instead: Pink');
+  await addLine('Plum', 1, 'You get instead');
+  await tap('Decrease another product instead: Pink', 'Increase returned: Pink', 'Save settlement');
+  expect((await storedTrades())[1].lines).toEqual([]);
+});
+
+test('a lend that becomes a borrow keeps its products, on the other side', async () => {
+  await openLoan();
+  await tap('Edit', 'Borrow', 'Save trade');
+  expect(await storedTrades()).toMatchObject([
+    { kind: 'borrow', lines: [{ qty: 4, direction: 'in' }] },
+  ]);
+});
+
+test('she is told what a swap loses by becoming a lend, and what deleting it does to profit', async () => {
+  const swap = make.swap({ cash: -400, lines: [make.given(1, red), make.got(1, plum)] });
+  await openApp({ ...stock, trades: [swap] });
+  await tap('Inventory', 'Trades', /^Swap with/, 'Delete swap');
+  expect(shown().join()).toContain('Without the $4.00 paid, your profit goes up by that much.');
+  await tap('Cancel', 'Edit', 'Lend', 'Save trade');
+  expectShown(
+    'Save this as a lend?',
+    'A lend runs one way and has no cash, so it leaves out the 1 product that you get and the $4.00 paid.',
+  );
+});
+
+test('Home’s link shows the overdue loans, whatever was searched for before', async () => {
+  await openApp({ ...stock, trades: [{ ...loan, dueDate: '2026-03-02' }] });
+  await tap('Inventory', 'Trades');
+  await fill({ 'Distributor, product or note': 'someone else' });
+  await tap('Home', '1 loan is overdue', /^Lent to Distributor A/);
+  expect(title()).toBe('Loan to Distributor A');
+});
+
+describe('with loans both ways', () => {
+  const borrowed = make.borrow({ lines: [make.got(1, plum, 2700)] });
+  const other = make.swap({ distributor: 'Dee O’Neil', lines: [make.given(1, red)] });
+
+  beforeEach(async () => {
+    await openApp({ ...stock, trades: [loan, borrowed, other] });
+    await tap('Inventory', 'Trades', /^Lent to/, 'All trades with Distributor A');
+  });
+
+  test('settling up takes the difference, and is edited and deleted as one', async () => {
+    await tap('Settle up', 'Save');
+    expectShown('Difference after cash: $0.00');
+    await tap(
+      'Settled up with Distributor A, Mar 15, 2026, 4 Pink set off against 1 Plum, +$13.00',
+      'Edit',
+      'You owe 1 Plum',
+      'Save',
+    );
+    expect(title()).toBe('Save with $13.00 received?');
+    await tap('Go back', 'Receive $40.00 difference', 'Save');
+    expectShown('4 Pink paid for', 'Cash: $40.00 received');
+    await tap(
+      'Edit',
+      'You owe 1 Plum',
+      'Receive $13.00 difference',
+      'Save',
+      'Delete settling up',
+      'Delete',
+    );
+    expect(await storedTrades()).toEqual([loan, borrowed, other]);
+  });
+
+  test('renaming to a name that exists shows the combined balance, then merges the two', async () => {
+    await tap('Rename');
+    await fill({ Name: "dee o'neil" });
+    expectShown('Difference after cash: $23.00');
+    await tap('Merge');
+    expect(title()).toBe('Dee O’Neil');
+    expect((await storedTrades()).map((trade) => trade.distributor)).toEqual(
+      Array(3).fill('Dee O’Neil'),
+    );
+  });
 });

@@ -1,4 +1,4 @@
-import { emptyBooks } from '@mlm/books/books';
+import { emptyBooks } from '@mlm/books/records/books';
 import { findEarlierBooks } from '../../src/storage/earlierBooks';
 import { pageKey } from '../../src/storage/keys';
 import { writePurchase } from '../../src/storage/purchases';

@@ -1,4 +1,5 @@
-import { emptyBooks, saving } from '@mlm/books/books';
+import { saving } from '@mlm/books/records/actions';
+import { emptyBooks } from '@mlm/books/records/books';
 import fc from 'fast-check';
 import { allows, applied } from '../../../books/test/support/oracle';
 import { anyMove, changeFor, PREMIUM } from '../../../books/test/support/plays';
@@ -89,13 +90,16 @@ async function breakAt(disk, index, fault, after) {
   await expectOneOf(storage, [next ?? step], `${point}, then carries on`);
 }
 
-test('the run turns pages, and restores and undoes twice', async () => {
+test('the run turns pages, writes several at once, and restores and undoes twice', async () => {
   const storage = createFakeAsyncStorage('web');
   const store = await openStore(storage);
   for (const { act } of steps.slice(1)) await act(store);
   expect(await booksOnDisk(storage)).toEqual(steps.at(-1).books);
   expect(store.snapshot().replaced.undone).toBe(true);
-  expect(Object.keys(storage.dump())).toContainEqual(expect.stringMatching(/trades\/1$/));
+  expect(Object.keys(storage.dump())).toContainEqual(
+    expect.stringMatching(/(trades|orders|adjustments)\/1(\/spare)?$/),
+  );
+  expect(Object.keys(storage.dump())).toContainEqual(expect.stringMatching(/\/spare$/));
 });
 
 test.each(stores.PLATFORM_NAMES)(

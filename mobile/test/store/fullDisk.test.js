@@ -1,4 +1,5 @@
-import { deleting, emptyBooks } from '@mlm/books/books';
+import { deleting } from '@mlm/books/records/actions';
+import { emptyBooks } from '@mlm/books/records/books';
 import * as stores from './support/stores';
 
 const { booksOnDisk, booksWith, createFakeAsyncStorage, longExpense, named, openStore } = stores;

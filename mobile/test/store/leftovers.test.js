@@ -1,11 +1,11 @@
 // The move from localStorage, over a full IndexedDB. A kill is a transaction that aborts, or
 // removals from localStorage that are undone.
-import 'fake-indexeddb/auto';
 import { IDBFactory, IDBObjectStore } from 'fake-indexeddb';
+import 'fake-indexeddb/auto';
 import stored from '../../../fixtures/stored-books-v1.json';
 import { createBrowserStorage } from '../../src/storage/browser/browserStorage';
 import { openDatabase } from '../../src/storage/browser/database';
-import { wipeUser } from '../../src/storage/wipes';
+import { wipeUsers } from '../../src/storage/wipes';
 import { make, named, openStore, save, SELLER_A, SELLER_B } from './support/stores';
 
 const padded = (value) => JSON.stringify(value).padEnd(1025);
@@ -91,7 +91,7 @@ test('leftovers that come back do not overwrite a save, and go again', async () 
 
 test('leftovers that come back do not bring back a deleted account', async () => {
   local = { ...stored };
-  await wipeUser(await start(), SELLER_A.id, () => {});
+  await wipeUsers(await start(), [SELLER_A.id], () => {});
   local = { ...stored };
   expect(await openTab().getAllKeys()).toEqual(['moved']);
   expect(await (await start()).getAllKeys()).toEqual(['moved']);
@@ -117,7 +117,7 @@ describe('while the move keeps failing', () => {
 
   test('an account can still be deleted', async () => {
     local = { ...stored, ...FOREIGN };
-    await wipeUser(await start(), SELLER_A.id, () => {});
+    await wipeUsers(await start(), [SELLER_A.id], () => {});
     expect(local).toEqual(FOREIGN);
   });
 });

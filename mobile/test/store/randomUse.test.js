@@ -1,4 +1,4 @@
-import { profitOf } from '@mlm/books/profit';
+import { profitOf } from '@mlm/books/money/profit';
 import fc from 'fast-check';
 import { allStock, throughFile } from '../../../books/test/support/books';
 import * as oracle from '../../../books/test/support/oracle';

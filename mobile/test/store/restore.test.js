@@ -1,4 +1,4 @@
-import { emptyBooks } from '@mlm/books/books';
+import { emptyBooks } from '@mlm/books/records/books';
 import { pageKey } from '../../src/storage/keys';
 import * as stores from './support/stores';
 

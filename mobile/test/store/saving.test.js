@@ -1,9 +1,10 @@
-import { changingSettings, deleting, emptyBooks, saving } from '@mlm/books/books';
-import { receivedOn } from '@mlm/books/types/order';
+import { changingSettings, deleting, saving } from '@mlm/books/records/actions';
+import { emptyBooks } from '@mlm/books/records/books';
+import { receivedOn } from '@mlm/books/records/types/order';
 import * as stores from './support/stores';
 
 const { booksOnDisk, booksWith, createFakeAsyncStorage, make, named, openStore, save } = stores;
-const { bought, given, many, red, sold, units } = make;
+const { bought, given, many, red, sold, cleared } = make;
 
 async function setUp(books = booksWith()) {
   const storage = createFakeAsyncStorage();
@@ -29,7 +30,7 @@ test('every action is one setItem of one page, however large the books are', asy
     saving('orders', order),
     saving('orders', receivedOn(order, '2026-03-02')),
     saving('trades', loan),
-    saving('trades', make.settlement(loan, { clears: [units(1, red)], cash: 1000 })),
+    saving('trades', make.settlement(loan, { clears: [cleared(1, red)], cash: 1000 })),
     saving('expenses', { ...books.expenses[40], amount: 1 }),
     deleting('expenses', books.expenses[0].id),
     changingSettings(books, { currency: 'EUR' }),
@@ -71,7 +72,8 @@ describe('of two changes that race, the second is checked against the first:', (
   test('what a loan still owes', async () => {
     const loan = make.lend({ lines: [given(1, red)] });
     const { store } = await setUp(booksWith({ trades: [loan] }));
-    const settle = () => save(store, 'trades', make.settlement(loan, { clears: [units(1, red)] }));
+    const settle = () =>
+      save(store, 'trades', make.settlement(loan, { clears: [cleared(1, red)] }));
     expect(await statusesOf(many(2, settle))).toEqual(['fulfilled', 'rejected']);
   });
 

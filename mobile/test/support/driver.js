@@ -7,6 +7,8 @@ import {
   within,
 } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import App from '../../App';
 import { createBilling } from '../../src/services/billing';
 import { rememberSession } from '../../src/services/session';
@@ -196,4 +198,11 @@ export async function proveEmail(password) {
   await tap('Send code');
   await fill({ Code: RESET_CODE, Password: password });
   await tap('Confirm');
+}
+
+// Swipes the only row in view to the left.
+export async function swipeLeft() {
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  act(() => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX: -150 }]));
+  await wait(200);
 }

@@ -1,4 +1,4 @@
-import { emptyBooks } from '@mlm/books/books';
+import { emptyBooks } from '@mlm/books/records/books';
 import { createBooksStore } from '../../src/storage/booksStore';
 import { phone } from './phone';
 

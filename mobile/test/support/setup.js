@@ -18,13 +18,7 @@ jest.mock('expo-sharing', () =>
   require('./fakeFiles').fakeSharing(mockDisk, require('react-native').Platform.OS),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-// Metro bundles this from its source. In the built copy, Babel does not recognise the worklets.
-jest.mock('react-native-gesture-handler', () => require('react-native-gesture-handler/src'));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -1,5 +1,5 @@
-import { decimalsOf } from '@mlm/books/currency';
-import { amount } from '../../hooks/formValues';
+import { decimalsOf } from '@mlm/books/text/currency';
+import { amount } from '../../forms/formValues';
 import { useCurrency } from '../../hooks/useBooks';
 import { CAN_SELECT_ON_FOCUS } from '../../services/keyboard';
 import TextField from './TextField';

@@ -1,4 +1,4 @@
-import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/days';
+import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/text/days';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';

@@ -8,7 +8,7 @@ import Segments from '../Segments';
 
 // Pills under their label, or with `segmented` one bar whose choices speak for themselves.
 // `implied` stands chosen until she chooses for herself.
-export default function ChoiceField({ name, label, options, segmented, implied }) {
+export default function ChoiceField({ name, label, options, segmented, implied, onChosen }) {
   const { field, fieldState } = useController({ name });
   const Choices = segmented ? Segments : Pills;
   return (
@@ -22,7 +22,10 @@ export default function ChoiceField({ name, label, options, segmented, implied }
         label={label}
         options={options}
         value={field.value ?? implied}
-        onChange={field.onChange}
+        onChange={(option) => {
+          field.onChange(option);
+          onChosen?.(option);
+        }}
       />
       <Notice message={fieldState.error?.message} />
     </View>

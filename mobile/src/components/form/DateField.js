@@ -1,8 +1,8 @@
-import { formatDay, yearOf } from '@mlm/books/days';
-import { day as dayKind } from '../../hooks/formValues';
+import { formatDay, yearOf } from '@mlm/books/text/days';
 import { useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
+import { day as dayKind } from '../../forms/formValues';
 import { useToday } from '../../hooks/useToday';
 import Notice from '../Notice';
 import CalendarSheet from './CalendarSheet';

@@ -7,18 +7,18 @@ import Scroll from '../Scroll';
 import FormStatus from './FormStatus';
 
 // The frame of a record's form, for an `editor` from useFormScreen.
-export default function FormScreen({ editor, children }) {
+export default function FormScreen({ editor, title, saveLabel, children }) {
   const navigation = useNavigation();
   const actions = useRecordActions();
   const { type, saved } = editor;
-  const noun = editor.label.toLowerCase();
+  const noun = editor.label?.toLowerCase();
   const deletion =
     saved && recordActionsOf(actions, type, saved).find((action) => action.destructive);
 
   return (
     <FormProvider {...editor.form}>
       <Screen
-        title={`${saved ? 'Edit' : 'New'} ${noun}`}
+        title={title ?? `${saved ? 'Edit' : 'New'} ${noun}`}
         actions={[
           deletion && {
             icon: deletion.icon,
@@ -33,7 +33,7 @@ export default function FormScreen({ editor, children }) {
               buttons={[
                 { label: 'Cancel', onPress: () => navigation.goBack() },
                 {
-                  label: `Save ${noun.split(' ').at(-1)}`,
+                  label: saveLabel ?? `Save ${noun.split(' ').at(-1)}`,
                   kind: 'primary',
                   onPress: editor.submit,
                 },

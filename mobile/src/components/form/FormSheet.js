@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useFeedback } from '../../context/FeedbackContext';
-import { DISCARD_PROMPT } from '../../hooks/useDiscardGuard';
+import { DISCARD_PROMPT } from '../../forms/useDiscardGuard';
 import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
 import Scroll from '../Scroll';

@@ -1,4 +1,4 @@
-import { spellOutNumber } from '@mlm/books/numbers';
+import { spellOutNumber } from '@mlm/books/text/numbers';
 import { deviceRegion } from '../../services/region';
 import Hint from '../Hint';
 

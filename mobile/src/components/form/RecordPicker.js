@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecordForm } from '../../hooks/useRecordForm';
+import { useRecordForm } from '../../forms/useRecordForm';
 import { useSearch } from '../../hooks/useSearch';
 import { space } from '../../theme/sizes';
 import ButtonRow from '../ButtonRow';
@@ -11,7 +11,7 @@ import Sheet from '../Sheet';
 import FormSheet from './FormSheet';
 
 function NewRecordSheet({ kind, name, onSaved, onClose }) {
-  const editor = useRecordForm(kind.type, { preset: { name }, onSaved }, kind.form);
+  const editor = useRecordForm(kind.type, { params: { name }, onSaved }, kind.form);
   return (
     <FormSheet
       editor={editor}

@@ -1,7 +1,7 @@
-import { MAX_QUANTITY } from '@mlm/books/limits';
+import { MAX_QUANTITY } from '@mlm/books/records/limits';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
-import { whole } from '../../hooks/formValues';
+import { whole } from '../../forms/formValues';
 import { CAN_SELECT_ON_FOCUS } from '../../services/keyboard';
 import { radius, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';

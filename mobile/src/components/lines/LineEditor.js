@@ -1,11 +1,11 @@
-import { MAX_LINES } from '@mlm/books/limits';
-import { productName } from '@mlm/books/names';
-import { TOO_MANY_LINES } from '@mlm/books/schemaParts';
+import { MAX_LINES } from '@mlm/books/records/limits';
+import { productName } from '@mlm/books/records/names';
+import { TOO_MANY_LINES } from '@mlm/books/records/schemaParts';
 import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { useFeedback } from '../../context/FeedbackContext';
-import { amount, optionalAmount, whole } from '../../hooks/formValues';
+import { amount, optionalAmount, whole } from '../../forms/formValues';
 import { useBooks } from '../../hooks/useBooks';
 import { newId } from '../../services/ids';
 import ButtonRow from '../ButtonRow';

@@ -1,4 +1,4 @@
-import { useStockPreview } from '../../hooks/useStockPreview';
+import { useStockPreview } from '../../forms/useStockPreview';
 import Panel from '../Panel';
 import LineEditor from './LineEditor';
 import RemovedProducts from './RemovedProducts';

@@ -1,4 +1,5 @@
-import { optionalAmount, text, whole } from '../../hooks/formValues';
+import { findTwin } from '@mlm/books/records/types/product';
+import { optionalAmount, text, whole } from '../../forms/formValues';
 import AmountField from '../form/AmountField';
 import TextField from '../form/TextField';
 
@@ -10,7 +11,12 @@ export const PRODUCT_FORM = {
     defaultCost: optionalAmount,
     lowStockAt: whole,
   },
-  blank: ({ settings }) => ({ lowStockAt: settings.lowStockDefault, archived: false }),
+  blank: ({ books, name }) => ({
+    name,
+    lowStockAt: books.settings.lowStockDefault,
+    archived: false,
+  }),
+  twinOf: (books, draft) => draft.name && findTwin(books.products, draft),
 };
 
 export default function ProductFields() {

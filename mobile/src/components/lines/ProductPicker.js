@@ -1,7 +1,7 @@
-import { formatNumber, joinParts } from '@mlm/books/format';
-import { sortedByName } from '@mlm/books/search';
-import { stockLookup } from '@mlm/books/stock';
-import { productSearchFields } from '@mlm/books/types/product';
+import { productSearchFields } from '@mlm/books/records/types/product';
+import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
+import { sortedByName } from '@mlm/books/text/search';
 import { useState } from 'react';
 import { useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';

@@ -1,4 +1,4 @@
-import { productName } from '@mlm/books/names';
+import { productName } from '@mlm/books/records/names';
 import { View } from 'react-native';
 import { useBooks } from '../../hooks/useBooks';
 import AppText from '../AppText';

@@ -1,4 +1,4 @@
-import { formatNumber } from '@mlm/books/format';
+import { formatNumber } from '@mlm/books/text/format';
 import { describeShortfall } from '../../hooks/stockPrompts';
 import AppText from '../AppText';
 import Notice from '../Notice';

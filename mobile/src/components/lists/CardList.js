@@ -1,10 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { GestureRoot } from '../../services/gestureRoot';
+import { shielded } from '../../services/taps';
 import { radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import EmptyState from '../EmptyState';
-import { shieldLastTap } from '../TapShield';
 import LongList from './LongList';
 
 const FAB_CLEARANCE = 88;
@@ -25,7 +24,7 @@ export default function CardList({ items, renderRow, view, searching, header, em
   const palette = usePalette();
   const cramped = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(header);
   return (
-    <GestureRoot style={styles.root}>
+    <View style={styles.root}>
       <LongList
         view={view}
         data={items}
@@ -39,15 +38,12 @@ export default function CardList({ items, renderRow, view, searching, header, em
         <FAB
           icon="plus"
           accessibilityLabel={add.label}
-          onPress={() => {
-            shieldLastTap();
-            add.onPress();
-          }}
+          onPress={shielded(add.onPress)}
           color={palette.onBand}
           style={[styles.fab, { backgroundColor: palette.band }]}
         />
       )}
-    </GestureRoot>
+    </View>
   );
 }
 

@@ -44,7 +44,7 @@ export default function HistoryList({
 const styles = StyleSheet.create({
   content: { padding: space.page },
   stack: { gap: space.gap },
-  top: { paddingBottom: space.small, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  top: { marginBottom: -space.small, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   bottom: {
     height: radius.card,
     borderBottomLeftRadius: radius.card,

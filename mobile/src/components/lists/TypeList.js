@@ -1,4 +1,4 @@
-import { newestEntries, RECORD_TYPES } from '@mlm/books/recordTypes';
+import { newestEntries, RECORD_TYPES } from '@mlm/books/records/recordTypes';
 import { useMemo } from 'react';
 import { useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';

@@ -1,6 +1,6 @@
-import { formatDay } from '@mlm/books/days';
-import { formatAmount } from '@mlm/books/format';
-import { RECORD_TYPES } from '@mlm/books/recordTypes';
+import { RECORD_TYPES } from '@mlm/books/records/recordTypes';
+import { formatDay } from '@mlm/books/text/days';
+import { formatAmount } from '@mlm/books/text/format';
 
 const UNPAID = { label: 'Unpaid', tone: 'warn' };
 

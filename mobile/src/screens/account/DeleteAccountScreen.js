@@ -9,7 +9,7 @@ import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { useSession } from '../../context/SessionContext';
-import { useTypedForm } from '../../hooks/useTypedForm';
+import { useTypedForm } from '../../forms/useTypedForm';
 
 const schema = z.object({
   word: z

@@ -1,4 +1,4 @@
-import { resetConfirmSchema } from '@mlm/books/credentials';
+import { resetConfirmSchema } from '@mlm/books/account/credentials';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import ActionButton from '../../components/ActionButton';
@@ -6,8 +6,8 @@ import FormSheet from '../../components/form/FormSheet';
 import Hint from '../../components/Hint';
 import { useFeedback } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
+import { useTypedForm } from '../../forms/useTypedForm';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
-import { useTypedForm } from '../../hooks/useTypedForm';
 import CodeFields from './CodeFields';
 
 function CodeSheet({ onProven, onClose }) {

@@ -1,6 +1,6 @@
-import { resetConfirmSchema } from '@mlm/books/credentials';
+import { resetConfirmSchema } from '@mlm/books/account/credentials';
 import { useSession } from '../../context/SessionContext';
-import { useTypedForm } from '../../hooks/useTypedForm';
+import { useTypedForm } from '../../forms/useTypedForm';
 import AccountForm from './AccountForm';
 import CodeFields from './CodeFields';
 

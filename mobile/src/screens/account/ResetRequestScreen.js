@@ -1,7 +1,7 @@
-import { resetRequestSchema } from '@mlm/books/credentials';
+import { resetRequestSchema } from '@mlm/books/account/credentials';
 import EmailField from '../../components/form/EmailField';
 import { useSession } from '../../context/SessionContext';
-import { useTypedForm } from '../../hooks/useTypedForm';
+import { useTypedForm } from '../../forms/useTypedForm';
 import AccountForm from './AccountForm';
 
 export default function ResetRequestScreen({ navigation, route }) {

@@ -2,11 +2,11 @@ import DateField from '../../components/form/DateField';
 import EmailField from '../../components/form/EmailField';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
-import { day, text } from '../../hooks/formValues';
+import { day, text } from '../../forms/formValues';
 
 export const CUSTOMER_FORM = {
   fields: { name: text, phone: text, email: text, address: text, birthday: day, notes: text },
-  blank: () => ({}),
+  blank: ({ name }) => ({ name }),
 };
 
 export default function CustomerFields() {

@@ -1,6 +1,6 @@
 import FormScreen from '../../components/form/FormScreen';
 import Panel from '../../components/Panel';
-import { useFormScreen } from '../../hooks/useFormScreen';
+import { useFormScreen } from '../../forms/useFormScreen';
 import CustomerFields, { CUSTOMER_FORM } from './CustomerFields';
 
 export default function CustomerFormScreen() {

@@ -1,6 +1,6 @@
-import { joinParts } from '@mlm/books/format';
-import { sortedByName } from '@mlm/books/search';
-import { customerSearchFields } from '@mlm/books/types/customer';
+import { customerSearchFields } from '@mlm/books/records/types/customer';
+import { joinParts } from '@mlm/books/text/format';
+import { sortedByName } from '@mlm/books/text/search';
 import RecordPicker from '../../components/form/RecordPicker';
 import { useBooks } from '../../hooks/useBooks';
 import CustomerFields, { CUSTOMER_FORM } from './CustomerFields';

@@ -1,6 +1,6 @@
-import { purchasesOf } from '@mlm/books/customers';
-import { formatDay } from '@mlm/books/days';
-import { newestEntries } from '@mlm/books/recordTypes';
+import { purchasesOf } from '@mlm/books/money/customers';
+import { newestEntries } from '@mlm/books/records/recordTypes';
+import { formatDay } from '@mlm/books/text/days';
 import ActionButton from '../../components/ActionButton';
 import ButtonRow from '../../components/ButtonRow';
 import Fact from '../../components/Fact';

@@ -1,8 +1,8 @@
-import { purchasesOf } from '@mlm/books/customers';
-import { formatDay } from '@mlm/books/days';
-import { formatCount } from '@mlm/books/format';
-import { sortedByName } from '@mlm/books/search';
-import { customerSearchFields } from '@mlm/books/types/customer';
+import { purchasesOf } from '@mlm/books/money/customers';
+import { customerSearchFields } from '@mlm/books/records/types/customer';
+import { formatDay } from '@mlm/books/text/days';
+import { formatCount } from '@mlm/books/text/format';
+import { sortedByName } from '@mlm/books/text/search';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
 import SearchField from '../../components/lists/SearchField';

@@ -1,6 +1,6 @@
-import { formatPeriod } from '@mlm/books/days';
-import { periodBefore, yearEarlier } from '@mlm/books/periods';
-import { FIGURES, profitOf } from '@mlm/books/profit';
+import { periodBefore, yearEarlier } from '@mlm/books/money/periods';
+import { FIGURES, profitOf } from '@mlm/books/money/profit';
+import { formatPeriod } from '@mlm/books/text/days';
 import Fact from '../../components/Fact';
 import FigureTable from '../../components/FigureTable';
 import Panel from '../../components/Panel';
@@ -9,7 +9,7 @@ import Scroll from '../../components/Scroll';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 
 export default function ComparisonScreen({ route }) {
-  const { period } = route.params;
+  const period = route.params;
   const books = useBooks();
   const format = useAmountFormat();
   const periods = {

@@ -1,9 +1,9 @@
-import * as parts from '@mlm/books/schemaParts';
+import * as parts from '@mlm/books/records/schemaParts';
 import * as z from 'zod';
 import DateField from '../../components/form/DateField';
 import FormSheet from '../../components/form/FormSheet';
-import { day } from '../../hooks/formValues';
-import { useTypedForm } from '../../hooks/useTypedForm';
+import { day } from '../../forms/formValues';
+import { useTypedForm } from '../../forms/useTypedForm';
 
 const schema = parts.withRules(z.object({ from: parts.day, to: parts.day }), ({ from, to }) => ({
   to: to < from && 'The last day cannot be before the first',

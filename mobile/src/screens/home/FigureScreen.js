@@ -1,6 +1,6 @@
-import { formatPeriod } from '@mlm/books/days';
-import { formatCount } from '@mlm/books/format';
-import { entriesBehind, FIGURES, profitOf } from '@mlm/books/profit';
+import { entriesBehind, FIGURES, profitOf } from '@mlm/books/money/profit';
+import { formatPeriod } from '@mlm/books/text/days';
+import { formatCount } from '@mlm/books/text/format';
 import { useMemo } from 'react';
 import Fact from '../../components/Fact';
 import Hint from '../../components/Hint';
@@ -20,7 +20,8 @@ const EXPLANATIONS = {
 
 // The records behind one of Home's totals.
 export default function FigureScreen({ route }) {
-  const { figure, period } = route.params;
+  const { figure, from, to } = route.params;
+  const period = useMemo(() => ({ from, to }), [from, to]);
   const books = useBooks();
   const format = useAmountFormat();
   const entries = useMemo(() => entriesBehind(books, figure, period), [books, figure, period]);

@@ -1,4 +1,4 @@
-import { formatMonth, monthNameOf } from '@mlm/books/days';
+import { formatMonth, monthNameOf } from '@mlm/books/text/days';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text } from 'react-native-svg';
 import { COLUMN_WIDTH, space, textStyles } from '../../theme/sizes';

@@ -1,8 +1,8 @@
-import { recordCount } from '@mlm/books/books';
-import { formatPeriod } from '@mlm/books/days';
-import { formatCount } from '@mlm/books/format';
-import { overdueLoans } from '@mlm/books/loans';
-import { NAMED_PERIODS } from '@mlm/books/periods';
+import { NAMED_PERIODS } from '@mlm/books/money/periods';
+import { recordCount } from '@mlm/books/records/books';
+import { formatPeriod } from '@mlm/books/text/days';
+import { formatCount } from '@mlm/books/text/format';
+import { overdueLoans } from '@mlm/books/trades/loans';
 import { useMemo, useState } from 'react';
 import { Portal } from 'react-native-paper';
 import LinkRow from '../../components/LinkRow';
@@ -10,7 +10,7 @@ import Pills from '../../components/Pills';
 import Scroll from '../../components/Scroll';
 import TabScreen from '../../components/TabScreen';
 import { usePremium } from '../../context/PremiumContext';
-import { useBooks } from '../../hooks/useBooks';
+import { useSnapshot } from '../../hooks/useBooks';
 import { useDrawn } from '../../hooks/useDrawn';
 import { useToday } from '../../hooks/useToday';
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
@@ -25,7 +25,7 @@ const PERIOD_LABELS = {
 };
 
 export default function ProfitScreen({ navigation }) {
-  const books = useBooks();
+  const { books, needRoom } = useSnapshot();
   const today = useToday();
   const { premium } = usePremium();
   const offerUpgrade = useUpgradePrompt();
@@ -43,6 +43,15 @@ export default function ProfitScreen({ navigation }) {
   return (
     <TabScreen title="Profit & Loss" subtitle={formatPeriod(period)}>
       <Scroll>
+        {needRoom && (
+          <LinkRow
+            icon="alert"
+            iconTone="warn"
+            title="Free some space on this device"
+            detail="This version needs room to update your books. Until then you can read them and back them up, but not save."
+            onPress={() => navigation.navigate('Backup')}
+          />
+        )}
         <Pills
           spread
           label="Period"
@@ -55,14 +64,20 @@ export default function ProfitScreen({ navigation }) {
         {isEmpty && <FirstSteps />}
         <ProfitTiles
           period={period}
-          onOpen={(figure) => navigation.navigate('Figure', { figure, period })}
+          onOpen={(figure) => navigation.navigate('Figure', { figure, ...period })}
         />
         {overdue > 0 && (
           <LinkRow
             icon="alert-circle"
             iconTone="bad"
             title={`${formatCount(overdue, 'loan is', 'loans are')} overdue`}
-            onPress={() => navigation.navigate('Inventory', { pane: 'trades', filter: 'overdue' })}
+            onPress={() =>
+              navigation.navigate('Inventory', {
+                screen: 'Stock',
+                params: { pane: 'trades', filter: 'overdue', fresh: true },
+                pop: true,
+              })
+            }
           />
         )}
         {premium ? (
@@ -71,7 +86,7 @@ export default function ProfitScreen({ navigation }) {
             <LinkRow
               icon="compare-horizontal"
               title="Compare periods"
-              onPress={() => navigation.navigate('Comparison', { period })}
+              onPress={() => navigation.navigate('Comparison', period)}
             />
           </>
         ) : (

@@ -1,11 +1,12 @@
-import { FIGURES, profitOf } from '@mlm/books/profit';
+import { FIGURES, profitOf } from '@mlm/books/money/profit';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from 'react-native-paper';
 import AppText from '../../components/AppText';
 import Glyph from '../../components/Glyph';
 import Tappable from '../../components/Tappable';
-import { useFits } from '../../components/useFits';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { useFits } from '../../hooks/useFits';
 import { iconSize, radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 
@@ -61,9 +62,12 @@ export default function ProfitTiles({ period, onOpen }) {
           style={[card, styles.tile, paired && styles.half]}
         >
           <View style={styles.heading}>
-            <View style={[styles.disc, { backgroundColor: palette[fill] }]}>
-              <Glyph name={icon} tone="onFill" size={iconSize.small + 2} />
-            </View>
+            <Avatar.Icon
+              icon={icon}
+              size={iconSize.disc}
+              color={palette.onFill}
+              style={{ backgroundColor: palette[fill] }}
+            />
             <AppText variant="caption" style={styles.grow}>
               {FIGURES[figure].label}
             </AppText>
@@ -83,11 +87,4 @@ const styles = StyleSheet.create({
   half: { flexBasis: '40%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   grow: { flex: 1 },
-  disc: {
-    width: iconSize.disc,
-    height: iconSize.disc,
-    borderRadius: radius.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

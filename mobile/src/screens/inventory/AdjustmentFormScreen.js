@@ -1,5 +1,9 @@
-import { productName } from '@mlm/books/names';
-import { ADJUSTMENT_REASONS, directionFor } from '@mlm/books/types/adjustment';
+import { productName } from '@mlm/books/records/names';
+import {
+  ADJUSTMENT_REASONS,
+  directionFor,
+  withCostCopied,
+} from '@mlm/books/records/types/adjustment';
 import AppText from '../../components/AppText';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
@@ -11,15 +15,16 @@ import ProductPicker from '../../components/lines/ProductPicker';
 import RemovedProducts from '../../components/lines/RemovedProducts';
 import StockChange from '../../components/lines/StockChange';
 import Panel from '../../components/Panel';
-import { day, text, whole } from '../../hooks/formValues';
+import { day, text, whole } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
+import { useStockPreview } from '../../forms/useStockPreview';
 import { useBooks } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
-import { useStockPreview } from '../../hooks/useStockPreview';
 
 const FORM = {
   fields: { date: day, qty: whole, note: text },
-  blank: ({ today }) => ({ date: today, qty: 1 }),
+  blank: ({ today, productId }) => ({ productId, date: today, qty: 1 }),
   prepare: (draft) => ({ ...draft, direction: draft.direction ?? directionFor(draft.reason) }),
+  toRecord: (draft, { books, saved }) => withCostCopied(books, draft, saved),
 };
 
 export default function AdjustmentFormScreen() {

@@ -1,5 +1,5 @@
-import { formatNumber } from '@mlm/books/format';
-import { movementsOf } from '@mlm/books/stock';
+import { movementsOf } from '@mlm/books/stock/movements';
+import { formatNumber } from '@mlm/books/text/format';
 import TypeList from '../../components/lists/TypeList';
 
 const EMPTY = {

@@ -1,4 +1,4 @@
-import { orderTotal } from '@mlm/books/types/order';
+import { orderTotal } from '@mlm/books/records/types/order';
 import Fact from '../../components/Fact';
 import AmountField from '../../components/form/AmountField';
 import DateField from '../../components/form/DateField';
@@ -7,9 +7,9 @@ import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
 import PricedLines from '../../components/lines/PricedLines';
 import Panel from '../../components/Panel';
-import { amount, day, optionalAmount, text, whole } from '../../hooks/formValues';
+import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
 import { useAmountFormat } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
 
 const FORM = {
   fields: {
@@ -20,7 +20,7 @@ const FORM = {
     note: text,
     lines: [{ qty: whole, unitCost: amount }],
   },
-  blank: ({ today }) => ({ orderDate: today, status: 'ordered' }),
+  blank: ({ today }) => ({ orderDate: today, status: 'ordered', discount: 0, tax: 0 }),
 };
 
 const PRICES = [{ name: 'unitCost', label: 'Unit cost', from: 'defaultCost' }];

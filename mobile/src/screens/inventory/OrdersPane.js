@@ -1,10 +1,10 @@
-import { formatNumber } from '@mlm/books/format';
-import { ORDER_STATUSES } from '@mlm/books/types/order';
+import { ORDER_STATUSES } from '@mlm/books/records/types/order';
+import { formatNumber } from '@mlm/books/text/format';
 import { useMemo } from 'react';
 import TypeList from '../../components/lists/TypeList';
 import Pills from '../../components/Pills';
 import { useBooks } from '../../hooks/useBooks';
-import { orderBadge } from './orderBadge';
+import { orderBadge } from './badges';
 
 export default function OrdersPane({ filter, onFilter }) {
   const { orders } = useBooks();

@@ -1,7 +1,7 @@
 import FormScreen from '../../components/form/FormScreen';
 import ProductFields, { PRODUCT_FORM } from '../../components/lines/ProductFields';
 import Panel from '../../components/Panel';
-import { useFormScreen } from '../../hooks/useFormScreen';
+import { useFormScreen } from '../../forms/useFormScreen';
 
 export default function ProductFormScreen() {
   return (

@@ -1,6 +1,7 @@
-import { formatDay } from '@mlm/books/days';
-import { formatNumber } from '@mlm/books/format';
-import { historyOf, movementTitle, stockLookup } from '@mlm/books/stock';
+import { historyOf, movementTitle } from '@mlm/books/stock/movements';
+import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber } from '@mlm/books/text/format';
 import { useMemo } from 'react';
 import ActionButton from '../../components/ActionButton';
 import Badge from '../../components/Badge';
@@ -13,7 +14,7 @@ import { recordPage } from '../../components/RecordPage';
 import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { recordActionsOf, useRecordActions } from '../../hooks/useRecordActions';
-import { productBadge } from './productBadge';
+import { productBadge } from './badges';
 import StockButtons from './StockButtons';
 import StockCounts from './StockCounts';
 

@@ -1,8 +1,8 @@
-import { formatNumber, joinParts } from '@mlm/books/format';
-import { inventoryOf, sortedByOnHand } from '@mlm/books/inventory';
-import { sortedByName } from '@mlm/books/search';
-import { stockLookup } from '@mlm/books/stock';
-import { productSearchFields } from '@mlm/books/types/product';
+import { productSearchFields } from '@mlm/books/records/types/product';
+import { inventoryOf, sortedByOnHand } from '@mlm/books/stock/inventory';
+import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
+import { sortedByName } from '@mlm/books/text/search';
 import { useMemo, useState } from 'react';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
@@ -11,7 +11,7 @@ import Pills from '../../components/Pills';
 import { useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSearch } from '../../hooks/useSearch';
-import { productBadge } from './productBadge';
+import { productBadge } from './badges';
 import StockButtons from './StockButtons';
 
 const EMPTY = {
@@ -45,7 +45,7 @@ export default function ProductsPane({ filter, onFilter }) {
     sortedByName(books.products),
     productSearchFields,
   );
-  const listed = searching ? matches : { all: active, low, archived }[filter];
+  const listed = searching ? matches : ({ low, archived }[filter] ?? active);
   const products = useMemo(
     () => (byOnHand ? sortedByOnHand(books, listed) : listed),
     [books, listed, byOnHand],

@@ -1,13 +1,13 @@
-import { formatDay } from '@mlm/books/days';
-import { formatNumber } from '@mlm/books/format';
-import { productName } from '@mlm/books/names';
+import { productName } from '@mlm/books/records/names';
 import {
+  arrivalUndone,
   cancelled,
   orderLineTotal,
   orderTotal,
   orderType,
-  receiptUndone,
-} from '@mlm/books/types/order';
+} from '@mlm/books/records/types/order';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber } from '@mlm/books/text/format';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import Badge from '../../components/Badge';
@@ -22,8 +22,8 @@ import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useAction } from '../../hooks/useCommit';
 import { editing, recordActionsOf, useRecordActions } from '../../hooks/useRecordActions';
-import { orderBadge } from './orderBadge';
-import ReceiptSheet from './ReceiptSheet';
+import ArrivalSheet from './ArrivalSheet';
+import { orderBadge } from './badges';
 
 const CANCELLING = {
   done: 'Order cancelled',
@@ -57,7 +57,7 @@ function OrderPage({ record: order }) {
       { label: 'Cancel order', onPress: apply(cancelled, CANCELLING) },
       { label: 'Mark received', kind: 'primary', onPress: () => setReceiving(true) },
     ],
-    received: [{ label: 'Undo receipt', onPress: apply(receiptUndone, UNDOING) }],
+    received: [{ label: 'Undo receipt', onPress: apply(arrivalUndone, UNDOING) }],
   }[order.status];
 
   return (
@@ -90,7 +90,7 @@ function OrderPage({ record: order }) {
       </HistoryList>
       {receiving && (
         <Portal>
-          <ReceiptSheet order={order} onClose={() => setReceiving(false)} />
+          <ArrivalSheet order={order} onClose={() => setReceiving(false)} />
         </Portal>
       )}
     </Screen>

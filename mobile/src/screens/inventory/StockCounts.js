@@ -1,4 +1,4 @@
-import { formatNumber } from '@mlm/books/format';
+import { formatNumber } from '@mlm/books/text/format';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { space } from '../../theme/sizes';

@@ -1,5 +1,5 @@
-import { formatCount, formatNumber, joinParts } from '@mlm/books/format';
-import { inventoryOf } from '@mlm/books/inventory';
+import { inventoryOf } from '@mlm/books/stock/inventory';
+import { formatCount, formatNumber, joinParts } from '@mlm/books/text/format';
 import Segments from '../../components/Segments';
 import TabScreen from '../../components/TabScreen';
 import { useBooks } from '../../hooks/useBooks';
@@ -15,9 +15,11 @@ const PANES = {
   adjustments: 'Adjustments',
 };
 
-// The pane and its filter live in the route, so that Home can open overdue loans.
+// The pane and its filter live in the route, so that Home can open overdue loans. It asks for them
+// `fresh`, without the last search.
 export default function StockScreen({ navigation, route }) {
-  const { pane = 'products', filter = 'all' } = route.params ?? {};
+  const { pane: named, filter = 'all', fresh } = route.params ?? {};
+  const pane = Object.hasOwn(PANES, named) ? named : 'products';
   const { active, onHand, onOrder } = inventoryOf(useBooks());
   const filtering = { filter, onFilter: (next) => navigation.setParams({ filter: next }) };
 
@@ -40,7 +42,7 @@ export default function StockScreen({ navigation, route }) {
     >
       {pane === 'products' && <ProductsPane {...filtering} />}
       {pane === 'orders' && <OrdersPane {...filtering} />}
-      {pane === 'trades' && <TradesPane {...filtering} />}
+      {pane === 'trades' && <TradesPane {...filtering} fresh={fresh} />}
       {pane === 'adjustments' && <AdjustmentsPane />}
     </TabScreen>
   );

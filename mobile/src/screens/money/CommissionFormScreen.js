@@ -4,12 +4,12 @@ import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
 import Panel from '../../components/Panel';
-import { amount, day, text } from '../../hooks/formValues';
-import { useFormScreen } from '../../hooks/useFormScreen';
+import { amount, day, text } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
 
 const FORM = {
   fields: { date: day, amount, periodLabel: text, note: text },
-  blank: ({ today }) => ({ date: today }),
+  blank: ({ today }) => ({ date: today, reversed: false }),
 };
 
 export default function CommissionFormScreen() {

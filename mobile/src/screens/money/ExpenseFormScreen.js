@@ -7,13 +7,13 @@ import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
 import Panel from '../../components/Panel';
-import { amount, day, text } from '../../hooks/formValues';
+import { amount, day, text } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
 import { useBooks } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
 
 const FORM = {
   fields: { date: day, category: text, amount, payee: text, note: text },
-  blank: ({ today }) => ({ date: today }),
+  blank: ({ today }) => ({ date: today, reversed: false }),
 };
 
 export default function ExpenseFormScreen({ navigation }) {

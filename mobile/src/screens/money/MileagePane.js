@@ -1,7 +1,7 @@
-import { FIRST_YEAR, LAST_YEAR, yearOf } from '@mlm/books/days';
-import { mileageOf } from '@mlm/books/mileage';
-import { describeRate } from '@mlm/books/types/mileageRate';
-import { formatMiles, tripMiles } from '@mlm/books/types/trip';
+import { mileageOf } from '@mlm/books/money/mileage';
+import { describeRate } from '@mlm/books/records/types/mileageRate';
+import { formatMiles, tripMiles } from '@mlm/books/records/types/trip';
+import { FIRST_YEAR, LAST_YEAR, yearOf } from '@mlm/books/text/days';
 import { useMemo, useState } from 'react';
 import ActionButton from '../../components/ActionButton';
 import Fact from '../../components/Fact';

@@ -1,5 +1,5 @@
-import { customerName } from '@mlm/books/names';
-import { PAYMENT_METHODS, saleTotal, saleTotalWithTax } from '@mlm/books/types/sale';
+import { customerName } from '@mlm/books/records/names';
+import { PAYMENT_METHODS, saleTotal, saleTotalWithTax } from '@mlm/books/records/types/sale';
 import Fact from '../../components/Fact';
 import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
@@ -9,9 +9,9 @@ import PickerField from '../../components/form/PickerField';
 import ToggleField from '../../components/form/ToggleField';
 import PricedLines from '../../components/lines/PricedLines';
 import Panel from '../../components/Panel';
-import { amount, day, optionalAmount, text, whole } from '../../hooks/formValues';
+import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
 import CustomerPicker from '../customers/CustomerPicker';
 
 const FORM = {
@@ -23,7 +23,12 @@ const FORM = {
     shippingCharged: optionalAmount,
     lines: [{ qty: whole, unitPrice: amount }],
   },
-  blank: ({ today }) => ({ date: today, paymentMethod: 'cash', paid: true }),
+  blank: ({ today, customerId }) => ({
+    customerId,
+    date: today,
+    paymentMethod: 'cash',
+    paid: true,
+  }),
 };
 
 const PRICES = [{ name: 'unitPrice', label: 'Unit price', from: 'retailPrice' }];

@@ -1,4 +1,9 @@
-import { formatMiles, MILE_DECIMALS, odometerMiles, tripMiles } from '@mlm/books/types/trip';
+import {
+  formatMiles,
+  MILE_DECIMALS,
+  odometerMiles,
+  tripMiles,
+} from '@mlm/books/records/types/trip';
 import { useWatch } from 'react-hook-form';
 import Fact from '../../components/Fact';
 import DateField from '../../components/form/DateField';
@@ -6,9 +11,9 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import ToggleField from '../../components/form/ToggleField';
 import Panel from '../../components/Panel';
-import { day, decimal, text } from '../../hooks/formValues';
-import { useFormScreen } from '../../hooks/useFormScreen';
-import { usePreview } from '../../hooks/useTypedForm';
+import { day, decimal, text } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
+import { usePreview } from '../../forms/useTypedForm';
 
 const distance = decimal(MILE_DECIMALS);
 

@@ -1,6 +1,6 @@
-import { changingSettings } from '@mlm/books/books';
-import { foldText } from '@mlm/books/characters';
-import { categorySchema } from '@mlm/books/settings';
+import { changingSettings } from '@mlm/books/records/actions';
+import * as parts from '@mlm/books/records/schemaParts';
+import { categorySchema, repeatedCategoryProblem } from '@mlm/books/records/settings';
 import * as z from 'zod';
 import NameListEditor from '../../components/form/NameListEditor';
 import TextField from '../../components/form/TextField';
@@ -8,9 +8,9 @@ import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { useFeedback } from '../../context/FeedbackContext';
+import { useTypedForm } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 import { useAction, useCommit } from '../../hooks/useCommit';
-import { useTypedForm } from '../../hooks/useTypedForm';
 
 const editingCategories = (edit) => (books) =>
   changingSettings(books, { expenseCategories: edit(books.settings.expenseCategories) });
@@ -20,12 +20,12 @@ export default function CategoriesScreen() {
   const commit = useCommit();
   const act = useAction();
   const { notify } = useFeedback();
-  const isNew = (name) =>
-    !expenseCategories.some((category) => foldText(category) === foldText(name));
 
   const editor = useTypedForm({
     initial: { name: '' },
-    schema: z.object({ name: categorySchema().refine(isNew, 'You already have this category') }),
+    schema: parts.withRules(z.object({ name: categorySchema() }), ({ name }) => ({
+      name: repeatedCategoryProblem(expenseCategories, name),
+    })),
     onSubmit: async ({ name }) => {
       await commit(editingCategories((categories) => [...categories, name]));
       editor.reset();

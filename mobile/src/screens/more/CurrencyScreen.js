@@ -1,5 +1,5 @@
-import { changingSettings } from '@mlm/books/books';
-import { findCurrencies } from '@mlm/books/currency';
+import { changingSettings } from '@mlm/books/records/actions';
+import { findCurrencies } from '@mlm/books/text/currency';
 import { useState } from 'react';
 import CardList from '../../components/lists/CardList';
 import ListRow from '../../components/lists/ListRow';

@@ -1,4 +1,4 @@
-import { CSV_LISTS, writeCsv } from '@mlm/books/csv';
+import { CSV_LISTS, writeCsv } from '@mlm/books/files/csv';
 import Hint from '../../components/Hint';
 import LinkGroup from '../../components/LinkGroup';
 import LinkRow from '../../components/LinkRow';

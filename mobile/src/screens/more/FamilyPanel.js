@@ -1,5 +1,5 @@
-import { emailSchema } from '@mlm/books/credentials';
-import { FAMILY_SIZE } from '@mlm/books/plans';
+import { emailSchema } from '@mlm/books/account/credentials';
+import { FAMILY_SIZE } from '@mlm/books/account/plans';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import * as z from 'zod';
 import ActionButton from '../../components/ActionButton';
@@ -10,7 +10,7 @@ import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import { useFeedback } from '../../context/FeedbackContext';
 import { usePremium } from '../../context/PremiumContext';
-import { useTypedForm } from '../../hooks/useTypedForm';
+import { useTypedForm } from '../../forms/useTypedForm';
 
 const FAMILY_KEY = ['family'];
 

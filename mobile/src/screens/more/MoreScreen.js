@@ -6,7 +6,6 @@ import TabScreen from '../../components/TabScreen';
 import { usePremium } from '../../context/PremiumContext';
 import { useSession } from '../../context/SessionContext';
 import AccountLinks from '../account/AccountLinks';
-import { describePlan } from './describePlan';
 
 export default function MoreScreen({ navigation }) {
   const { user } = useSession();
@@ -15,7 +14,7 @@ export default function MoreScreen({ navigation }) {
   return (
     <TabScreen title="More" subtitle="Settings, backups and your account">
       <Scroll>
-        <Panel tinted title={user.email} subtitle={describePlan(plan)} />
+        <Panel tinted title={user.email} subtitle={plan.title} />
         <LinkGroup title="Your books">
           <LinkRow
             icon="backup-restore"

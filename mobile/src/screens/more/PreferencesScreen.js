@@ -1,6 +1,6 @@
-import { changingSettings } from '@mlm/books/books';
-import { formatCount, formatNumber } from '@mlm/books/format';
-import { settingsSchema } from '@mlm/books/settings';
+import { changingSettings } from '@mlm/books/records/actions';
+import { settingsSchema } from '@mlm/books/records/settings';
+import { formatCount, formatNumber } from '@mlm/books/text/format';
 import { useState } from 'react';
 import { Portal } from 'react-native-paper';
 import FormSheet from '../../components/form/FormSheet';
@@ -13,10 +13,10 @@ import Scroll from '../../components/Scroll';
 import Segments from '../../components/Segments';
 import { APPEARANCES, useAppearance } from '../../context/AppearanceContext';
 import { useFeedback } from '../../context/FeedbackContext';
-import { whole } from '../../hooks/formValues';
+import { whole } from '../../forms/formValues';
+import { useTypedForm } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 import { useCommit } from '../../hooks/useCommit';
-import { useTypedForm } from '../../hooks/useTypedForm';
 
 function LowStockSheet({ onClose }) {
   const commit = useCommit();

@@ -1,4 +1,4 @@
-import { PLANS } from '@mlm/books/plans';
+import { PLANS } from '@mlm/books/account/plans';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
@@ -12,7 +12,6 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { usePremium } from '../../context/PremiumContext';
 import { iconSize, space } from '../../theme/sizes';
-import { describePlan } from './describePlan';
 import FamilyPanel from './FamilyPanel';
 
 const BENEFITS = [
@@ -53,7 +52,7 @@ export default function PremiumScreen() {
   return (
     <Screen title="Premium">
       <Scroll>
-        <Panel tinted title={describePlan(plan)}>
+        <Panel tinted title={plan.title}>
           <Hint>Premium gives you:</Hint>
           {BENEFITS.map((benefit) => (
             <View key={benefit} style={styles.benefit}>

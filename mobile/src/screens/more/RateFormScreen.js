@@ -1,18 +1,18 @@
-import { yearOf } from '@mlm/books/days';
-import { RATE_DECIMALS } from '@mlm/books/types/mileageRate';
+import { RATE_DECIMALS } from '@mlm/books/records/types/mileageRate';
+import { yearOf } from '@mlm/books/text/days';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import Panel from '../../components/Panel';
-import { day, preciseAmount, whole } from '../../hooks/formValues';
+import { day, preciseAmount, whole } from '../../forms/formValues';
+import { useFormScreen } from '../../forms/useFormScreen';
 import { useCurrency } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
 
 const rate = preciseAmount(RATE_DECIMALS);
 
 const FORM = {
   fields: { year: whole, ratePerMile: rate, changeDate: day, changedRate: rate },
-  blank: ({ today }) => ({ year: yearOf(today) }),
+  blank: ({ today, year }) => ({ year: Number(year) || yearOf(today) }),
 };
 
 export default function RateFormScreen() {

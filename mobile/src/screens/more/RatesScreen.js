@@ -1,4 +1,4 @@
-import { describeRate } from '@mlm/books/types/mileageRate';
+import { describeRate } from '@mlm/books/records/types/mileageRate';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
 import Screen from '../../components/Screen';

@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import ActionButton from '../../components/ActionButton';
 import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
-import { amount } from '../../hooks/formValues';
+import { amount } from '../../forms/formValues';
 import { useAmountFormat, useCurrency } from '../../hooks/useBooks';
 import { CASH_WAYS, cashOf, cashToDraft } from './cashDraft';
 

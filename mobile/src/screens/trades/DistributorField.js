@@ -1,5 +1,6 @@
-import { distributorKey, recentDistributors } from '@mlm/books/distributors';
-import { createSearch } from '@mlm/books/search';
+import { nameKey } from '@mlm/books/text/characters';
+import { createSearch } from '@mlm/books/text/search';
+import { recentDistributors } from '@mlm/books/trades/distributors';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -17,7 +18,7 @@ export default function DistributorField() {
     () => createSearch(recentDistributors(books), ({ name }) => [name]),
     [books],
   );
-  const typedKey = distributorKey(field.value);
+  const typedKey = nameKey(field.value);
   const recent = search('').slice(0, MOST_SUGGESTIONS);
   const suggested = recent.some(({ key }) => key === typedKey)
     ? recent

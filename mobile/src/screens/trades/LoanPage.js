@@ -1,12 +1,14 @@
-import { saving } from '@mlm/books/books';
 import { sumOf } from '@mlm/books/collections';
-import { formatDay } from '@mlm/books/days';
-import { distributorOf } from '@mlm/books/distributors';
-import { formatNumber } from '@mlm/books/format';
-import { loanOf } from '@mlm/books/loans';
-import { allReturned, settlementParts } from '@mlm/books/settlements';
-import { movementsOf } from '@mlm/books/stock';
-import { tradeSummary } from '@mlm/books/tradeText';
+import { saving } from '@mlm/books/records/actions';
+import { groupOf } from '@mlm/books/records/recordTypes';
+import { movementsIn } from '@mlm/books/stock/movements';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
+import { cashOfAll } from '@mlm/books/trades/cash';
+import { distributorOf } from '@mlm/books/trades/distributors';
+import { loanOf } from '@mlm/books/trades/loans';
+import { returningAll } from '@mlm/books/trades/settlements';
+import { describeSettlement, tradeSummary } from '@mlm/books/trades/wording';
 import { useNavigation } from '@react-navigation/native';
 import ButtonRow from '../../components/ButtonRow';
 import HistoryList from '../../components/lists/HistoryList';
@@ -16,11 +18,10 @@ import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useAction } from '../../hooks/useCommit';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useToday } from '../../hooks/useToday';
-import { newId, newRecordStamp } from '../../services/ids';
+import { useTradeActions } from '../../hooks/useTradeActions';
+import { newRecordStamp } from '../../services/ids';
 import OwedPanel from './OwedPanel';
-import { settlingDay } from './settlementDraft';
 import TradeLinks from './TradeLinks';
-import { useTradeActions } from './useTradeActions';
 
 export default function LoanPage({ trade }) {
   const books = useBooks();
@@ -33,14 +34,8 @@ export default function LoanPage({ trade }) {
   const lent = trade.kind === 'lend';
 
   function returnAll() {
-    const date = settlingDay(trade, today);
-    const settlement = {
-      ...newRecordStamp(),
-      date,
-      cash: 0,
-      ...settlementParts(loan, allReturned(loan), { newId }),
-    };
-    const message = `This closes the loan on ${formatDay(date)}. For another day, use Settle.`;
+    const settlement = returningAll(loan, newRecordStamp(), today);
+    const message = `This closes the loan on ${formatDay(settlement.date)}. For another day, use Settle.`;
     return act(() => saving('trades', settlement), {
       prompt: { title: 'Everything returned?', message, confirmLabel: 'Close loan' },
       done: 'Loan closed',
@@ -48,16 +43,17 @@ export default function LoanPage({ trade }) {
   }
 
   function renderEvent(event) {
-    const moved = sumOf(movementsOf('trades', event), (move) => move.qty);
+    const moved = sumOf(movementsIn(books, 'trades', event), (move) => move.qty);
     const stock =
       moved === 0 ? 'no stock moved' : `${formatNumber(moved, { signed: true })} on hand`;
-    const summary = tradeSummary(books, event);
+    const summary = event === trade ? tradeSummary(books, trade) : describeSettlement(books, event);
+    const cash = cashOfAll(groupOf(books, 'trades', event));
     return (
       <ListRow
         joined
         title={event === trade ? `${lent ? 'Lent' : 'Borrowed'} ${summary}` : summary}
-        subtitle={formatDay(event.date)}
-        figure={event.cash !== 0 && format(event.cash, { signed: true })}
+        subtitle={joinParts(formatDay(event.date), event.settleUpId && 'Settled up')}
+        figure={cash !== 0 && format(cash, { signed: true })}
         note={stock}
         onPress={() => (event === trade ? edit : open)('trades', event)}
       />

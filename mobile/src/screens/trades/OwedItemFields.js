@@ -1,14 +1,14 @@
-import { formatNumber } from '@mlm/books/format';
-import { overClearing } from '@mlm/books/loanRules';
-import { settledQuantity, WAYS } from '@mlm/books/settlements';
+import { formatNumber } from '@mlm/books/text/format';
+import { settledQuantity } from '@mlm/books/trades/loans';
 import { useState } from 'react';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
+import FieldError from '../../components/form/FieldError';
 import StepperRow from '../../components/form/StepperRow';
 import StockChange from '../../components/lines/StockChange';
-import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 
+// Units are set off only by settling up.
 const LABELS = {
   returned: 'Returned',
   replaced: 'Another product instead',
@@ -18,13 +18,13 @@ const LABELS = {
 
 // How many of one owed product are settled in each way. On a long loan, the ways other than
 // returning it wait behind a button.
-export default function OwedItemFields({ index, name, owed, ways, effect, folded }) {
+export default function OwedItemFields({ index, productId, name, owed, ways, effect, folded }) {
   const [unfolded, setUnfolded] = useState(!folded || settledQuantity(ways) > ways.returned);
   const settled = settledQuantity(ways);
   const left = Math.max(owed - settled, 0);
   return (
     <Panel title={name} subtitle={`Owed ${formatNumber(owed)} → ${formatNumber(left)}`}>
-      {(unfolded ? WAYS : ['returned']).map((way) => (
+      {(unfolded ? Object.keys(LABELS) : ['returned']).map((way) => (
         <StepperRow
           key={way}
           name={`ways.${index}.${way}`}
@@ -36,7 +36,7 @@ export default function OwedItemFields({ index, name, owed, ways, effect, folded
           {way === 'returned' && <StockChange effect={effect} />}
         </StepperRow>
       ))}
-      <Notice message={settled > owed && overClearing(name, settled, owed)} />
+      <FieldError name={`owed.${productId}`} />
       {!unfolded && (
         <ActionButton
           kind="text"

@@ -1,7 +1,8 @@
-import { formatDay } from '@mlm/books/days';
-import { formatNumber, joinParts } from '@mlm/books/format';
-import { productName } from '@mlm/books/names';
+import { productName } from '@mlm/books/records/names';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
 import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Fact from '../../components/Fact';
@@ -58,12 +59,10 @@ export default function OwedPanel({ loan }) {
               <Hint variant="caption">{counts}</Hint>
               <Hint variant="caption">{`${format(owedCost)} at cost`}</Hint>
             </View>
-            <View style={[styles.bar, { backgroundColor: palette.border }]}>
-              <View
-                style={[
-                  styles.bar,
-                  { backgroundColor: palette.accent, width: `${(100 * settled) / qty}%` },
-                ]}
+            <View aria-hidden>
+              <ProgressBar
+                animatedValue={settled / qty}
+                style={[styles.bar, { backgroundColor: palette.border }]}
               />
             </View>
           </View>

@@ -1,10 +1,10 @@
-import { formatDay } from '@mlm/books/days';
-import { joinParts } from '@mlm/books/format';
-import { loanOf } from '@mlm/books/loans';
-import { productName } from '@mlm/books/names';
-import { balanceWithout, cashAtCost } from '@mlm/books/settlements';
-import { stockLookup } from '@mlm/books/stock';
-import { tradeTitle } from '@mlm/books/tradeText';
+import { productName } from '@mlm/books/records/names';
+import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatDay } from '@mlm/books/text/days';
+import { joinParts } from '@mlm/books/text/format';
+import { loanOf } from '@mlm/books/trades/loans';
+import { balanceWithout, cashAtCost } from '@mlm/books/trades/settlements';
+import { tradeTitle } from '@mlm/books/trades/wording';
 import { useState } from 'react';
 import DateField from '../../components/form/DateField';
 import FieldError from '../../components/form/FieldError';
@@ -13,19 +13,19 @@ import NoteField from '../../components/form/NoteField';
 import LineEditor from '../../components/lines/LineEditor';
 import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
+import { useFormScreen } from '../../forms/useFormScreen';
+import { useStockPreview } from '../../forms/useStockPreview';
 import { useBooks, useRecord } from '../../hooks/useBooks';
-import { useFormScreen } from '../../hooks/useFormScreen';
-import { useStockPreview } from '../../hooks/useStockPreview';
 import CashFields from './CashFields';
 import OwedItemFields from './OwedItemFields';
-import { settlementForm, uses } from './settlementDraft';
+import { settlementForm } from './settlementDraft';
 import { TRADE_PRICES } from './tradeDraft';
 
 const MOST_UNFOLDED = 2;
 
-function Ways({ editor, balance }) {
+function Ways({ editor, balance, takesLines }) {
   const books = useBooks();
-  const { draft, effects } = useStockPreview(editor);
+  const { draft, record, effects } = useStockPreview(editor);
   const unmoved = (productId) => {
     const { onHand } = stockLookup(books)(productId);
     return { before: onHand, after: onHand };
@@ -37,6 +37,7 @@ function Ways({ editor, balance }) {
         <OwedItemFields
           key={productId}
           index={index}
+          productId={productId}
           name={productName(books, productId)}
           owed={owed}
           ways={draft.ways[index]}
@@ -44,16 +45,15 @@ function Ways({ editor, balance }) {
           folded={balance.owing.length > MOST_UNFOLDED}
         />
       ))}
-      {(uses(draft, 'replaced') || draft.instead.length > 0) && (
+      {takesLines(draft) && (
         <LineEditor
-          name="instead"
           title={balance.trade.kind === 'lend' ? 'You get instead' : 'You give instead'}
           prices={TRADE_PRICES}
           pricesFolded
           effects={effects}
         />
       )}
-      <RemovedProducts effects={effects} lines={[...balance.owing, ...draft.instead]} />
+      <RemovedProducts effects={effects} lines={[...balance.owing, ...record.lines]} />
       <Panel tinted>
         <CashFields
           draft={draft}
@@ -70,11 +70,17 @@ function Ways({ editor, balance }) {
 export default function SettlementFormScreen({ route }) {
   const books = useBooks();
   const saved = useRecord('trades', route.params.id);
-  const [{ balance, form, subtitle }] = useState(() => {
+  const [
+    {
+      balance,
+      form: { takesLines, ...form },
+      subtitle,
+    },
+  ] = useState(() => {
     const rest = balanceWithout(loanOf(books, saved?.loanId ?? route.params.loanId), saved?.id);
     return {
       balance: rest,
-      form: settlementForm(books, rest, saved),
+      form: settlementForm(rest, saved),
       subtitle: joinParts(tradeTitle(books, rest.trade), formatDay(rest.trade.date)),
     };
   });
@@ -85,7 +91,7 @@ export default function SettlementFormScreen({ route }) {
       <Panel title="Loan" subtitle={subtitle}>
         <DateField />
       </Panel>
-      <Ways editor={editor} balance={balance} />
+      <Ways editor={editor} balance={balance} takesLines={takesLines} />
       <Panel>
         <NoteField />
       </Panel>

@@ -1,4 +1,4 @@
-import { distributorOf } from '@mlm/books/distributors';
+import { distributorOf } from '@mlm/books/trades/distributors';
 import { useNavigation } from '@react-navigation/native';
 import ActionButton from '../../components/ActionButton';
 import LinkRow from '../../components/LinkRow';

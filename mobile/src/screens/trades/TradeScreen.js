@@ -1,11 +1,12 @@
-import { formatDay } from '@mlm/books/days';
-import { formatNumber, joinParts } from '@mlm/books/format';
-import { isLoan, loanOf } from '@mlm/books/loans';
-import { productName } from '@mlm/books/names';
-import { movementsOf, stockLookup } from '@mlm/books/stock';
-import { describeCash, describeSettlement, tradeTitle } from '@mlm/books/tradeText';
-import { tradeValue } from '@mlm/books/tradeValue';
-import { TRADE_KINDS } from '@mlm/books/types/trade';
+import { productName } from '@mlm/books/records/names';
+import { TRADE_KINDS } from '@mlm/books/records/types/trade';
+import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
+import { describeCash } from '@mlm/books/trades/cash';
+import { isLoan, loanOf } from '@mlm/books/trades/loans';
+import { movedLines, valueOfTrade } from '@mlm/books/trades/value';
+import { describeSettlement, tradeTitle } from '@mlm/books/trades/wording';
 import AppText from '../../components/AppText';
 import Fact from '../../components/Fact';
 import Hint from '../../components/Hint';
@@ -17,9 +18,10 @@ import { recordPage } from '../../components/RecordPage';
 import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';
+import { useTradeActions } from '../../hooks/useTradeActions';
 import LoanPage from './LoanPage';
+import SettleUpPage from './SettleUpPage';
 import TradeLinks from './TradeLinks';
-import { useTradeActions } from './useTradeActions';
 import ValueTable from './ValueTable';
 
 // A swap or a settlement.
@@ -27,33 +29,34 @@ function ExchangePage({ trade }) {
   const books = useBooks();
   const { open } = useRecordActions();
   const format = useAmountFormat();
+  const moved = movedLines(books, trade);
   const loan = trade.loanId && loanOf(books, trade.loanId).trade;
 
   return (
     <Screen title={TRADE_KINDS[trade.kind]} actions={useTradeActions(trade)}>
       <HistoryList
         title="What moved"
-        items={movementsOf('trades', trade)}
-        keyOf={({ line }) => line.id}
+        items={moved}
+        keyOf={(line) => line.id ?? line.productId}
         emptyText="No stock moved."
-        renderRow={({ productId, qty, line }) => (
+        renderRow={({ productId, qty, direction, unitCost }) => (
           <ListRow
             joined
             title={productName(books, productId)}
             subtitle={joinParts(
-              qty < 0 ? 'You gave' : 'You got',
-              `${format(line.unitCost)} each at cost`,
+              direction === 'out' ? 'You gave' : 'You got',
+              `${format(unitCost)} each at cost`,
             )}
-            figure={formatNumber(qty, { signed: true })}
+            figure={formatNumber(direction === 'out' ? -qty : qty, { signed: true })}
             note={`${formatNumber(stockLookup(books)(productId).onHand)} on hand now`}
             onPress={() => open('products', { id: productId })}
           />
         )}
         below={
           <>
-            {trade.lines.length > 0 && (
+            {moved.length > 0 && (
               <Panel tinted>
-                <ValueTable value={tradeValue(trade.lines)} />
+                <ValueTable value={valueOfTrade(books, trade)} />
               </Panel>
             )}
             {loan && (
@@ -69,7 +72,7 @@ function ExchangePage({ trade }) {
       >
         <Panel title={tradeTitle(books, trade)} subtitle={formatDay(trade.date)}>
           {loan && <AppText>{describeSettlement(books, trade, Infinity)}</AppText>}
-          <Fact label="Cash" value={describeCash(books, trade.cash)} />
+          <Fact label="Cash" value={trade.cash !== 0 && describeCash(books, trade.cash)} />
           {trade.note ? <Hint>{trade.note}</Hint> : null}
         </Panel>
       </HistoryList>
@@ -78,7 +81,9 @@ function ExchangePage({ trade }) {
 }
 
 // An edit can turn a swap into a loan while its page is open, so one route serves every kind.
-const TradePage = ({ record }) =>
-  isLoan(record) ? <LoanPage trade={record} /> : <ExchangePage trade={record} />;
+function TradePage({ record }) {
+  if (isLoan(record)) return <LoanPage trade={record} />;
+  return record.settleUpId ? <SettleUpPage trade={record} /> : <ExchangePage trade={record} />;
+}
 
 export default recordPage('trades', TradePage);

@@ -1,7 +1,9 @@
-import { formatNumber } from '@mlm/books/format';
-import { openLoans, overdueLoans } from '@mlm/books/loans';
-import { tradeSearchFields } from '@mlm/books/tradeText';
-import { useCallback, useMemo } from 'react';
+import { formatNumber } from '@mlm/books/text/format';
+import { openLoans, overdueLoans } from '@mlm/books/trades/loans';
+import { listedTrades } from '@mlm/books/trades/settleUp';
+import { tradeSearchFields } from '@mlm/books/trades/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
 import SearchField from '../../components/lists/SearchField';
 import TypeList from '../../components/lists/TypeList';
 import Pills from '../../components/Pills';
@@ -21,12 +23,14 @@ const EMPTY = {
   swaps: { title: 'No swaps', message: OTHERS },
 };
 
-export default function TradesPane({ filter, onFilter }) {
+export default function TradesPane({ filter: named, onFilter, fresh }) {
+  const filter = Object.hasOwn(EMPTY, named) ? named : 'all';
+  const navigation = useNavigation();
   const books = useBooks();
   const today = useToday();
   const trades = useMemo(
     () => ({
-      all: books.trades,
+      all: listedTrades(books, books.trades),
       open: openLoans(books).map((loan) => loan.trade),
       overdue: overdueLoans(books, today).map((loan) => loan.trade),
       swaps: books.trades.filter((trade) => trade.kind === 'swap'),
@@ -35,6 +39,12 @@ export default function TradesPane({ filter, onFilter }) {
   );
   const fieldsOf = useCallback((trade) => tradeSearchFields(books, trade), [books]);
   const { query, setQuery, matches, searching } = useSearch(trades[filter], fieldsOf);
+  useEffect(() => {
+    if (!fresh) return;
+    setQuery('');
+    navigation.setParams({ fresh: undefined });
+  }, [fresh, setQuery, navigation]);
+
   const filters = {
     all: 'All',
     open: `Open ${formatNumber(trades.open.length)}`,

@@ -1,116 +1,59 @@
-import { formatAmount } from '@mlm/books/format';
-import { earlySettlementProblem, overClearing } from '@mlm/books/loanRules';
-import { returnDirection } from '@mlm/books/loans';
-import { productName } from '@mlm/books/names';
-import * as parts from '@mlm/books/schemaParts';
-import {
-  cashAtCost,
-  settledQuantity,
-  settlementParts,
-  splitSettlement,
-  WAYS,
-  waysOf,
-} from '@mlm/books/settlements';
-import { NOTHING_SETTLED, tradeLinesSchema } from '@mlm/books/types/trade';
-import { amount, day, optionalWhole, text } from '../../hooks/formValues';
-import { newId } from '../../services/ids';
-import { CASH_SHAPE, cashOf, cashProblems, cashToDraft, shownCash } from './cashDraft';
+import { returnDirection, WAYS } from '@mlm/books/trades/loans';
+import { settlingDay, usesWay, waysOf } from '@mlm/books/trades/settlements';
+import { amount, day, optionalWhole, text } from '../../forms/formValues';
+import { cashOf, cashProblems, cashToDraft } from './cashDraft';
 import { going, TRADE_LINES } from './tradeDraft';
 
-const eachWay = (value) => Object.fromEntries(WAYS.map((way) => [way, value]));
+// The form for a settlement of `balance`: the loan as it stands apart from `saved`, if any. It has
+// a row of `ways` for each product that is owed.
+export function settlementForm(balance, saved) {
+  // Products given instead go when no unit is replaced any more. Those given as well stay.
+  const hasExtras = saved?.lines.length > 0 && !usesWay(saved.clears, 'replaced');
+  const takesLines = (draft) => hasExtras || usesWay(draft.ways, 'replaced');
+  const isUsed = (ways) => WAYS.some((way) => ways[way] !== 0);
 
-export const uses = (draft, way) => draft.ways.some((ways) => ways[way] > 0);
+  function fieldOf({ field = '' }, draft) {
+    const [name, index, way] = field.split('.');
+    if (name === 'clears' && way)
+      return `ways.${draft.ways.indexOf(draft.ways.filter(isUsed)[index])}.${way}`;
+    return name === 'cash' ? 'amount' : field;
+  }
 
-// A settlement cannot precede its loan, even one dated ahead.
-export const settlingDay = (loanTrade, today) => (loanTrade.date > today ? loanTrade.date : today);
-
-function problemsOf(books, balance, draft) {
-  const overCleared = draft.ways.map((ways, index) => {
-    const { productId, owed } = balance.owing[index];
-    const settled = settledQuantity(ways);
-    return [
-      `ways.${index}.total`,
-      settled > owed && overClearing(productName(books, productId), settled, owed),
-    ];
-  });
   return {
-    ...Object.fromEntries(overCleared),
-    ...cashProblems(draft),
-    date: earlySettlementProblem(balance.trade, draft),
-    clears: !WAYS.some((way) => uses(draft, way)) && NOTHING_SETTLED,
-    instead:
-      uses(draft, 'replaced') &&
-      draft.instead.length === 0 &&
-      'Add the product that took its place',
-    cashWay:
-      uses(draft, 'paid') &&
-      draft.cashWay === 'none' &&
-      'Enter the cash, or count those units as written off',
-  };
-}
-
-// An edit never changes the cash by itself, since it may be an amount of her own. Nor may the old
-// amount stay unnoticed when the units paid for have changed.
-function keptCashPrompt(books, balance, saved, draft) {
-  const offer = cashAtCost(balance, draft.ways);
-  const unitsChanged = offer !== cashAtCost(balance, waysOf(balance, saved));
-  if (!unitsChanged || cashOf(draft) !== saved.cash || offer === saved.cash) return null;
-  const format = (cash) => formatAmount(Math.abs(cash), books.settings.currency);
-  return {
-    title: `Keep the cash at ${format(saved.cash)}?`,
-    message: `The units paid for now come to ${format(offer)} at cost.`,
-    confirmLabel: 'Keep it',
-    cancelLabel: 'Go back',
-  };
-}
-
-// The form for a settlement of `balance`: the loan as it stands apart from `saved`, if any.
-export const settlementForm = (books, balance, saved) => ({
-  fields: { date: day, note: text, amount, ways: [eachWay(optionalWhole)], instead: TRADE_LINES },
-  blank: ({ today }) => ({
-    kind: 'settlement',
-    date: settlingDay(balance.trade, today),
-    cash: 0,
-    clears: [],
-    lines: [],
-  }),
-  toDraft: (settlement) => {
-    const { id, createdAt, date, note, cash } = settlement;
-    return {
-      id,
-      createdAt,
-      date,
-      note,
-      ...cashToDraft(cash),
-      ways: waysOf(balance, settlement),
-      instead: splitSettlement(settlement).instead,
-    };
-  },
-  prepare: (draft) => ({
-    ...draft,
-    ...shownCash(draft),
-    instead: going(draft.instead, returnDirection(balance.trade)),
-  }),
-  schema: parts.record(
-    {
-      date: parts.day,
-      note: parts.note,
-      ways: parts.listOf({ productId: parts.productId, ...eachWay(parts.count) }),
-      instead: tradeLinesSchema(),
-      ...CASH_SHAPE,
+    takesLines,
+    fields: {
+      date: day,
+      note: text,
+      amount,
+      ways: [Object.fromEntries(WAYS.map((way) => [way, optionalWhole]))],
+      lines: TRADE_LINES,
     },
-    (draft) => problemsOf(books, balance, draft),
-  ),
-  promptOf: (draft) => saved && keptCashPrompt(books, balance, saved, draft),
-  toRecord: (draft) => {
-    const { id, createdAt, date, note, ways, instead } = draft;
-    return {
-      id,
-      createdAt,
-      date,
-      note,
+    blank: ({ today }) => ({
+      kind: 'settlement',
+      loanId: balance.trade.id,
+      date: settlingDay(balance.trade, today),
+      cash: 0,
+      clears: [],
+      lines: [],
+    }),
+    toDraft: ({ cash, clears, ...settlement }) => ({
+      ...settlement,
+      ...cashToDraft(cash),
+      ways: waysOf(balance, { clears }),
+    }),
+    toRecord: (draft) => ({
+      ...draft,
       cash: cashOf(draft),
-      ...settlementParts(balance, ways, { instead, saved, newId }),
-    };
-  },
-});
+      clears: draft.ways.filter(isUsed),
+      lines: takesLines(draft) ? going(draft.lines, returnDirection(balance.trade)) : [],
+    }),
+    fieldOf,
+    problemsOf: (draft) => ({
+      ...cashProblems(draft),
+      cashWay:
+        draft.cashWay === 'none' &&
+        usesWay(draft.ways, 'paid') &&
+        'Enter the cash, or count those units as written off',
+    }),
+  };
+}

@@ -1,13 +1,8 @@
-import * as parts from '@mlm/books/schemaParts';
-import { linesGoing } from '@mlm/books/tradeValue';
-import {
-  distributorSchema,
-  dueDateProblem,
-  TRADE_KINDS,
-  tradeLinesSchema,
-} from '@mlm/books/types/trade';
-import { amount, day, text, whole } from '../../hooks/formValues';
-import { CASH_SHAPE, cashOf, cashProblems, cashToDraft, shownCash } from './cashDraft';
+import { formatCount, formatList } from '@mlm/books/text/format';
+import { describeCash } from '@mlm/books/trades/cash';
+import { linesGoing } from '@mlm/books/trades/value';
+import { amount, day, text, whole } from '../../forms/formValues';
+import { cashOf, cashProblems, cashToDraft } from './cashDraft';
 
 export const TRADE_LINES = [{ qty: whole, unitCost: amount, unitRetail: amount }];
 
@@ -18,8 +13,36 @@ export const TRADE_PRICES = [
 
 export const going = (lines, direction) => lines.map((line) => ({ ...line, direction }));
 
-// The form keeps both sides whatever the kind, so that changing it loses nothing. Only what is in
-// view is saved.
+// The form keeps both sides and the cash whatever the kind, so that changing it loses nothing. Only
+// what is in view is saved.
+const giving = (draft) => (draft.kind === 'borrow' ? [] : draft.give);
+const getting = (draft) => (draft.kind === 'lend' ? [] : draft.get);
+
+// What the draft holds that its kind leaves out, as a sentence.
+export function describeLeftOut(books, draft) {
+  const hidden = { lend: draft.get, borrow: draft.give }[draft.kind];
+  if (!hidden) return undefined;
+  const cash = cashOf(draft);
+  const leftOut = [
+    hidden.length > 0 &&
+      `the ${formatCount(hidden.length, 'product')} that you ${draft.kind === 'lend' ? 'get' : 'give'}`,
+    Number.isInteger(cash) && cash !== 0 && `the ${describeCash(books, cash)}`,
+  ].filter(Boolean);
+  return (
+    leftOut.length > 0 &&
+    `A ${draft.kind} runs one way and has no cash, so it leaves out ${formatList(leftOut)}.`
+  );
+}
+
+// The record has one list of lines, and the form two.
+function fieldOf({ field = '' }, draft) {
+  const [name, index, ...rest] = field.split('.');
+  if (name !== 'lines') return name === 'cash' ? 'amount' : field;
+  if (index === undefined) return draft.kind === 'borrow' ? 'get' : 'give';
+  const given = giving(draft).length;
+  return [...(index < given ? ['give', index] : ['get', index - given]), ...rest].join('.');
+}
+
 export const TRADE_FORM = {
   fields: {
     distributor: text,
@@ -30,52 +53,24 @@ export const TRADE_FORM = {
     give: TRADE_LINES,
     get: TRADE_LINES,
   },
-  blank: ({ today }) => ({ kind: 'swap', date: today, lines: [] }),
+  blank: ({ today, distributor }) => ({ kind: 'swap', distributor, date: today, lines: [] }),
   toDraft: ({ lines, cash, ...trade }) => ({
     ...trade,
     ...cashToDraft(cash),
     give: linesGoing(lines, 'out'),
     get: linesGoing(lines, 'in'),
   }),
-  prepare: (draft) => ({
+  toRecord: (draft) => ({
     ...draft,
-    // Blank, not absent, so that the form's other rules are still checked.
-    distributor: draft.distributor ?? '',
-    ...shownCash(draft.kind === 'swap' ? draft : { cashWay: 'none' }),
-    dueDate: draft.kind === 'swap' ? undefined : draft.dueDate,
-    give: draft.kind === 'borrow' ? [] : going(draft.give, 'out'),
-    get: draft.kind === 'lend' ? [] : going(draft.get, 'in'),
+    ...(draft.kind === 'swap' ? { cash: cashOf(draft), dueDate: undefined } : { cash: 0 }),
+    lines: [...going(giving(draft), 'out'), ...going(getting(draft), 'in')],
   }),
-  schema: parts.record(
-    {
-      kind: parts.choice(TRADE_KINDS),
-      distributor: distributorSchema(),
-      date: parts.day,
-      dueDate: parts.day.optional(),
-      note: parts.note,
-      give: tradeLinesSchema(),
-      get: tradeLinesSchema(),
-      ...CASH_SHAPE,
-    },
-    (draft) => ({
-      ...cashProblems(draft),
-      dueDate: dueDateProblem(draft),
-      [draft.kind === 'borrow' ? 'get' : 'give']:
-        draft.give.length + draft.get.length === 0 && parts.NO_LINES,
-    }),
-  ),
-  toRecord: (draft) => {
-    const { id, createdAt, kind, distributor, date, dueDate, note, give, get } = draft;
-    return {
-      id,
-      createdAt,
-      kind,
-      distributor,
-      date,
-      dueDate,
-      note,
-      cash: cashOf(draft),
-      lines: [...give, ...get],
-    };
+  fieldOf,
+  problemsOf: (draft) => draft.kind === 'swap' && cashProblems(draft),
+  promptOf(draft, books) {
+    const message = describeLeftOut(books, draft);
+    return (
+      message && { title: `Save this as a ${draft.kind}?`, message, confirmLabel: 'Save anyway' }
+    );
   },
 };

@@ -1,4 +1,4 @@
-import { saving } from '@mlm/books/books';
+import { saving } from '@mlm/books/records/actions';
 import { booksWith } from '../../../../books/test/support/books';
 import { expense, many } from '../../../../books/test/support/records';
 import { createBooksStore } from '../../../src/storage/booksStore';

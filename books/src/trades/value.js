@@ -1,0 +1,58 @@
+import { sumOf } from '../collections.js';
+import { quantitiesOf } from '../stock/quantities.js';
+import { clearedLines, loanOf, returnDirection, shareOf } from './loans.js';
+import { worthOn } from './settlements.js';
+
+export const linesGoing = (lines, direction) =>
+  lines.filter((line) => line.direction === direction);
+
+function valueAt(lines, price) {
+  const worth = (direction) =>
+    sumOf(linesGoing(lines, direction), (line) => line.qty * line[price]);
+  const given = worth('out');
+  const received = worth('in');
+  return { given, received, difference: received - given };
+}
+
+export const tradeValue = (lines) => ({
+  cost: valueAt(lines, 'unitCost'),
+  retail: valueAt(lines, 'unitRetail'),
+});
+
+// The cash that evens a swap at cost: whoever gets the greater value pays.
+export const evenCash = (lines) => 0 - valueAt(lines, 'unitCost').difference;
+
+// What `settlements` returned, as one line at the loan's values as they now stand.
+export function returnedWorth(loan, settlements) {
+  const returned = clearedLines(settlements, 'returned');
+  return {
+    direction: returnDirection(loan.trade),
+    qty: 1,
+    unitCost: worthOn(loan, returned, 'cost'),
+    unitRetail: worthOn(loan, returned, 'retail'),
+  };
+}
+
+// What a trade moved, as lines with their values. A settlement's returned units come first.
+export function movedLines(books, trade) {
+  if (!trade.loanId) return trade.lines;
+  const loan = loanOf(books, trade.loanId);
+  const returned = [...quantitiesOf(clearedLines([trade], 'returned'))].map(([productId, qty]) => {
+    const item = loan.items.find((lent) => lent.productId === productId);
+    return {
+      productId,
+      qty,
+      direction: returnDirection(loan.trade),
+      unitCost: shareOf(item, 1, 'cost'),
+      unitRetail: shareOf(item, 1, 'retail'),
+    };
+  });
+  return [...returned, ...trade.lines];
+}
+
+export const valueOfTrade = (books, trade) =>
+  tradeValue(
+    trade.loanId
+      ? [returnedWorth(loanOf(books, trade.loanId), [trade]), ...trade.lines]
+      : trade.lines,
+  );
