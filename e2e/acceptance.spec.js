@@ -83,7 +83,11 @@ test('acceptance 8: a round trip doubles its miles and gives the deduction', asy
 test('acceptance 9: a 26th customer prompts an upgrade and is not saved', async ({ app, page }) => {
   await app.restore(booksOf({ customers: customers(24) }));
   await enter.addCustomer(app, { Name: 'Customer 25' });
-  await enter.fillCustomer(app, { Name: 'Customer 26' });
+  await app.tap('Add customer');
+  await app.answer('Upgrade to Premium', 'Not now');
+  // The form's own address leads past that prompt, but no further.
+  await page.goto('/form/customer');
+  await app.fill({ Name: 'Customer 26' });
   await app.tap('Save customer');
   await app.answer('Upgrade to Premium', 'Not now');
   await app.expectValues({ Name: 'Customer 26' });
@@ -95,7 +99,9 @@ test('acceptance 9: a 26th customer prompts an upgrade and is not saved', async 
   await expect(app.heading('No match')).toBeVisible();
 });
 
-test('acceptance 10: an expense saves in airplane mode', async ({ app, context }) => {
+test('acceptance 10: an expense saves in airplane mode', async ({ app, context, allowFailed }) => {
+  // The browser asks for it at each new address.
+  allowFailed('/favicon.ico');
   await enter.addCommission(app, '40.00');
   await app.expectTotals({ net: '$40.00' });
   await context.setOffline(true);

@@ -72,7 +72,7 @@ test('a restore says what it replaces, and can be undone after a reload', async 
   await app.openBackup();
   await app.chooseBackup(workedYear());
   await expect(app.dialog('Restore these books?').root).toContainText(
-    /You get: 4 products.*This replaces: 1 expense/s,
+    /You get: 21 records.*Set aside: 1 record/s,
   );
   await app.answer('Restore these books?', 'Cancel');
   await app.expectTotals({ net: '−$7.00' }, 'This year');

@@ -39,6 +39,8 @@ test('a customer is added on a sale, found, edited and deleted', async ({ app })
 test('Call, Text and Email hand on exactly the number and the address', async ({ app, page }) => {
   const fields = { Name: 'Customer A', Phone: '(555) 010-0199', Email: 'a+b?x@example.com' };
   await enter.addCustomer(app, fields);
+  await app.tap(/^Customer A/);
+  await expect(page).toHaveURL(/customer\//);
   // Stands in for the phone's own apps: each link is noted, and not followed.
   await page.evaluate(() => {
     window.handedOn = [];
@@ -47,7 +49,7 @@ test('Call, Text and Email hand on exactly the number and the address', async ({
       event.preventDefault();
     });
   });
-  await app.tap(/^Customer A/, 'Call', 'Text', 'Email');
+  await app.tap('Call', 'Text', 'Email');
   await expect
     .poll(() => page.evaluate(() => window.handedOn))
     .toEqual(['tel:5550100199', 'sms:5550100199', 'mailto:a%2Bb%3Fx@example.com']);

@@ -46,7 +46,7 @@ test('an empty form says what it needs', async ({ app }) => {
   ];
   for (const [tab, pane, noun, messages] of forms) {
     await app.go(tab, pane);
-    await app.tap(`Add ${noun}`, /^Save /);
+    await app.tap(`Add ${noun}`, /^Save \w+$/);
     for (const message of messages) await expect.soft(app.alert(message), noun).toBeVisible();
   }
   await app.go('Home');

@@ -28,7 +28,7 @@ test('a restore in progress cannot be dismissed or reached past', async ({ app, 
   const resume = await app.chooseBackupSlowly(stocked({ Red: 5 }));
   await expectNoTabBehindDialog(page);
   await page.keyboard.press('Escape');
-  await expect(app.dialog('Checking the file').root).toBeVisible();
+  await expect(app.dialog('Checking the file…').root).toBeVisible();
   await resume();
   await app.answer('Restore these books?', 'Restore');
   await app.expectStock({ Red: 5 });

@@ -1,4 +1,4 @@
-import { stocked, workedYear, YEAR_END } from './support/books.js';
+import { numbered, stocked, workedYear, YEAR_END } from './support/books.js';
 import * as enter from './support/enter.js';
 import { expect, test } from './support/test.js';
 
@@ -35,10 +35,13 @@ test('a swipe edits and deletes, and does not open the row', async ({ app }) => 
   await app.expectStock({ Red: 10 });
 });
 
-test('repeated lines are summed for the warning, which can be declined', async ({ app }) => {
+test('a product that is picked again adds to its line, and the warning can be declined', async ({
+  app,
+}) => {
   await app.restore(stocked({ Red: 5 }));
-  await enter.fillSale(app, { Red: 3 });
-  await enter.addLines(app, { Red: 3 });
+  await enter.fillSale(app, { Red: 5 });
+  await enter.addLines(app, { Red: 1 });
+  await app.expectValues({ 'Quantity of Red': 6 });
   await app.tap('Save sale');
   await app.answer('Stock would go negative', 'Go back');
   await enter.saveAnyway(app, 'sale', 'Red: −1 on Dec 31, 2026');
@@ -81,7 +84,7 @@ test('undoing a receipt after selling warns, and puts the order back', async ({ 
   await app.tap('Confirm receipt');
   await app.expectErrors({ 'Received date': 'cannot arrive before its order date' });
   await app.fill({ 'Received date': 'Dec 31, 2026' });
-  await app.answer('When did it arrive?', 'Confirm receipt');
+  await app.answer('What arrived, and when?', 'Confirm receipt');
   await app.expectRows(/^(Delete|Cancel order|Undo receipt)$/, ['Undo receipt']);
 
   await enter.addSale(app, { Red: 4 });
@@ -97,4 +100,23 @@ test('undoing a receipt after selling warns, and puts the order back', async ({ 
   await app.tap('Delete');
   await app.answer('Delete this purchase order?', 'Delete');
   await expect(app.heading('No purchase orders yet')).toBeVisible();
+});
+
+test('the last row scrolls clear of the add button', async ({ app, page }) => {
+  await app.restore(stocked(Object.fromEntries(numbered(7, 'Shade').map((name) => [name, 5]))));
+  await app.go('Inventory');
+  await expect(async () => {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 1500);
+    const [row, button] = await Promise.all(
+      [app.button(/^Shade 07/), app.button('Add product')].map((control) => control.boundingBox()),
+    );
+    expect(row.y + row.height).toBeLessThan(button.y);
+  }).toPass({ timeout: 10_000 });
+});
+
+test('the calendar’s years open at the chosen one', async ({ app }) => {
+  await enter.fillExpense(app, '15', { Date: 'Mar 5, 2024' });
+  await app.tap('Calendar for date', /^March 2024/);
+  await expect(app.button('2024')).toBeInViewport({ ratio: 1 });
 });

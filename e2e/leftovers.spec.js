@@ -1,5 +1,6 @@
 // Books that the first release left in localStorage.
 import { readFileSync } from 'node:fs';
+import { readBooksFile } from '../books/src/files/backup.js';
 import { App, newEmail, PASSWORD } from './support/App.js';
 import * as enter from './support/enter.js';
 import * as storage from './support/storage.js';
@@ -35,8 +36,7 @@ async function leaveBooks(page) {
 async function expectFrozenBooks(app) {
   await app.openBackup();
   const { text } = await app.download('Back up now');
-  const { version, ...frozen } = JSON.parse(fixture('backup-v1.json'));
-  expect(JSON.parse(text)).toMatchObject(frozen);
+  expect(readBooksFile(text)).toEqual(readBooksFile(fixture('backup-v1.json')));
 }
 
 async function expectMovedWhole(app) {

@@ -59,7 +59,7 @@ test.describe('in the worked year', () => {
 
   test('a loan of an archived product can still be settled', async ({ app }) => {
     await app.go('Inventory');
-    await app.tap(/^Serum, /, 'Archive product');
+    await app.tap(/^Serum, /, 'Archive product', 'Archive');
     await expect(app.button('Restore product')).toBeVisible();
     await enter.openTrade(app, 'Borrowed from');
     await app.tap('Settle…', 'Increase returned: Serum');

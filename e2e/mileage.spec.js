@@ -32,12 +32,12 @@ test('readings are checked, and a round trip is doubled only once', async ({ app
 
 test('a 51st trip prompts an upgrade, and saves once upgraded', async ({ app }) => {
   await app.restore(booksOf({ trips: trips(50) }));
-  await enter.fillTrip(app, { Miles: 7 });
-  await app.tap('Save trip');
+  await app.go('Money', 'Mileage');
+  await app.tap('Add trip');
   await app.answer('Upgrade to Premium', 'See plans');
   await app.tap('Monthly', 'Start plan');
   await expect(app.alert('Premium is on.')).toBeVisible();
-  await app.tap('Back');
+  await enter.fillTrip(app, { Miles: 7 });
   await app.save('trip');
   await app.expectFacts('Total: 57 miles');
 });

@@ -74,6 +74,6 @@ test('the appearance follows the system until one is chosen', async ({ app, page
   await app.pick('Light');
   await expectGround(light);
   await page.reload();
-  await expect(app.heading('Profit & Loss')).toBeVisible();
+  await expect(app.heading('Settings')).toBeVisible();
   await expectGround(light);
 });

@@ -2,7 +2,7 @@
 // SCREENSHOTS=<folder>, each stop also leaves a picture there.
 import { App, newEmail, startingWith } from './support/App.js';
 import { audit } from './support/audit.js';
-import { record, workedYear } from './support/books.js';
+import { record, shelfYear, workedYear } from './support/books.js';
 import * as enter from './support/enter.js';
 import { expect, test } from './support/test.js';
 
@@ -95,7 +95,7 @@ const TOURS = {
         await app.go(tab, pane);
         await stop(/^No /);
         // With its messages showing.
-        await stop(/^New /, /^Add /, /^Save /);
+        await stop(/^New /, /^Add /, /^Save \w+$/);
       }
     }
     await app.go('Customers');
@@ -182,6 +182,36 @@ const TOURS = {
     await stop('Customer', /^Customer A/);
     await stop('Delete this customer?', 'Delete');
   },
+  async shelf(app, stop) {
+    await app.signUp();
+    await app.restore(shelfYear());
+    await app.go('Home', 'This year');
+    await stop('Statement', /^Statement/);
+    await stop('Trade cash');
+    await stop('Cost of goods sold', /^Cost of goods sold/);
+    await stop('Closing stock', /^Closing stock/);
+    await stop('Personal use', 'Back', /^Personal use/);
+    await app.go('Inventory');
+    await stop('Inventory');
+    await stop('Movements', /^Red, /);
+    await app.tap('Adjust');
+    await app.pick('Count correction');
+    await stop('New adjustment');
+    await app.tap('Cancel', 'Discard', 'Back', 'Count', /^Expected 2 Serum/);
+    await app.fill({ 'Counted: Red': 11 });
+    await stop('Count');
+    await stop(/^Save the count/, 'Save count');
+    await stop('New product', 'Save', 'Add product');
+    await app.go('Inventory', 'Adjustments');
+    await stop('Inventory');
+    await app.go('Inventory', 'Orders');
+    await stop('Return to company', /^Return to company, /);
+    await app.go('Money', 'Sales');
+    await app.pick('Unpaid 1');
+    await stop('Money');
+    await stop('Edit sale', /^Sale, Dec 20/);
+    await stop('New return', 'Return', 'Increase returned: Red');
+  },
 
   async stock(app, stop) {
     await app.signUp();
@@ -201,7 +231,7 @@ const TOURS = {
     await app.tap('Go back', 'Cancel', 'Discard');
     await enter.openOrder(app, 'Ordered');
     await stop('Purchase order');
-    await stop('When did it arrive?', 'Mark received');
+    await stop('What arrived, and when?', 'Mark received');
     await stop('Cancel this order?', 'Close', 'Cancel order');
     await stop('Edit purchase order', 'Keep order', 'Edit');
     await stop('Choose a product', 'Add product');

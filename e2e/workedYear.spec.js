@@ -70,7 +70,7 @@ test('the worked year, entered through the screens, gives every figure', async (
     await enter.fillSale(app, { Red: 3 }, { Date: '2026-08-01' });
     await app.toggle('Paid');
     await app.save('sale');
-    await expect(app.button('Sale, Aug 1, 2026, 3 Red, Unpaid, $60.00')).toBeVisible();
+    await expect(app.button('Sale, Aug 1, 2026, 3 Red, Unpaid: owes $60.00, $60.00')).toBeVisible();
     await app.expectStock({ Red: 6 });
     await expectYear({ income: '$310.00' });
   });

@@ -3,15 +3,20 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { checkFileSize, readBooksFile } from '../books/src/files/backup.js';
 import { ALL_TIME, profitOf } from '../books/src/money/profit.js';
+import { statementFigures, statementOf } from '../books/src/money/statement.js';
 import { day } from '../books/src/records/schemaParts.js';
 import { stockLookup } from '../books/src/stock/onHand.js';
 
-const USAGE = 'Usage: node tools/report.js FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]';
+const USAGE =
+  'Usage: node tools/report.js FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD] [--statement]';
 
 function readArguments() {
-  const { values, positionals } = parseArgs({
+  const {
+    values: { statement, ...values },
+    positionals,
+  } = parseArgs({
     allowPositionals: true,
-    options: { from: { type: 'string' }, to: { type: 'string' } },
+    options: { from: { type: 'string' }, to: { type: 'string' }, statement: { type: 'boolean' } },
   });
   if (positionals.length !== 1) throw new Error(USAGE);
   for (const [option, value] of Object.entries(values)) {
@@ -21,17 +26,21 @@ function readArguments() {
   }
   const period = { ...ALL_TIME, ...values };
   if (period.from > period.to) throw new Error('--from is after --to');
-  return { path: positionals[0], period };
+  return { path: positionals[0], period, statement };
 }
 
-function report({ path, period }) {
+function report({ path, period, statement }) {
   checkFileSize(statSync(path).size);
   const books = readBooksFile(readFileSync(path).toString());
   const stockOf = stockLookup(books);
   const stock = Object.fromEntries(
     books.products.map(({ id, name }) => [id, { name, ...stockOf(id) }]),
   );
-  return { ...profitOf(books, period).totals, stock };
+  return {
+    ...profitOf(books, period).totals,
+    stock,
+    statement: statement && statementFigures(statementOf(books, period)),
+  };
 }
 
 try {

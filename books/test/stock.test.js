@@ -1,8 +1,8 @@
 import { profitOf } from '../src/money/profit.js';
 import { deleting, saving } from '../src/records/actions.js';
 import { arrivalUndone } from '../src/records/types/order.js';
-import { historyOf } from '../src/stock/movements.js';
 import { isLowStock } from '../src/stock/onHand.js';
+import { historyOf } from '../src/stock/timeline.js';
 import {
   booksWith,
   commit,

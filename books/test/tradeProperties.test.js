@@ -3,7 +3,7 @@ import { profitOf } from '../src/money/profit.js';
 import { deleting } from '../src/records/actions.js';
 import { TYPE_NAMES } from '../src/records/recordTypes.js';
 import { stockEffects } from '../src/stock/effects.js';
-import { historyOf } from '../src/stock/movements.js';
+import { historyOf } from '../src/stock/timeline.js';
 import { loanOf } from '../src/trades/loans.js';
 import { returningAll } from '../src/trades/settlements.js';
 import { allStock, booksWith, commit, save, stockOf } from './support/books.js';

@@ -27,17 +27,14 @@ export class App extends Controls {
   // Steps back to the tabs from wherever it is, then opens one, and a pane within it.
   async go(tab, pane) {
     const [target, back] = [this.role('tab', tab), this.button('Back')];
-    const stepBack = async () => {
-      const leaving = await back.elementHandle();
-      await leaving.click();
-      await leaving.waitForElementState('hidden');
-      await expect(target.or(back).first()).toBeVisible();
-    };
-    await expect(target.or(back).first()).toBeVisible();
-    while (!(await target.isVisible())) await stepBack();
-    await target.click();
-    await expect(target).toHaveAttribute('aria-selected', 'true');
-    while (await back.isVisible()) await stepBack();
+    await expect(async () => {
+      if (await back.isVisible()) await back.click({ timeout: 2000 });
+      else if ((await target.getAttribute('aria-selected', { timeout: 2000 })) !== 'true')
+        await target.click({ timeout: 2000 });
+      expect([await back.count(), await target.count()]).toEqual([0, 1]);
+      expect(await target.getAttribute('aria-selected')).toBe('true');
+      expect(await back.count()).toBe(0);
+    }).toPass({ intervals: [0], timeout: 20_000 });
     if (pane) await this.pick(pane);
   }
 

@@ -2,9 +2,14 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-const YEAR_FILE = new URL('../../fixtures/trade-year.json', import.meta.url);
+const fixture = (name) =>
+  JSON.parse(readFileSync(new URL(`../../fixtures/${name}.json`, import.meta.url), 'utf8'));
 
-export const workedYear = () => JSON.parse(readFileSync(YEAR_FILE, 'utf8'));
+// A year of trades, in format 1.
+export const workedYear = () => fixture('trade-year');
+
+// A year of counts, returns and settling up.
+export const shelfYear = () => fixture('shelf-year');
 
 // Where the worked year ends.
 export const YEAR_END = {

@@ -38,7 +38,7 @@ export async function receiveOrder(app, date) {
   await openOrder(app, 'Ordered');
   await app.tap('Mark received');
   await app.fill({ 'Received date': date });
-  await app.answer('When did it arrive?', 'Confirm receipt');
+  await app.answer('What arrived, and when?', 'Confirm receipt');
 }
 
 export async function fillSale(app, lines, fields = {}) {

@@ -1,5 +1,5 @@
 import { sumOf } from '../../books/src/collections.js';
-import { saleLineTotal } from '../../books/src/records/types/sale.js';
+import { saleLineTotal } from '../../books/src/money/sales.js';
 import { TODAY } from './calendar.js';
 import { times } from './random.js';
 

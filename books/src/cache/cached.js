@@ -2,8 +2,8 @@
 //
 // Books, their collections and their records never change in place, so whatever is derived from
 // one of them holds for as long as it does. `cached(derive)` keeps each result against its source,
-// and frees it with that source. A second argument names something else that the result rests on:
-// when that differs, the result is derived again.
+// and frees it with that source. A second argument names something else that the result rests on,
+// or lists several: when that differs, the result is derived again.
 //
 // A save makes a new collection, which would start with nothing. Given `patch`, the value moves to
 // the new collection instead, patched for each record that changed, so a save does not cost more as
@@ -11,6 +11,10 @@
 // in place, so read from it at once and do not hold it.
 
 const movers = [];
+
+const isSame = (a, b) =>
+  a === b ||
+  (Array.isArray(a) && a.length === b?.length && a.every((item, index) => item === b[index]));
 
 export function cached(derive, patch) {
   const ofObjects = new WeakMap();
@@ -29,7 +33,7 @@ export function cached(derive, patch) {
   return (source, basis) => {
     const entries = typeof source === 'object' ? ofObjects : ofNames;
     let entry = entries.get(source);
-    if (!entry || entry.basis !== basis) {
+    if (!entry || !isSame(entry.basis, basis)) {
       entry = { value: derive(source, basis), basis };
       entries.set(source, entry);
     }

@@ -1,10 +1,13 @@
 import Papa from 'papaparse';
+import { byId } from '../cache/indexes.js';
 import { compareDated } from '../collections.js';
+import { cautionOn, isTakenOff, sectionsOf } from '../money/statementWording.js';
 import { productName } from '../records/names.js';
 import { newestEntries, RECORD_TYPES } from '../records/recordTypes.js';
 import { TRADE_KINDS } from '../records/types/trade.js';
-import { movementTitle, wholeHistory } from '../stock/movements.js';
+import { MILE_DECIMALS } from '../records/types/trip.js';
 import { stockLookup } from '../stock/onHand.js';
+import { movementTitle, wholeHistory } from '../stock/timeline.js';
 import { decimalsOf } from '../text/currency.js';
 import { decimalText } from '../text/numbers.js';
 import { sortedByName } from '../text/search.js';
@@ -78,15 +81,51 @@ export const CSV_LISTS = {
     }),
   },
   adjustments: recordList('Adjustments', 'adjustments'),
+  counts: recordList('Counts', 'counts'),
   sales: recordList('Sales', 'sales'),
+  returns: recordList('Returns', 'returns'),
   commissions: recordList('Commissions', 'commissions'),
   expenses: recordList('Expenses', 'expenses'),
   trips: recordList('Trips', 'trips'),
   customers: recordList('Customers', 'customers'),
 };
 
-export function writeCsv(books, listName) {
-  const { items, rowsOf, columns } = CSV_LISTS[listName];
+export const writeCsv = (books, listName) => writeList(books, CSV_LISTS[listName]);
+
+export const writeStatementCsv = (books, statement) =>
+  writeList(books, {
+    items: () => [
+      ...sectionsOf(statement),
+      { title: 'Profit', rows: [], total: statement.rowOf('profitAfterStock') },
+    ],
+    rowsOf: (_, { rows, total }) => [...rows, total].filter(Boolean),
+    columns: ({ text, amount, decimal }) => ({
+      From: () => statement.period.from,
+      To: () => statement.period.to,
+      Section: (section) => section.title,
+      Row: (section, row) => (row === section.total ? `Total: ${row.label}` : text(row.label)),
+      Amount: (section, row) =>
+        row.key === 'miles'
+          ? decimal(row.total, MILE_DECIMALS)
+          : amount(isTakenOff(row) ? -row.total : row.total),
+      Note: (section, row) => cautionOn(row) || '',
+    }),
+  });
+
+// `items` are those of a statement's opening or closing stock, which stands at the end of `day`.
+export const writeStockCsv = (books, day, items) =>
+  writeList(books, {
+    items: () => items,
+    columns: ({ text, amount, product }) => ({
+      Date: () => day,
+      Product: (item) => product(item.productId),
+      SKU: (item) => text(byId(books.products).get(item.productId).sku),
+      Owned: (item) => item.owned,
+      'Value at cost': (item) => amount(item.amount),
+    }),
+  });
+
+function writeList(books, { items, rowsOf, columns }) {
   const cells = columns(cellsFor(books));
   const fill = Object.values(cells);
   const rows = items(books).flatMap((item, index) => {

@@ -57,6 +57,8 @@ export function fromFormat1(books) {
       ...adjustment,
       unitCost: products.get(adjustment.productId)?.defaultCost ?? 0,
     })),
+    counts: [],
+    returns: [],
     commissions: each(books.commissions, notReversed),
     expenses: each(books.expenses, notReversed),
   };

@@ -3,13 +3,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { dateOfDay, dayOf } from '../text/days.js';
+import { dateOfDay, dayOf, yearOf } from '../text/days.js';
 
 // A period is { from, to }, and includes both days.
 export const shiftDays = (day, days) => dayOf(addDays(dateOfDay(day), days));
 const shiftMonths = (day, months) => dayOf(addMonths(dateOfDay(day), months));
 const monthStart = (day) => `${day.slice(0, 8)}01`;
-const monthEnd = (day) => dayOf(lastDayOfMonth(dateOfDay(day)));
+export const monthEnd = (day) => dayOf(lastDayOfMonth(dateOfDay(day)));
 const monthAround = (day) => ({ from: monthStart(day), to: monthEnd(day) });
 const monthCount = ({ from, to }) => differenceInCalendarMonths(dateOfDay(to), dateOfDay(from)) + 1;
 
@@ -19,6 +19,7 @@ export const NAMED_PERIODS = {
   thisMonth: { label: 'This month', on: monthAround },
   lastMonth: { label: 'Last month', on: (today) => monthAround(shiftMonths(today, -1)) },
   thisYear: { label: 'This year', on: (today) => wholeYear(today.slice(0, 4)) },
+  lastYear: { label: 'Last year', on: (today) => wholeYear(yearOf(today) - 1) },
 };
 
 // A period that ends a month still does after the move, so February keeps its leap day.

@@ -11,16 +11,16 @@ export const FIGURES = {
   net: { label: 'Net profit' },
 };
 
-const PROFIT_TYPES = typesWith('profit');
+const PROFIT_TYPES = typesWith('figureOf');
 
 // Totals, drill-downs and the chart all walk the records through here, so they always agree.
-function eachCounted(books, { from, to }, visit) {
+export function eachCounted(books, { from, to }, visit) {
   for (const type of PROFIT_TYPES) {
-    const { dateOf, amountOf, profit } = RECORD_TYPES[type];
+    const { dateOf, amountOf, figureOf } = RECORD_TYPES[type];
     for (const record of books[type]) {
       const date = dateOf(record);
-      if (date < from || date > to || (profit.counts && !profit.counts(record))) continue;
-      visit(profit.figure, amountOf(record), date, type, record);
+      const figure = date >= from && date <= to && figureOf(record);
+      if (figure) visit(figure, amountOf(record), date, type, record);
     }
   }
 }

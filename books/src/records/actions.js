@@ -60,6 +60,7 @@ export function outlookOf(books, action = []) {
   );
   const results = cached((derive) => cached((id) => derive(outlook, id)));
   const outlook = {
+    settings: changes.get('settings')?.[0].record ?? books.settings,
     find(type, id) {
       const change = changes.has(type) && changedIn(type).get(id);
       return change ? (change.record ?? undefined) : byId(books[type]).get(id);

@@ -30,15 +30,20 @@ export function conflictsOf(outlook, type, record) {
   return unknown ? unless(unknown) : listed(description.conflictsOf?.(record, outlook));
 }
 
-function capProblem(outlook, type, premium) {
+// Why the free plan cannot hold `count` records of a type, if it cannot.
+export function capProblem(type, count, premium) {
   const cap = RECORD_TYPES[type].freeCap;
-  const passed = cap && !premium && outlook.all(type).length > cap.most;
-  return passed && `The free plan holds ${cap.most} ${cap.of}. Premium removes the limit`;
+  return (
+    cap &&
+    !premium &&
+    count > cap.most &&
+    `The free plan holds ${cap.most} ${cap.of}. Premium removes the limit`
+  );
 }
 
 function problemsOf({ type, id, record }, { books, outlook, premium, today }) {
   if (type === 'settings') return listed(settingsProblems(record, books));
-  const { editBar, deleteBar, deleteProblem, entryProblems } = RECORD_TYPES[type];
+  const { editBar, deleteBar, deleteProblem, entryProblems, freeCap } = RECORD_TYPES[type];
   const saved = byId(books[type]).get(id);
   if (!record) {
     const firstUse = type === 'products' && firstUseOf(outlook, id);
@@ -52,7 +57,7 @@ function problemsOf({ type, id, record }, { books, outlook, premium, today }) {
       record.lines && byId(record.lines).size < record.lines.length && 'Two lines have the same id',
     ),
     ...listed(entryProblems?.(record, { books, outlook, saved, today })),
-    ...unless(!saved && capProblem(outlook, type, premium), 'cap'),
+    ...unless(!saved && freeCap && capProblem(type, outlook.all(type).length, premium), 'cap'),
   ];
 }
 

@@ -1,11 +1,17 @@
 import { compareEntered, compareText } from '../collections.js';
+import { decimalsOf } from '../text/currency.js';
+import { formatDay } from '../text/days.js';
+import { decimalText } from '../text/numbers.js';
+import { productName } from './names.js';
 import { adjustmentType } from './types/adjustment.js';
 import { commissionType } from './types/commission.js';
+import { countType } from './types/count.js';
 import { customerType } from './types/customer.js';
 import { expenseType } from './types/expense.js';
 import { mileageRateType } from './types/mileageRate.js';
 import { orderType } from './types/order.js';
 import { productType } from './types/product.js';
+import { returnType } from './types/return.js';
 import { saleType } from './types/sale.js';
 import { tradeType } from './types/trade.js';
 import { tripType } from './types/trip.js';
@@ -16,8 +22,10 @@ export const RECORD_TYPES = {
   orders: orderType,
   trades: tradeType,
   adjustments: adjustmentType,
+  counts: countType,
   customers: customerType,
   sales: saleType,
+  returns: returnType,
   commissions: commissionType,
   expenses: expenseType,
   trips: tripType,
@@ -41,12 +49,32 @@ export const oldestFirst = (a, b) =>
 // Records are mostly entered in date order, which the sort is quick to confirm.
 export const newestFirst = (entries) => entries.sort(oldestFirst).reverse();
 
-export const newestEntries = (type, records) =>
-  newestFirst(records.map((record) => entryOf(type, record)));
+export const entriesOf = (type, records) => records.map((record) => entryOf(type, record));
+
+export const newestEntries = (type, records) => newestFirst(entriesOf(type, records));
+
+// What an entry is searched by: whatever its row says, and every product that it names.
+export function entrySearchFields(books, { type, record, date }) {
+  const { titleOf, detailOf, productLinesOf, amountOf } = RECORD_TYPES[type];
+  const products = productLinesOf?.(record).map((line) => productName(books, line.productId));
+  const amount = amountOf && decimalText(amountOf(record), decimalsOf(books.settings.currency));
+  return [
+    titleOf(books, record),
+    formatDay(date),
+    amount,
+    ...(products ? [...products, record.note, record.reference] : [detailOf(books, record)]),
+  ];
+}
 
 // Some types hold kinds of record that she knows by names of their own.
 export const labelOf = (type, record) =>
   RECORD_TYPES[type].labelOf?.(record) ?? RECORD_TYPES[type].label;
+
+// "“Order 1001” of Mar 1, 2026 (cancelled)": enough to find a dated record by.
+export function describeRecord(books, { type, record }) {
+  const { titleOf, dateOf } = RECORD_TYPES[type];
+  return `“${titleOf(books, record)}” of ${formatDay(dateOf(record))}${record.status === 'cancelled' ? ' (cancelled)' : ''}`;
+}
 
 export const canEdit = (type, record) => !RECORD_TYPES[type].editBar?.(record);
 export const canDelete = (type, record) => !RECORD_TYPES[type].deleteBar?.(record);

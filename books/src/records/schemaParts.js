@@ -58,6 +58,9 @@ export const signedAmount = wholeNumber({
   tooSmall: AMOUNT_TOO_LARGE,
 });
 
+// An amount stays above zero, and counts the other way if its record is `reversed`.
+export const signedAmountOf = (entry) => (entry.reversed ? -entry.amount : entry.amount);
+
 export const count = wholeNumber({ missing: 'Enter a number', most: MAX_QUANTITY });
 export const quantity = wholeNumber({
   missing: 'Enter a quantity',
@@ -70,8 +73,8 @@ export const direction = z.enum(['in', 'out'], 'Choose whether it adds to stock 
 
 export const TOO_MANY_LINES = `A record holds at most ${MAX_LINES} lines. Put the rest in another`;
 
-export const listOf = (shape) =>
-  z.array(z.object(shape), 'This needs to be a list').max(MAX_LINES, TOO_MANY_LINES);
+export const listOf = (shape, most = MAX_LINES, tooMany = TOO_MANY_LINES) =>
+  z.array(z.object(shape), 'This needs to be a list').max(most, tooMany);
 
 export const lineList = (shape) => listOf({ id: id(), productId, qty: quantity, ...shape });
 

@@ -10,13 +10,15 @@ const turnoverOf = (type, record) =>
   Math.abs(RECORD_TYPES[type].amountOf?.(record) ?? 0) +
   (RECORD_TYPES[type].otherAmountsOf?.(record) ?? 0);
 
-const totals = typesWith('amountOf').map((type) => ({
-  type,
-  index: sumIndex((record) => turnoverOf(type, record)),
-}));
+const totals = [...new Set([...typesWith('amountOf'), ...typesWith('otherAmountsOf')])].map(
+  (type) => ({
+    type,
+    index: sumIndex((record) => turnoverOf(type, record)),
+  }),
+);
 
 function growthOf(books, { type, id, record }) {
-  if (!RECORD_TYPES[type]?.amountOf) return 0;
+  if (type === 'settings') return 0;
   const saved = byId(books[type]).get(id);
   return (record ? turnoverOf(type, record) : 0) - (saved ? turnoverOf(type, saved) : 0);
 }

@@ -1,64 +1,96 @@
 import { cached } from '../cache/cached.js';
 import { byId } from '../cache/indexes.js';
-import { compareText, groupBy, sumOf } from '../collections.js';
+import { groupBy } from '../collections.js';
 import { changesOf, outlookOf } from '../records/actions.js';
-import { movementsOf, productMovements, STOCK_TYPES, tradeFinder } from './movements.js';
+import { compareMoments, isCount, movementsOf, STOCK_TYPES, tradeFinder } from './movements.js';
+import { runBalances, timelineOf, wholeTimeline } from './timeline.js';
 
-const quantityOf = (movement) => movement.qty;
-const byDate = (a, b) => compareText(a.date, b.date);
+const closingBalance = (timeline, day, start) =>
+  timeline.findLast(({ date }) => date <= day)?.balance ?? start;
 
-// A product's movements by date, kept while a form previews against the same books.
-const timelinesOf = cached((books) =>
-  cached((productId) => {
-    const moves = productMovements(books, productId).sort(byDate);
-    return { moves, onHand: sumOf(moves, quantityOf) };
-  }),
-);
-
-// The first day that ends below zero, and lower than it would without the change. Days before
-// the change cannot, so they are not walked.
-function firstShortfall({ moves, onHand }, differences) {
-  const from = differences.sort(byDate)[0].date;
-  let start = moves.length;
-  while (start > 0 && moves[start - 1].date >= from) start -= 1;
-  const later = moves.slice(start);
-  const steps = [...later, ...differences].sort(byDate);
-  let balance = onHand - sumOf(later, quantityOf);
-  let gain = 0;
-  for (const [index, { date, qty, isDifference }] of steps.entries()) {
-    balance += qty;
-    if (isDifference) gain += qty;
-    if (steps[index + 1]?.date !== date && balance < 0 && gain < 0) return { date, balance };
-  }
-  return null;
+// The first day that ends below zero, and lower than it would without the action.
+function firstShortfall(before, after, start) {
+  const days = [...new Set([...before, ...after].map(({ date }) => date))].sort();
+  const walk = (timeline) => {
+    let next = 0;
+    return (day) => {
+      while (timeline[next]?.date <= day) next += 1;
+      return timeline[next - 1]?.balance ?? start;
+    };
+  };
+  const [was, is] = [walk(before), walk(after)];
+  const date = days.find((day) => is(day) < Math.min(was(day), 0));
+  return date ? { date, balance: is(date) } : null;
 }
 
-// What an action would do to on hand: product id → { before, after, shortfall }. It serves the
-// form's preview, the delete prompt and the negative-stock warning alike.
+// Opening stock is worked out from all that comes before the earliest count.
+const openingDayOf = cached(
+  (timeline) =>
+    timeline.some(({ line }) => line.opening) &&
+    timeline.find((movement) => isCount(movement) && !movement.isOpening).date,
+);
+
+// Days before an action cannot change, so they are not walked, unless Opening stock may.
+function firstAffected(timeline, moved) {
+  const from = moved.reduce((first, { date }) => (date < first ? date : first), moved[0].date);
+  if (moved.some(isCount) || from <= openingDayOf(timeline)) return 0;
+  return timeline.findLastIndex(({ date }) => date < from) + 1;
+}
+
+function effectOn(timeline, added, removed) {
+  const first = firstAffected(timeline, [...added, ...removed]);
+  const start = timeline[first - 1]?.balance ?? 0;
+  const before = timeline.slice(first);
+  const replaced = new Set(removed.map(({ record }) => record));
+  const movements = [
+    ...before
+      .filter(({ record, isOpening }) => !isOpening && !replaced.has(record))
+      .map((movement) => ({ ...movement })),
+    ...added,
+  ];
+  const after = first === 0 ? wholeTimeline(movements) : runBalances(movements, start);
+  const own = added[0] ?? removed[0];
+  return {
+    productId: own.productId,
+    before: before.at(-1)?.balance ?? start,
+    after: after.at(-1)?.balance ?? start,
+    onDay: {
+      date: own.date,
+      before: closingBalance(before, own.date, start),
+      after: closingBalance(after, own.date, start),
+    },
+    countedOn: after.findLast((movement) => isCount(movement) && compareMoments(own, movement) < 0)
+      ?.date,
+    shortfall: firstShortfall(before, after, start),
+  };
+}
+
+// What an action would do to on hand: product id → { before, after, onDay, countedOn, shortfall }.
+// `onDay` is the balance of the record's own day, and `countedOn` the day of a later count. It
+// serves the form's preview, the delete prompt and the negative-stock warning alike.
 export function stockEffects(books, action) {
-  const effects = new Map();
   const outlook = outlookOf(books, action);
-  const differencesOf = (type, record, findTrade, sign) =>
-    (record ? movementsOf(type, record, findTrade) : []).map(({ productId, date, qty }) => ({
+  const changes = changesOf(action).filter(({ type }) => STOCK_TYPES.includes(type));
+  const byProduct = (recordOf, findTrade) =>
+    groupBy(
+      changes.flatMap((change) =>
+        recordOf(change) ? movementsOf(change.type, recordOf(change), findTrade) : [],
+      ),
+      (movement) => movement.productId,
+    );
+  const added = byProduct(
+    ({ record }) => record,
+    (id) => outlook.find('trades', id),
+  );
+  const removed = byProduct(({ type, id }) => byId(books[type]).get(id), tradeFinder(books));
+  return new Map(
+    [...new Set([...added.keys(), ...removed.keys()])].map((productId) => [
       productId,
-      date,
-      qty: sign * qty,
-      isDifference: true,
-    }));
-  const differences = changesOf(action)
-    .filter(({ type }) => STOCK_TYPES.includes(type))
-    .flatMap(({ type, id, record }) => [
-      ...differencesOf(type, record, (loanId) => outlook.find('trades', loanId), 1),
-      ...differencesOf(type, byId(books[type]).get(id), tradeFinder(books), -1),
-    ]);
-  for (const [productId, own] of groupBy(differences, (move) => move.productId)) {
-    const timeline = timelinesOf(books)(productId);
-    effects.set(productId, {
-      productId,
-      before: timeline.onHand,
-      after: timeline.onHand + sumOf(own, quantityOf),
-      shortfall: firstShortfall(timeline, own),
-    });
-  }
-  return effects;
+      effectOn(
+        timelineOf(books, productId),
+        added.get(productId) ?? [],
+        removed.get(productId) ?? [],
+      ),
+    ]),
+  );
 }

@@ -1,21 +1,42 @@
+import { cached } from '../cache/cached.js';
 import { byId, recordIndex } from '../cache/indexes.js';
+import { compareText, groupBy } from '../collections.js';
 import { outlookOf } from '../records/actions.js';
-import { oldestFirst, RECORD_TYPES, typesWith } from '../records/recordTypes.js';
+import { RECORD_TYPES, typesWith } from '../records/recordTypes.js';
 
 export const STOCK_TYPES = typesWith('stockChange');
 
-// The one place where a record becomes dated stock movements. Everything else here reads it.
-// `findTrade` gives a trade by its id, since a settlement moves against its loan.
-export function movementsOf(type, record, findTrade) {
-  const { productLinesOf, stockChange, dateOf } = RECORD_TYPES[type];
-  const date = dateOf(record);
+// A record whose date is still half typed stands after all others.
+const UNDATED = '9999-12-31';
+
+// The one place where a record, or some of its `lines`, becomes dated stock movements. Everything
+// else here reads it. `findTrade` gives a trade by its id, since a settlement moves against its
+// loan. A count's movements have no `qty` yet.
+export function movementsOf(
+  type,
+  record,
+  findTrade,
+  lines = RECORD_TYPES[type].productLinesOf(record),
+) {
+  const { stockChange, dateOf, timeOf } = RECORD_TYPES[type];
+  const date = dateOf(record) ?? UNDATED;
+  const time = timeOf?.(record) ?? record.createdAt;
   const movements = [];
-  for (const line of productLinesOf(record)) {
+  for (const line of lines) {
     const qty = stockChange(record, line, findTrade);
-    if (qty !== 0) movements.push({ type, record, date, line, productId: line.productId, qty });
+    if (qty !== 0)
+      movements.push({ type, record, date, time, line, productId: line.productId, qty });
   }
   return movements;
 }
+
+// By day, and within a day in the order of entry.
+export const compareMoments = (a, b) =>
+  compareText(a.date, b.date) ||
+  compareText(a.time, b.time) ||
+  compareText(a.record.id, b.record.id);
+
+export const isCount = (movement) => movement.type === 'counts';
 
 export const tradeFinder = (books) => (id) => byId(books.trades).get(id);
 
@@ -39,39 +60,30 @@ export function firstUseOf(outlook, productId) {
 
 export const isProductUsed = (books, productId) => Boolean(firstUseOf(outlookOf(books), productId));
 
-export function productMovements(books, productId) {
-  const findTrade = tradeFinder(books);
+// The records that name a product: a list for each of STOCK_TYPES.
+export const recordsOfProduct = (books, productId) =>
+  recordsNaming.map(({ type, index }) => index(books[type], productId));
+
+// A count may hold every product, so it is not walked again for each.
+const countLinesOf = cached((count) => groupBy(count.lines, (line) => line.productId));
+
+const linesFor = (type, record, productId) =>
+  type === 'counts'
+    ? countLinesOf(record).get(productId)
+    : RECORD_TYPES[type].productLinesOf(record).filter((line) => line.productId === productId);
+
+// One product's movements, from its recordsOfProduct. A loan is among them if any of the product
+// came back on it.
+export function movementsOfProduct(productId, groups) {
+  const findTrade = (id) => byId(groups[STOCK_TYPES.indexOf('trades')]).get(id);
   const movements = [];
-  for (const { type, index } of recordsNaming) {
-    for (const record of index(books[type], productId)) {
-      for (const movement of movementsOf(type, record, findTrade)) {
-        if (movement.productId === productId) movements.push(movement);
-      }
+  STOCK_TYPES.forEach((type, index) => {
+    for (const record of groups[index]) {
+      movements.push(...movementsOf(type, record, findTrade, linesFor(type, record, productId)));
     }
-  }
+  });
   return movements;
 }
 
-// Oldest first, each movement with its product's balance afterwards.
-function withBalances(movements) {
-  const balances = new Map();
-  for (const movement of movements.sort(oldestFirst)) {
-    movement.balance = (balances.get(movement.productId) ?? 0) + movement.qty;
-    balances.set(movement.productId, movement.balance);
-  }
-  return movements;
-}
-
-export function movementTitle(books, { type, record }) {
-  const { movementTitleOf, titleOf } = RECORD_TYPES[type];
-  return (movementTitleOf ?? titleOf)(books, record);
-}
-
-export const historyOf = (books, productId) => withBalances(productMovements(books, productId));
-
-export const wholeHistory = (books) =>
-  withBalances(
-    STOCK_TYPES.flatMap((type) =>
-      books[type].flatMap((record) => movementsIn(books, type, record)),
-    ),
-  );
+export const productMovements = (books, productId) =>
+  movementsOfProduct(productId, recordsOfProduct(books, productId));

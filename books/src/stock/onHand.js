@@ -2,18 +2,52 @@ import { cached } from '../cache/cached.js';
 import { quantityIndex } from '../cache/indexes.js';
 import { sumOf } from '../collections.js';
 import { quantitiesOnLoan } from '../trades/loans.js';
-import { movementsIn, movementsOf, STOCK_TYPES } from './movements.js';
+import { compareMoments, movementsIn, movementsOf, STOCK_TYPES } from './movements.js';
 import { quantitiesOf } from './quantities.js';
 
+// On hand is a product's latest count, and whatever has moved since.
+const latestCounts = cached((counts) => {
+  const latest = new Map();
+  for (const movement of counts.flatMap((count) => movementsOf('counts', count))) {
+    const other = latest.get(movement.productId);
+    if (!other || compareMoments(other, movement) < 0) latest.set(movement.productId, movement);
+  }
+  return latest;
+});
+
+const since = (counted, movements) =>
+  movements.filter(
+    (movement) =>
+      !counted.has(movement.productId) ||
+      compareMoments(counted.get(movement.productId), movement) < 0,
+  );
+
 // A settlement's movements rest on its loan, so trades are added up afresh when one changes.
-const tradesMoved = cached((trades) =>
-  quantitiesOf(trades.flatMap((trade) => movementsIn({ trades }, 'trades', trade))),
+const tradesMoved = cached((trades, counted) =>
+  quantitiesOf(
+    since(
+      counted,
+      trades.flatMap((trade) => movementsIn({ trades }, 'trades', trade)),
+    ),
+  ),
 );
 
-const netMoved = STOCK_TYPES.map((type) => ({
+const movedSince = STOCK_TYPES.filter((type) => type !== 'counts').map((type) => ({
   type,
-  index: type === 'trades' ? tradesMoved : quantityIndex((record) => movementsOf(type, record)),
+  index:
+    type === 'trades'
+      ? tradesMoved
+      : quantityIndex((record, counted) => since(counted, movementsOf(type, record))),
 }));
+
+function onHandOf(books, productId) {
+  const counted = latestCounts(books.counts);
+  const moved = sumOf(
+    movedSince,
+    ({ type, index }) => index(books[type], counted).get(productId) ?? 0,
+  );
+  return (counted.get(productId)?.line.counted ?? 0) + moved;
+}
 
 const onOrder = quantityIndex((order) => (order.status === 'ordered' ? order.lines : []));
 
@@ -21,7 +55,7 @@ const onOrder = quantityIndex((order) => (order.status === 'ordered' ? order.lin
 export const stockLookup = (books) => (productId) => {
   const { lent, borrowed } = quantitiesOnLoan(books.trades);
   return {
-    onHand: sumOf(netMoved, ({ type, index }) => index(books[type]).get(productId) ?? 0),
+    onHand: onHandOf(books, productId),
     onOrder: onOrder(books.orders).get(productId) ?? 0,
     lent: lent.get(productId) ?? 0,
     borrowed: borrowed.get(productId) ?? 0,
@@ -29,3 +63,9 @@ export const stockLookup = (books) => (productId) => {
 };
 
 export const isLowStock = (product, onHand) => onHand <= product.lowStockAt;
+
+export const openOrdersOf = (books, productId) =>
+  books.orders.filter(
+    ({ status, lines }) =>
+      status === 'ordered' && lines.some((line) => line.productId === productId),
+  );

@@ -2,6 +2,8 @@ import { Mistyped } from '../records/refusal.js';
 import { withPlainDigits } from './characters.js';
 
 const LONGEST_NUMBER = 40;
+
+export const NEGATIVE = new Mistyped('This cannot be negative');
 // The cent sign is left out on purpose: 50¢ is not 50.
 const SIGN = /[$£¤¥฿₠-₿]/;
 const CURRENCY_SIGN = new RegExp(`^[A-Z]{0,2}${SIGN.source} ?| ?${SIGN.source}$`);
@@ -48,7 +50,7 @@ export function parseDecimal(typed, decimals, { mark = '.', currency } = {}) {
     text = text.replace(new RegExp(`^${currency} ?| ?${currency}$`, 'i'), '');
     text = text.replace(CURRENCY_SIGN, '');
   }
-  if (/^[-−–(]/.test(text)) return new Mistyped('This cannot be negative');
+  if (/^[-−–(]/.test(text)) return NEGATIVE;
   const reading = /\d/.test(text) ? chooseReading(text.replace(/^\+/, ''), mark) : null;
   if (!reading) return new Mistyped(`“${typed.trim()}” is not a number`);
 

@@ -33,7 +33,7 @@ export default function ActionButton({
       mode={MODES[kind]}
       accessibilityLabel={spoken ?? label}
       onPress={shielded(onPress)}
-      style={[styles.button, style]}
+      style={[styles.button, narrow && styles.narrow, style]}
       contentStyle={styles.content}
       labelStyle={narrow ? styles.narrowLabel : !icon && styles.label}
       {...colors}
@@ -46,6 +46,7 @@ export default function ActionButton({
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', borderRadius: radius.round, maxWidth: '100%' },
+  narrow: { minWidth: TOUCH },
   content: { minHeight: TOUCH },
   narrowLabel: { ...textStyles.control, marginHorizontal: space.tiny },
   label: { marginHorizontal: space.gap },

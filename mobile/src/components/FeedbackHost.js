@@ -26,6 +26,6 @@ export default function FeedbackHost() {
 }
 
 const styles = StyleSheet.create({
-  // It sits above the tab bar and beside the add button, and lets taps through.
-  toast: { position: 'absolute', left: 0, right: 72, bottom: 68, pointerEvents: 'none' },
+  // It sits above the tab bar, a page's buttons and the add button, and lets taps through.
+  toast: { position: 'absolute', left: 0, right: 0, bottom: 132, pointerEvents: 'none' },
 });

@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card },
   panel: { gap: space.gap },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  titles: { flex: 1 },
+  titles: { flex: 1, minWidth: 0 },
 });

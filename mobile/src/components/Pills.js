@@ -4,7 +4,7 @@ import { usePalette } from '../theme/themes';
 import Option from './Option';
 
 // One choice among `options`, an object of value → label, or a Map where the values are her own
-// text and must keep their order. Falsy labels are left out. With `spread` they fill one line.
+// text and must keep their order. Falsy labels are left out. With `spread` they fill their line.
 export default function Pills({ label, options, value, onChange, spread }) {
   const palette = usePalette();
   return (
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: space.small,
   },
-  oneLine: { flexWrap: 'nowrap', columnGap: space.tiny },
-  growing: { flexGrow: 1, flexShrink: 1 },
-  tight: { paddingHorizontal: 2 },
+  oneLine: { columnGap: space.tiny },
+  growing: { flexGrow: 1 },
+  tight: { paddingHorizontal: 3 },
 });

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { createBooksStore } from '../storage/booksStore';
 import { deviceStorage } from '../storage/device';
@@ -13,6 +13,9 @@ const QUERY_DEFAULTS = {
   gcTime: Infinity,
   structuralSharing: false,
 };
+
+// A save reaches the screen in the same turn as the form that made it closes.
+notifyManager.setScheduler((notify) => notify());
 
 const StoreContext = createContext(null);
 

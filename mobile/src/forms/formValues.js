@@ -1,7 +1,7 @@
 import { Mistyped } from '@mlm/books/records/refusal';
 import { decimalsOf, parseAmount } from '@mlm/books/text/currency';
 import { formatDay } from '@mlm/books/text/days';
-import { decimalText, parseDecimal, shortDecimalText } from '@mlm/books/text/numbers';
+import { decimalText, NEGATIVE, parseDecimal, shortDecimalText } from '@mlm/books/text/numbers';
 import { parseDay } from '@mlm/books/text/typedDay';
 import { currentDay } from '../services/clock';
 import { deviceRegion } from '../services/region';
@@ -65,3 +65,14 @@ export const previewOf = (fields, texts, currency) =>
     const value = kind.fromText(typed ?? '', currency);
     return value === undefined || value instanceof Mistyped ? kind.standIn : value;
   });
+
+// For a record whose `tick` makes its amount count the other way.
+export const reversibleAmount = (tick) => ({
+  ...amount,
+  fromText(typed, currency) {
+    const value = readAmount(typed, currency);
+    return value === NEGATIVE
+      ? new Mistyped(`Leave out the minus, and tick “${tick}” instead`)
+      : value;
+  },
+});

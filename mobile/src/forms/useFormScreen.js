@@ -1,4 +1,5 @@
 import { CommonActions, useRoute } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useRecordForm } from './useRecordForm';
 
@@ -10,19 +11,25 @@ const openingProduct = ({ id }) =>
     { pop: true },
   );
 
-// useRecordForm for a whole screen: the route names the record, and saving steps back.
+// useRecordForm for a whole screen: the route names the record, and saving steps back, unless
+// `submitAnd` is given something else to do.
 export function useFormScreen(type, description) {
   const { params } = useRoute();
+  const afterSave = useRef(null);
   const editor = useRecordForm(
     type,
     {
       id: params?.id,
       params,
-      onSaved: () => finish(),
+      onSaved: () => afterSave.current(),
       onExisting: (twin) => finish(openingProduct(twin)),
     },
     description,
   );
   const finish = useDiscardGuard(editor.form);
-  return { ...editor, finish };
+  function submitAnd(then) {
+    afterSave.current = then;
+    return editor.submit();
+  }
+  return { ...editor, finish, submitAnd, submit: () => submitAnd(() => finish()) };
 }

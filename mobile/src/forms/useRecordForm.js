@@ -16,7 +16,14 @@ const same = (value) => value;
 export function useRecordForm(
   type,
   { id, params = {}, onSaved, onExisting = onSaved },
-  { blank, toDraft = same, toRecord = same, twinOf, ...description },
+  {
+    blank,
+    toDraft = same,
+    toRecord = same,
+    twinOf,
+    fieldOf = ({ field }) => field,
+    ...description
+  },
 ) {
   const latest = useSnapshotGetter();
   const offerTwin = useTwinOffer();
@@ -36,7 +43,8 @@ export function useRecordForm(
   const editor = useActionForm({
     initial,
     toAction: (draft, books) => saving(type, recordOf(draft, books)),
-    fieldOf: ({ field }, draft) => (field && field === twinFor(draft)?.field ? null : field),
+    fieldOf: (problem, draft) =>
+      problem.field && problem.field === twinFor(draft)?.field ? null : fieldOf(problem, draft),
     instead(draft) {
       const found = twinFor(draft);
       return found && (async () => (await offerTwin(found)) && onExisting(found.twin));

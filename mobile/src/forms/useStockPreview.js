@@ -12,7 +12,7 @@ export function useStockPreview(editor) {
   const effects = stockEffects(books, saving(editor.type, record));
   // No day can be named while the date is half typed.
   if (!RECORD_TYPES[editor.type].dateOf(record)) {
-    for (const effect of effects.values()) effect.shortfall = null;
+    for (const effect of effects.values()) Object.assign(effect, { shortfall: null, onDay: null });
   }
   return { draft, record, effects };
 }

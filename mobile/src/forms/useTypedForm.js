@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useFeedback } from '../context/FeedbackContext';
@@ -31,16 +31,13 @@ export function useTypedForm({
   const tried = useRef(false);
 
   // Some rules span fields, so after a first try every change checks the whole form again.
+  const recheck = useCallback(() => {
+    setFailure(null);
+    if (tried.current) form.trigger();
+  }, [form]);
   useEffect(
-    () =>
-      form.subscribe({
-        formState: { values: true },
-        callback: () => {
-          setFailure(null);
-          if (tried.current) form.trigger();
-        },
-      }),
-    [form],
+    () => form.subscribe({ formState: { values: true }, callback: recheck }),
+    [form, recheck],
   );
 
   async function submit() {
@@ -64,7 +61,7 @@ export function useTypedForm({
   }
 
   const preview = (texts) => prepare(previewOf(fields, texts, currency));
-  return { form, submit: () => alone(submit), reset, busy, failure, preview };
+  return { form, submit: () => alone(submit), reset, recheck, busy, failure, preview };
 }
 
 // The form's values as they stand, for live totals. Mistyped numbers count as zero.

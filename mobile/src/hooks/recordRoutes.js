@@ -3,6 +3,8 @@ const FORM_ROUTES = {
   orders: 'OrderForm',
   trades: 'TradeForm',
   adjustments: 'AdjustmentForm',
+  counts: 'CountForm',
+  returns: 'ReturnForm',
   customers: 'CustomerForm',
   sales: 'SaleForm',
   commissions: 'CommissionForm',

@@ -5,6 +5,9 @@ import { formatNumber } from '@mlm/books/text/format';
 
 const GOES_NEGATIVE = 'Stock would go negative';
 
+// A count can move thousands of products.
+export const MOST_DETAILS = 500;
+
 export const describeShortfall = ({ date, balance }) =>
   `${formatNumber(balance)} on ${formatDay(date)}`;
 
@@ -20,10 +23,15 @@ export function promptFor(books, action, prompt) {
     const moved = effects.filter(({ before, after }) => before !== after);
     return {
       ...prompt,
-      details: moved.map((effect) =>
-        named(effect, `on hand ${formatNumber(effect.before)} → ${formatNumber(effect.after)}`),
-      ),
-      warning: shortfalls.length > 0 && { title: GOES_NEGATIVE, details: shortfalls },
+      details:
+        prompt.details ??
+        moved
+          .slice(0, MOST_DETAILS)
+          .map((effect) =>
+            named(effect, `on hand ${formatNumber(effect.before)} → ${formatNumber(effect.after)}`),
+          ),
+      warning:
+        shortfalls.length > 0 ? { title: GOES_NEGATIVE, details: shortfalls } : prompt.warning,
     };
   }
   return (

@@ -1,21 +1,22 @@
 import { byId } from '@mlm/books/cache/indexes';
 import { formatAmount } from '@mlm/books/text/format';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useContext } from 'react';
+import { CurrencyContext, SnapshotContext } from '../context/BooksContext';
 import { useStore } from '../context/StoreContext';
 
-// The one way that the app reads the books: the store's latest snapshot, in the query cache.
+// The one way that the app reads the books: the store's latest snapshot is in the query cache, and
+// BooksGate hands it down. So every part of a screen sees the same books.
 const BOOKS_KEY = ['books'];
 
 // Books that cannot be opened come as a snapshot with an `error`.
-export function useBooksQuery(select) {
+export function useBooksQuery() {
   const store = useStore();
   const open = () => store.open().catch((error) => ({ ...store.snapshot(), books: null, error }));
-  return useQuery({ queryKey: BOOKS_KEY, queryFn: open, select });
+  return useQuery({ queryKey: BOOKS_KEY, queryFn: open });
 }
 
-// The hooks below are for screens, which mount only once there is a snapshot.
-export const useSnapshot = () => useBooksQuery().data;
+export const useSnapshot = () => useContext(SnapshotContext);
 
 export const useBooks = () => useSnapshot().books;
 
@@ -27,16 +28,14 @@ export function useSnapshotGetter() {
 
 export const useRecord = (type, id) => byId(useBooks()[type]).get(id);
 
-const selectCurrency = (snapshot) => snapshot.books.settings.currency;
-
-export const useCurrency = () => useBooksQuery(selectCurrency).data;
+export const useCurrency = () => useContext(CurrencyContext);
 
 export function useAmountFormat() {
   const currency = useCurrency();
   return useCallback((amount, options) => formatAmount(amount, currency, options), [currency]);
 }
 
-// Gives a function that runs one of the store's writes and shows its result on every screen.
+// Gives a function that runs one of the store's writes and shows its result.
 export function useStoreWrite() {
   const store = useStore();
   const queryClient = useQueryClient();

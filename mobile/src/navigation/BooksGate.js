@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import Placeholder from '../components/Placeholder';
+import { BooksProvider } from '../context/BooksContext';
 import { useSession } from '../context/SessionContext';
 import { useBooksQuery } from '../hooks/useBooks';
 import { useRecoveryCopy } from '../hooks/useRecoveryCopy';
@@ -32,26 +33,25 @@ function EmptyBooksCheck({ onDone }) {
   );
 }
 
-function selectStage({ error, isNew }) {
-  if (error) return 'unreadable';
-  return isNew ? 'new' : 'open';
-}
+const BOOKS = (
+  <StackHost key="books" routes={COVER_ROUTES}>
+    <Stack.Screen name="Tabs" getComponent={() => MainTabs} />
+  </StackHost>
+);
 
 export default function BooksGate() {
-  const { data: stage } = useBooksQuery(selectStage);
+  const { data: snapshot } = useBooksQuery();
   const [entered, setEntered] = useState(false);
   useRecoveryCopy();
+  if (!snapshot) return <Placeholder />;
 
   // Once in, she stays in, even if undoing a restore empties the books again.
-  if (stage === 'open' && !entered) setEntered(true);
+  if (snapshot.books && !snapshot.isNew && !entered) setEntered(true);
 
-  if (entered) {
-    return (
-      <StackHost key="books" routes={COVER_ROUTES}>
-        <Stack.Screen name="Tabs" component={MainTabs} />
-      </StackHost>
-    );
-  }
-  if (stage === 'new') return <EmptyBooksCheck onDone={() => setEntered(true)} />;
-  return stage ? <StackHost key="unreadable" routes={UNREADABLE_ROUTES} /> : <Placeholder />;
+  const beforeBooks = snapshot.error ? (
+    <StackHost key="unreadable" routes={UNREADABLE_ROUTES} />
+  ) : (
+    <EmptyBooksCheck onDone={() => setEntered(true)} />
+  );
+  return <BooksProvider snapshot={snapshot}>{entered ? BOOKS : beforeBooks}</BooksProvider>;
 }

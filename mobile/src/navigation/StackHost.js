@@ -4,7 +4,8 @@ import CrashBoundary from '../components/CrashBoundary';
 import EmptyState from '../components/EmptyState';
 import ModalHost from '../components/ModalHost';
 import Screen from '../components/Screen';
-import { useSnapshotGetter } from '../hooks/useBooks';
+import { ScreenBooks } from '../context/BooksContext';
+import { useBooks } from '../hooks/useBooks';
 
 export const Stack = createNativeStackNavigator();
 
@@ -12,8 +13,8 @@ const NO_HEADER = { headerShown: false };
 
 // An address can name anything, so it is checked once, before its screen is drawn.
 function IfThere({ isThere, route, children }) {
-  const latest = useSnapshotGetter();
-  const [found] = useState(() => isThere(latest().books, route.params ?? {}, route.name));
+  const books = useBooks();
+  const [found] = useState(() => isThere(books, route.params ?? {}, route.name));
   if (found) return children;
   return (
     <Screen title="Not found">
@@ -36,15 +37,17 @@ export default function StackHost({ routes = {}, inTab, children }) {
     const isFirst = navigation.getState().routes[0].key === route.key;
     return (
       <CrashBoundary onLeave={isFirst ? undefined : navigation.goBack}>
-        <Host>
-          {isThere ? (
-            <IfThere isThere={isThere} route={route}>
-              {screen}
-            </IfThere>
-          ) : (
-            screen
-          )}
-        </Host>
+        <ScreenBooks>
+          <Host>
+            {isThere ? (
+              <IfThere isThere={isThere} route={route}>
+                {screen}
+              </IfThere>
+            ) : (
+              screen
+            )}
+          </Host>
+        </ScreenBooks>
       </CrashBoundary>
     );
   }

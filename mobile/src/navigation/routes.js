@@ -1,5 +1,6 @@
 import { byId } from '@mlm/books/cache/indexes';
 import { FIGURES } from '@mlm/books/money/profit';
+import { isStatementRow } from '@mlm/books/money/statement';
 import { canEdit } from '@mlm/books/records/recordTypes';
 import * as parts from '@mlm/books/records/schemaParts';
 import { distributorByKey } from '@mlm/books/trades/distributors';
@@ -10,6 +11,7 @@ import NewAccountScreen from '../screens/account/NewAccountScreen';
 import ResetCodeScreen from '../screens/account/ResetCodeScreen';
 import ResetRequestScreen from '../screens/account/ResetRequestScreen';
 import SignInScreen from '../screens/account/SignInScreen';
+import CountScreen from '../screens/count/CountScreen';
 import CustomerFormScreen from '../screens/customers/CustomerFormScreen';
 import CustomerScreen from '../screens/customers/CustomerScreen';
 import CustomersScreen from '../screens/customers/CustomersScreen';
@@ -25,6 +27,7 @@ import StockScreen from '../screens/inventory/StockScreen';
 import CommissionFormScreen from '../screens/money/CommissionFormScreen';
 import ExpenseFormScreen from '../screens/money/ExpenseFormScreen';
 import MoneyScreen from '../screens/money/MoneyScreen';
+import ReturnFormScreen from '../screens/money/ReturnFormScreen';
 import SaleFormScreen from '../screens/money/SaleFormScreen';
 import TripFormScreen from '../screens/money/TripFormScreen';
 import CategoriesScreen from '../screens/more/CategoriesScreen';
@@ -37,6 +40,8 @@ import RateFormScreen from '../screens/more/RateFormScreen';
 import RatesScreen from '../screens/more/RatesScreen';
 import BackupScreen from '../screens/restore/BackupScreen';
 import UnreadableScreen from '../screens/restore/UnreadableScreen';
+import StatementRowScreen from '../screens/statement/StatementRowScreen';
+import StatementScreen from '../screens/statement/StatementScreen';
 import DistributorScreen from '../screens/trades/DistributorScreen';
 import SettlementFormScreen from '../screens/trades/SettlementFormScreen';
 import SettleUpFormScreen from '../screens/trades/SettleUpFormScreen';
@@ -108,6 +113,16 @@ export const TABS = {
         screen: () => FigureScreen,
         isThere: (books, params) => Object.hasOwn(FIGURES, params.figure) && isPeriod(params),
       },
+      Statement: {
+        path: 'statement',
+        screen: () => StatementScreen,
+        isThere: (books, params) => isPeriod(params),
+      },
+      StatementRow: {
+        path: 'statement/row',
+        screen: () => StatementRowScreen,
+        isThere: (books, params) => isStatementRow(params.row) && isPeriod(params),
+      },
       Comparison: {
         path: 'comparison',
         screen: () => ComparisonScreen,
@@ -148,6 +163,13 @@ export const COVER_ROUTES = {
   ProductForm: form('product', 'products', () => ProductFormScreen),
   OrderForm: form('order', 'orders', () => OrderFormScreen),
   AdjustmentForm: form('adjustment', 'adjustments', () => AdjustmentFormScreen),
+  CountForm: form('count', 'counts', () => CountScreen),
+  ReturnForm: form(
+    'return',
+    'returns',
+    () => ReturnFormScreen,
+    (books, { saleId }) => has(books, 'sales', saleId),
+  ),
   TradeForm: form('trade', 'trades', () => TradeFormScreen),
   SettlementForm: form(
     'settlement',

@@ -2,7 +2,7 @@ import { Platform, TextInput } from 'react-native';
 
 // Android selects the text again when a focused field is next laid out, so the next digit would
 // replace those already typed.
-export const CAN_SELECT_ON_FOCUS = Platform.OS !== 'android';
+export const SELECT_ON_FOCUS = { selectTextOnFocus: Platform.OS !== 'android' };
 
 // A phone's multiline input grows by itself.
 export const GROWING_INPUT = undefined;
@@ -21,3 +21,6 @@ export function revealFocusedInput(scrollView, view, margin) {
     () => {},
   );
 }
+
+// The return key reads Next, and leaves the keyboard up. iOS puts it above a number pad.
+export const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' };

@@ -28,3 +28,5 @@ export function listPages(keys, userId) {
       };
     });
 }
+
+export const draftsPrefix = (userId) => `drafts/${userId}/`;

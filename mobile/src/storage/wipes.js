@@ -1,4 +1,4 @@
-import { userPrefix } from './keys';
+import { draftsPrefix, userPrefix } from './keys';
 import { notesKey } from './notes';
 import { purchaseKey } from './purchases';
 import { enqueue } from './queue';
@@ -33,7 +33,9 @@ export function wipeUsers(storage, userIds, removeElsewhere) {
     const keys = await storage.getAllKeys();
     await storage.multiRemove(
       userIds.flatMap((userId) => [
-        ...keys.filter((key) => key.startsWith(userPrefix(userId))),
+        ...keys.filter(
+          (key) => key.startsWith(userPrefix(userId)) || key.startsWith(draftsPrefix(userId)),
+        ),
         purchaseKey(userId),
         notesKey(userId),
       ]),

@@ -143,8 +143,6 @@ test('acceptance 8: a round trip from 1000 to 1030 at 0.70 is 60 miles and 42.00
 test('acceptance 9: a 26th customer on the free plan is offered an upgrade and not saved', async () => {
   await openApp({ customers: make.many(25, () => make.customer()) });
   await tap('Customers', 'Add customer');
-  await fill({ Name: 'Customer Z' });
-  await tap('Save customer');
 
   expect(title()).toBe('Upgrade to Premium');
   await tap('Not now');

@@ -61,6 +61,14 @@ describe.each([
   });
 });
 
+test('a changed custom period closes without a question', async () => {
+  await openApp();
+  await tap('Custom');
+  await fill({ From: 'Jan 1, 2026' });
+  await tap('Cancel');
+  expect(title()).toBe('Profit & Loss');
+});
+
 if (onAndroid) {
   describe('the back button', () => {
     test('closes a sheet, and then the form behind it', async () => {
@@ -83,12 +91,12 @@ if (onAndroid) {
 
     test('closes a dialog before the sheet under it', async () => {
       await openApp();
-      await tap('Custom');
-      await fill({ From: 'Jan 1, 2026' });
+      await tap('More', 'Settings', /^Low-stock default/);
+      await fill({ 'Low stock at': '7' });
       await pressBackButton();
       expect(title()).toBe(DISCARD);
       await pressBackButton();
-      expect(field('From')).toHaveDisplayValue('Jan 1, 2026');
+      expect(field('Low stock at')).toHaveDisplayValue('7');
     });
 
     test('goes from a tab to Home, and from Home out of the app', async () => {

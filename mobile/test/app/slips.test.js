@@ -36,10 +36,14 @@ test.each([
 
 test('archiving from a product’s form closes it, so that Save cannot undo that', async () => {
   await openApp({ products: [make.red], sales: [make.sale({ lines: [make.sold(1, make.red)] })] });
-  await tap('Inventory', /^Red, /, 'Edit', 'Delete', 'Archive');
+  await tap('Inventory', /^Red, /, 'Edit');
+  await fill({ Cost: '12' });
+  await tap('Delete');
+  expectShown('Your changes on this form will not be saved');
+  await tap('Archive');
   expect(title()).toBe('Product');
   await tap('Delete');
-  expectShown('Red is part of your records, so it stays archived.');
+  expectShown('Red is on “Sale” of Mar 1, 2026, so it stays archived.');
   expect((await storedBooks()).products[0].archived).toBe(true);
 });
 

@@ -1,6 +1,8 @@
 import { emailSchema } from '../../account/credentials.js';
-import { once } from '../../cache/cached.js';
-import { purchasesOf } from '../../money/customers.js';
+import { cached, once } from '../../cache/cached.js';
+import { lastPurchaseOf, purchasesOf } from '../../money/customers.js';
+import { nameKey } from '../../text/characters.js';
+import { formatAmount } from '../../text/format.js';
 import { diallable } from '../../text/phoneNumbers.js';
 import * as parts from '../schemaParts.js';
 
@@ -12,6 +14,30 @@ const entryProblems = ({ phone, email, birthday }, { today }) => ({
   email: email && emailSchema.safeParse(email).error?.issues[0].message,
   birthday: birthday > today && 'A birthday cannot be a day still to come. Check the year',
 });
+
+const identityOf = cached(
+  ({ name, phone = '' }) => `${nameKey(name)} ${diallable(phone).slice(-7)}`,
+);
+
+function doubtOf(customer, { books, saved }) {
+  const identity = identityOf(customer);
+  if (saved && identityOf(saved) === identity) return undefined;
+  const twin = books.customers.find((other) => identityOf(other) === identity);
+  return (
+    twin && {
+      title: `You already have ${twin.name}`,
+      message: `${twin.phone ? 'The phone number is the same too. ' : ''}Is this someone else?`,
+      confirmLabel: 'Save anyway',
+    }
+  );
+}
+
+function deleteNote(books, customer) {
+  const { owed } = purchasesOf(books, customer.id);
+  const debt =
+    owed > 0 ? `They still owe you ${formatAmount(owed, books.settings.currency)}. ` : '';
+  return `${debt}Their sales stay, under “Deleted customer”.`;
+}
 
 export const customerType = {
   label: 'Customer',
@@ -27,7 +53,8 @@ export const customerType = {
     }),
   ),
   entryProblems,
-  deleteNote: () => 'Their sales stay, under “Deleted customer”.',
+  doubtOf,
+  deleteNote,
   titleOf: (books, customer) => customer.name,
   csv: ({ text, amount, books }) => ({
     Name: (customer) => text(customer.name),
@@ -35,7 +62,7 @@ export const customerType = {
     Email: (customer) => text(customer.email),
     Address: (customer) => text(customer.address),
     Birthday: (customer) => customer.birthday,
-    'Last purchase': (customer) => purchasesOf(books, customer.id).lastDate,
+    'Last purchase': (customer) => lastPurchaseOf(books, customer.id),
     'Total spent': (customer) => amount(purchasesOf(books, customer.id).total),
     Notes: (customer) => text(customer.notes),
   }),

@@ -12,9 +12,16 @@ export const orderLineSum = (order) => sumOf(order.lines, orderLineTotal);
 // Tax is prepaid for her customers, who pay it back, so it is no part of the total or of cost.
 export const orderTotal = (order) => orderLineSum(order) - order.discount + order.shipping;
 
+export const orderTotalWithTax = (order) => orderTotal(order) + order.tax;
+
 const isReceived = (order) => order.status === 'received';
 
-export const receivedOn = (order, receivedDate) => ({ ...order, status: 'received', receivedDate });
+export const receivedOn = (order, receivedDate, receivedAt) => ({
+  ...order,
+  status: 'received',
+  receivedDate,
+  receivedAt,
+});
 export const arrivalUndone = (order) => ({
   ...order,
   status: 'ordered',
@@ -68,11 +75,12 @@ export const orderType = {
       'That day is still to come. Mark it received once it has arrived',
   }),
   dateOf: (order) => order.receivedDate ?? order.orderDate,
+  timeOf: (order) => order.receivedAt,
   productLinesOf: (order) => order.lines,
   stockChange: (order, line) => (isReceived(order) ? line.qty : 0),
   amountOf: orderTotal,
   otherAmountsOf: (order) => order.tax,
-  profit: { figure: 'costOfGoods', counts: isReceived },
+  figureOf: (order) => isReceived(order) && 'costOfGoods',
   holdsAmounts: () => true,
 
   titleOf: (books, order) => (order.reference ? `Order ${order.reference}` : 'Purchase order'),
@@ -93,5 +101,7 @@ export const orderType = {
     'Order total': firstLine((order) => amount(orderTotal(order))),
     'Cost received': firstLine((order) => amount(isReceived(order) ? orderTotal(order) : 0)),
     Note: firstLine((order) => text(order.note)),
+    Discount: firstLine((order) => amount(order.discount)),
+    'Tax prepaid': firstLine((order) => amount(order.tax)),
   }),
 };

@@ -1,16 +1,10 @@
 import { once } from '../../cache/cached.js';
-import { sumOf } from '../../collections.js';
+import { saleDeleteProblem, saleEditProblems } from '../../money/returnRules.js';
+import { saleLineSum, saleLineTotal, saleTotal } from '../../money/sales.js';
 import { customerName, describeLines } from '../names.js';
 import * as parts from '../schemaParts.js';
 
 export const PAYMENT_METHODS = { cash: 'Cash', card: 'Card', transfer: 'Transfer', other: 'Other' };
-
-export const saleLineTotal = (line) => line.qty * line.unitPrice;
-const lineSum = (sale) => sumOf(sale.lines, saleLineTotal);
-
-// Tax is collected for the state, so it is no part of the total or of income.
-export const saleTotal = (sale) => lineSum(sale) - sale.discount + sale.shippingCharged;
-export const saleTotalWithTax = (sale) => saleTotal(sale) + sale.taxCollected;
 
 export const saleType = {
   label: 'Sale',
@@ -27,17 +21,19 @@ export const saleType = {
         lines: parts.lineList({ unitPrice: parts.amount }).min(1, parts.NO_LINES),
       },
       (sale) => ({
-        discount: sale.discount > lineSum(sale) && parts.DISCOUNT_TOO_LARGE,
-        lines: parts.totalTooLarge(lineSum(sale), saleTotal(sale)),
+        discount: sale.discount > saleLineSum(sale) && parts.DISCOUNT_TOO_LARGE,
+        lines: parts.totalTooLarge(saleLineSum(sale), saleTotal(sale)),
       }),
     ),
   ),
+  entryProblems: saleEditProblems,
+  deleteProblem: saleDeleteProblem,
   dateOf: (sale) => sale.date,
   productLinesOf: (sale) => sale.lines,
   stockChange: (sale, line) => 0 - line.qty,
   amountOf: saleTotal,
   otherAmountsOf: (sale) => sale.taxCollected,
-  profit: { figure: 'income' },
+  figureOf: () => 'income',
   holdsAmounts: () => true,
   titleOf: (books, sale) =>
     sale.customerId ? `Sale to ${customerName(books, sale.customerId)}` : 'Sale',

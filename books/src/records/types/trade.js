@@ -136,7 +136,7 @@ export const tradeType = {
   amountOf: (trade) => trade.cash,
   otherAmountsOf: (trade) =>
     sumOf(trade.lines, (line) => line.qty * (line.unitCost + line.unitRetail)),
-  profit: { figure: 'tradeCash', counts: (trade) => trade.cash !== 0 },
+  figureOf: (trade) => trade.cash !== 0 && 'tradeCash',
   holdsAmounts: () => true,
   titleOf: tradeTitle,
   detailOf: tradeSummary,

@@ -1,7 +1,7 @@
 import { decimalsOf } from '@mlm/books/text/currency';
 import { amount } from '../../forms/formValues';
 import { useCurrency } from '../../hooks/useBooks';
-import { CAN_SELECT_ON_FOCUS } from '../../services/keyboard';
+import { SELECT_ON_FOCUS } from '../../services/keyboard';
 import TextField from './TextField';
 
 export default function AmountField(props) {
@@ -10,7 +10,7 @@ export default function AmountField(props) {
     <TextField
       inputMode={decimalsOf(currency) > 0 ? 'decimal' : 'numeric'}
       placeholder={amount.toText(0, currency)}
-      selectTextOnFocus={CAN_SELECT_ON_FOCUS}
+      {...SELECT_ON_FOCUS}
       {...props}
     />
   );

@@ -1,13 +1,23 @@
-import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR } from '@mlm/books/text/days';
+import { dateOfDay, dayOf, FIRST_YEAR, LAST_YEAR, yearOf } from '@mlm/books/text/days';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { currentDay } from '../../services/clock';
 import Sheet from '../Sheet';
 
 registerTranslation('en', en);
 
-export default function CalendarSheet({ title, day, onPick, onClose }) {
+// The library can scroll its list of years only among the first thirty, so the list starts within
+// reach of the year in view. Any other year can be typed. With no day yet, it may reach `longAgo`.
+function yearsAround(year, longAgo) {
+  return {
+    startYear: Math.max(year - (longAgo ? 100 : 21), FIRST_YEAR),
+    endYear: Math.min(year + (longAgo ? 0 : 8), LAST_YEAR),
+  };
+}
+
+export default function CalendarSheet({ title, day, longAgo, onPick, onClose }) {
   // The calendar's list of years cannot scroll freely inside a ScrollView.
   const { top, bottom } = useSafeAreaInsets();
   const Frame = useWindowDimensions().height - top - bottom < SHORTEST_WINDOW ? ScrollView : View;
@@ -24,8 +34,7 @@ export default function CalendarSheet({ title, day, onPick, onClose }) {
                 locale="en"
                 mode="single"
                 date={day && dateOfDay(day)}
-                startYear={FIRST_YEAR}
-                endYear={LAST_YEAR}
+                {...yearsAround(yearOf(day ?? currentDay()), longAgo && !day)}
                 onChange={({ date }) => onPick(dayOf(date))}
               />
             </ThemeProvider>

@@ -19,7 +19,7 @@ function doubtAbout(day, today) {
 
 // A date can be typed, or picked from the calendar. An unlikely year is pointed out, unless the
 // field takes `anyYear`.
-export default function DateField({ name = 'date', label = 'Date', anyYear, ...props }) {
+export default function DateField({ name = 'date', label = 'Date', anyYear, longAgo, ...props }) {
   const { setValue } = useFormContext();
   const today = useToday();
   const text = useWatch({ name });
@@ -56,6 +56,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, ...p
           <CalendarSheet
             title={label}
             day={typed}
+            longAgo={longAgo}
             onPick={pick}
             onClose={() => setPicking(false)}
           />

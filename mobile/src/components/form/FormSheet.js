@@ -7,10 +7,19 @@ import Notice from '../Notice';
 import Scroll from '../Scroll';
 import Sheet from '../Sheet';
 
-// A short form in a Sheet, for an `editor` from useTypedForm or useRecordForm.
-export default function FormSheet({ editor, title, submitLabel, onClose, children }) {
+// A short form in a Sheet, for an `editor` from useTypedForm or useRecordForm. It asks before what
+// she typed is lost, unless it only `chooses` what to show. `summary` stays above the buttons.
+export default function FormSheet({
+  editor,
+  title,
+  submitLabel,
+  chooses,
+  summary,
+  onClose,
+  children,
+}) {
   const { ask } = useFeedback();
-  const { isDirty } = useFormState({ control: editor.form.control });
+  const isDirty = useFormState({ control: editor.form.control }).isDirty && !chooses;
   const close = async () => (!isDirty || (await ask(DISCARD_PROMPT))) && onClose();
   // iOS's swipe back would take the screen, and this sheet with it.
   usePreventRemove(isDirty, close);
@@ -22,6 +31,7 @@ export default function FormSheet({ editor, title, submitLabel, onClose, childre
         footer={
           <>
             <Notice message={editor.failure} />
+            {summary}
             <ButtonRow
               buttons={[
                 { label: 'Cancel', onPress: close },

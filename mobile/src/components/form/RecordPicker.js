@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecordForm } from '../../forms/useRecordForm';
+import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSearch } from '../../hooks/useSearch';
 import { space } from '../../theme/sizes';
 import ButtonRow from '../ButtonRow';
@@ -38,6 +39,7 @@ export default function RecordPicker({
   onClose,
 }) {
   const { query, setQuery, matches, searching } = useSearch(records, kind.fieldsOf);
+  const { hasRoomFor } = useRecordActions();
   const [creating, setCreating] = useState(false);
   const listed = useMemo(
     () => (searching ? matches : matches.filter((record) => !record.archived)),
@@ -68,7 +70,11 @@ export default function RecordPicker({
       footer={
         <ButtonRow
           buttons={[
-            { label: `New ${kind.noun}`, icon: 'plus', onPress: () => setCreating(true) },
+            {
+              label: `New ${kind.noun}`,
+              icon: 'plus',
+              onPress: () => setCreating(hasRoomFor(kind.type)),
+            },
             doneLabel && { label: doneLabel, kind: 'primary', onPress: onClose },
           ]}
         />

@@ -2,7 +2,7 @@ import { MAX_QUANTITY } from '@mlm/books/records/limits';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { whole } from '../../forms/formValues';
-import { CAN_SELECT_ON_FOCUS } from '../../services/keyboard';
+import { SELECT_ON_FOCUS } from '../../services/keyboard';
 import { radius, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import IconAction from '../IconAction';
@@ -45,7 +45,7 @@ export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, r
         aria-label={label[0].toUpperCase() + label.slice(1)}
         aria-invalid={Boolean(error)}
         inputMode="numeric"
-        selectTextOnFocus={CAN_SELECT_ON_FOCUS}
+        {...SELECT_ON_FOCUS}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

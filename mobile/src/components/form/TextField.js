@@ -1,7 +1,8 @@
-import { useController } from 'react-hook-form';
+import { cached } from '@mlm/books/cache/cached';
+import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { GROWING_INPUT } from '../../services/keyboard';
+import { GROWING_INPUT, NEXT_KEY } from '../../services/keyboard';
 import { space, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -9,11 +10,16 @@ import IconAction from '../IconAction';
 import Notice from '../Notice';
 import NumberReading from './NumberReading';
 
+// A form's inputs by name. The library's own setFocus waits a moment, and a quick key would go astray.
+const inputsOf = cached(() => new Map());
+
 const NUMBER_PADS = ['decimal', 'numeric'];
 
 // An outlined input with its error, or else its hint, underneath. `action` is an icon button
-// inside it, and `spoken` a fuller label for screen readers.
-export default function TextField({ name, label, spoken, hint, action, style, ...input }) {
+// inside it, and `spoken` a fuller label for screen readers. The keyboard's Next goes to the field
+// that is named `next`.
+export default function TextField({ name, label, spoken, hint, action, next, style, ...input }) {
+  const inputs = inputsOf(useFormContext().control);
   const palette = usePalette();
   const {
     field: { ref, value, onChange, onBlur },
@@ -23,7 +29,10 @@ export default function TextField({ name, label, spoken, hint, action, style, ..
     <View style={[styles.field, style]}>
       <View>
         <TextInput
-          ref={ref}
+          ref={(node) => {
+            inputs.set(name, node);
+            ref(node);
+          }}
           mode="outlined"
           label={label}
           aria-label={spoken ?? label}
@@ -38,6 +47,7 @@ export default function TextField({ name, label, spoken, hint, action, style, ..
             action && styles.besideAction,
             input.multiline && GROWING_INPUT,
           ]}
+          {...(next && { ...NEXT_KEY, onSubmitEditing: () => inputs.get(next).focus() })}
           {...input}
         />
         {action && (

@@ -6,13 +6,13 @@ import Glyph from '../Glyph';
 import Tappable from '../Tappable';
 
 // The whole row is the target.
-export default function ToggleField({ name, label, hint }) {
+export default function ToggleField({ name, label, spoken, hint }) {
   const { value, onChange } = useController({ name }).field;
   return (
     <Tappable
       role="checkbox"
       aria-checked={value}
-      label={label}
+      label={spoken ?? label}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

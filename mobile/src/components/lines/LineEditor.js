@@ -1,3 +1,4 @@
+import { byId } from '@mlm/books/cache/indexes';
 import { MAX_LINES } from '@mlm/books/records/limits';
 import { productName } from '@mlm/books/records/names';
 import { TOO_MANY_LINES } from '@mlm/books/records/schemaParts';
@@ -5,7 +6,7 @@ import { useState } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { useFeedback } from '../../context/FeedbackContext';
-import { amount, optionalAmount, whole } from '../../forms/formValues';
+import { amount, textsOf, whole } from '../../forms/formValues';
 import { useBooks } from '../../hooks/useBooks';
 import { newId } from '../../services/ids';
 import ButtonRow from '../ButtonRow';
@@ -13,6 +14,21 @@ import FieldError from '../form/FieldError';
 import Panel from '../Panel';
 import LineRow from './LineRow';
 import ProductPicker from './ProductPicker';
+
+// A new line for a product. A price in view is left blank if the product has none, so that nothing
+// sells for 0 unseen.
+const lineFor = (product, prices, pricesFolded) => ({
+  id: newId(),
+  productId: product.id,
+  qty: 1,
+  ...Object.fromEntries(
+    prices.map(({ name, from }) => [name, product[from] || (pricesFolded ? 0 : undefined)]),
+  ),
+});
+
+// The lines that a new record starts with, if its route names a product.
+export const startingLines = (books, productId, prices, pricesFolded) =>
+  productId ? [lineFor(byId(books.products).get(productId), prices, pricesFolded)] : [];
 
 // The lines of an order, a sale or one side of a trade. Each of `prices` is { name, label, from },
 // where `from` is the product's field that fills it in. With `pricesFolded` they wait behind a
@@ -36,16 +52,13 @@ export default function LineEditor({
       tell('Not added', TOO_MANY_LINES);
       return false;
     }
-    // A price in view is left blank if the product has none, so that nothing sells for 0 unseen.
-    const { toText } = pricesFolded ? amount : optionalAmount;
-    const filled = prices.map((price) => [
-      price.name,
-      toText(product[price.from], books.settings.currency),
-    ]);
-    append(
-      { id: newId(), productId: product.id, qty: '1', ...Object.fromEntries(filled) },
-      { shouldFocus: false },
-    );
+    const kinds = {
+      qty: whole,
+      ...Object.fromEntries(prices.map((price) => [price.name, amount])),
+    };
+    append(textsOf(kinds, lineFor(product, prices, pricesFolded), books.settings.currency), {
+      shouldFocus: false,
+    });
     return true;
   }
 
@@ -85,7 +98,7 @@ export default function LineEditor({
       />
       {picking && (
         <Portal>
-          <ProductPicker onPick={addLine} onAddOne={addOne} onClose={() => setPicking(false)} />
+          <ProductPicker onPick={addOne} onAddOne={addOne} onClose={() => setPicking(false)} />
         </Portal>
       )}
     </Panel>

@@ -1,5 +1,8 @@
-import { get, useFormState } from 'react-hook-form';
+import { formatAmount } from '@mlm/books/text/format';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { amount, previewOf, whole } from '../../forms/formValues';
+import { useCurrency } from '../../hooks/useBooks';
 import { space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -11,11 +14,24 @@ import StockChange from './StockChange';
 
 const LONG_NAME = 40;
 
+function LineTotal({ path, price, productName }) {
+  const currency = useCurrency();
+  const [qty, each] = useWatch({ name: [`${path}.qty`, `${path}.${price}`] });
+  const line = previewOf({ qty: whole, each: amount }, { qty, each }, currency);
+  const total = formatAmount(line.qty * line.each, currency);
+  return (
+    <AppText variant="strong" aria-label={`Total of ${productName}: ${total}`} role="group">
+      {total}
+    </AppText>
+  );
+}
+
 function LineRow({ list, index, productName, effect, prices, pricesShown, onRemove }) {
   const palette = usePalette();
   const path = `${list}.${index}`;
   const errors = get(useFormState({ name: path }).errors, path);
-  const showPrices = pricesShown || prices.some(({ name }) => errors?.[name]);
+  const showPrices =
+    (pricesShown && prices.length > 0) || prices.some(({ name }) => errors?.[name]);
   const remove = { label: `Remove ${productName}`, onPress: () => onRemove(index) };
   return (
     <View style={[styles.line, { borderColor: palette.border }]}>
@@ -41,6 +57,11 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
               />
             ))}
           </View>
+          {prices.length === 1 && (
+            <View style={styles.total}>
+              <LineTotal path={path} price={prices[0].name} productName={productName} />
+            </View>
+          )}
           <View style={styles.remove}>
             <IconAction icon="trash-can-outline" tone="muted" {...remove} />
           </View>
@@ -54,8 +75,16 @@ export default memoByValue(LineRow, 'effect');
 
 const styles = StyleSheet.create({
   line: { gap: space.small, borderTopWidth: 1, paddingTop: space.gap },
-  pricing: { flexDirection: 'row', gap: space.tiny },
+  pricing: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.tiny },
+  total: { paddingTop: space.large - 2, paddingLeft: space.small },
   remove: { paddingTop: space.small + 2 },
-  prices: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.small },
+  prices: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 110,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.small,
+  },
   price: { flexGrow: 1, flexBasis: 100 },
 });

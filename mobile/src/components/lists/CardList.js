@@ -16,11 +16,20 @@ const NO_MATCH = {
   message: 'Check the spelling, or try fewer words.',
 };
 
-const keyOf = (item) => item.record?.id ?? item.id ?? item.code;
+const idOf = (item) => item.record?.id ?? item.id ?? item.code;
 
 // A LongList of cards, with an optional floating `add` button. `empty` describes the list with
 // nothing in it.
-export default function CardList({ items, renderRow, view, searching, header, empty, add }) {
+export default function CardList({
+  items,
+  keyOf = idOf,
+  renderRow,
+  view,
+  searching,
+  header,
+  empty,
+  add,
+}) {
   const palette = usePalette();
   const cramped = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(header);
   return (

@@ -12,6 +12,7 @@ export default function ListRow({
   title,
   subtitle,
   detail,
+  alert,
   badge,
   figure,
   count,
@@ -28,6 +29,7 @@ export default function ListRow({
     title,
     subtitle,
     detail,
+    alert,
     badge?.label,
     [figure, count, note].filter(Boolean).join(' '),
   ]
@@ -55,6 +57,11 @@ export default function ListRow({
         <AppText variant={joined ? 'body' : 'title'}>{title}</AppText>
         {caption(subtitle)}
         {caption(detail)}
+        {alert ? (
+          <AppText variant="control" tone="bad">
+            {alert}
+          </AppText>
+        ) : null}
       </View>
       <View style={styles.figures}>
         {badge ? <Badge {...badge} /> : null}

@@ -1,10 +1,14 @@
+import { owedOn } from '@mlm/books/money/sales';
 import { RECORD_TYPES } from '@mlm/books/records/recordTypes';
 import { formatDay } from '@mlm/books/text/days';
 import { formatAmount } from '@mlm/books/text/format';
 
-const UNPAID = { label: 'Unpaid', tone: 'warn' };
-
-export const unpaidBadge = (record) => (record.paid === false ? UNPAID : undefined);
+export function unpaidBadge(books, record) {
+  const owed = record.paid === false ? owedOn(books, record) : 0;
+  return owed > 0
+    ? { label: `Unpaid: owes ${formatAmount(owed, books.settings.currency)}`, tone: 'warn' }
+    : undefined;
+}
 
 // How a dated record reads in a list, from its type's description.
 export function entryRow(books, { type, record, date }) {
@@ -14,6 +18,6 @@ export function entryRow(books, { type, record, date }) {
     subtitle: formatDay(date),
     detail: detailOf(books, record),
     figure: amountOf && formatAmount(amountOf(record), books.settings.currency),
-    badge: unpaidBadge(record),
+    badge: unpaidBadge(books, record),
   };
 }

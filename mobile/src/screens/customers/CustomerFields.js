@@ -16,7 +16,7 @@ export default function CustomerFields() {
       <TextField name="phone" label="Phone" inputMode="tel" />
       <EmailField />
       <NoteField name="address" label="Address" />
-      <DateField anyYear name="birthday" label="Birthday" />
+      <DateField anyYear longAgo name="birthday" label="Birthday" />
       <NoteField name="notes" label="Notes" />
     </>
   );

@@ -1,5 +1,5 @@
 import { purchasesOf } from '@mlm/books/money/customers';
-import { newestEntries } from '@mlm/books/records/recordTypes';
+import { entriesOf, labelOf, newestFirst } from '@mlm/books/records/recordTypes';
 import { formatDay } from '@mlm/books/text/days';
 import ActionButton from '../../components/ActionButton';
 import ButtonRow from '../../components/ButtonRow';
@@ -21,7 +21,7 @@ function CustomerPage({ record: customer }) {
   const actions = useRecordActions();
   const format = useAmountFormat();
   const { tell } = useFeedback();
-  const { sales, total } = purchasesOf(books, customer.id);
+  const { sales, returns, total, owed } = purchasesOf(books, customer.id);
   const { name, phone, email, address, birthday, notes } = customer;
 
   const contact = (way, label, icon, to) =>
@@ -51,15 +51,15 @@ function CustomerPage({ record: customer }) {
     >
       <HistoryList
         title="Purchase history"
-        items={newestEntries('sales', sales)}
+        items={newestFirst([...entriesOf('sales', sales), ...entriesOf('returns', returns)])}
         keyOf={({ record }) => record.id}
         emptyText="No purchases yet."
         renderRow={(entry) => (
           <ListRow
             joined
             {...entryRow(books, entry)}
-            title="Sale"
-            onPress={() => actions.open('sales', entry.record)}
+            title={labelOf(entry.type, entry.record)}
+            onPress={() => actions.open(entry.type, entry.record)}
           />
         )}
       >
@@ -73,6 +73,7 @@ function CustomerPage({ record: customer }) {
         </Panel>
         <Panel tinted>
           <Fact strong label="Total spent" value={format(total)} />
+          <Fact label="Still owed, with tax" value={owed > 0 && format(owed)} />
         </Panel>
       </HistoryList>
     </Screen>

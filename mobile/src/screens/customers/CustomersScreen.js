@@ -1,4 +1,4 @@
-import { purchasesOf } from '@mlm/books/money/customers';
+import { lastPurchaseOf } from '@mlm/books/money/customers';
 import { customerSearchFields } from '@mlm/books/records/types/customer';
 import { formatDay } from '@mlm/books/text/days';
 import { formatCount } from '@mlm/books/text/format';
@@ -26,7 +26,7 @@ export default function CustomersScreen() {
   );
 
   function renderRow(customer) {
-    const { lastDate } = purchasesOf(books, customer.id);
+    const lastDate = lastPurchaseOf(books, customer.id);
     const subtitle = lastDate ? `Last purchase ${formatDay(lastDate)}` : 'No purchases yet';
     return (
       <RecordRow

@@ -20,7 +20,7 @@ export default function CustomPeriodSheet({ period, onChoose, onClose }) {
     },
   });
   return (
-    <FormSheet editor={editor} title="Custom period" submitLabel="Show" onClose={onClose}>
+    <FormSheet chooses editor={editor} title="Custom period" submitLabel="Show" onClose={onClose}>
       <DateField anyYear name="from" label="From" />
       <DateField anyYear name="to" label="To" />
     </FormSheet>

@@ -10,10 +10,10 @@ import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 
 const EXPLANATIONS = {
-  income: 'Sales, paid or not, without their tax, and commissions.',
+  income: 'Sales, paid or not, without their tax, and commissions, less what went back.',
   costOfGoods:
-    'Orders received in this period, with shipping. This is not the tax form’s cost of goods sold.',
-  expenses: 'Every expense. The mileage deduction is not among them.',
+    'Orders received in this period, with shipping, less credits for returns. The statement has your cost of goods sold.',
+  expenses: 'Every expense, less refunds. The mileage deduction is not among them.',
   tradeCash: 'Cash received in trades, less cash paid.',
   net: 'Income, less cost of goods received and expenses, plus trade cash.',
 };

@@ -5,13 +5,15 @@ import ActionButton from '../../components/ActionButton';
 import Fact from '../../components/Fact';
 import Panel from '../../components/Panel';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { useToday } from '../../hooks/useToday';
 import NetLine from './NetLine';
 
 export default function NetChart({ period }) {
   const books = useBooks();
+  const today = useToday();
   const format = useAmountFormat();
   const [listed, setListed] = useState(false);
-  const { points, days } = useMemo(() => chartOf(books, period), [books, period]);
+  const { points, days } = useMemo(() => chartOf(books, period, today), [books, period, today]);
 
   return (
     <Panel title="Net by month" subtitle={formatPeriod(days)}>

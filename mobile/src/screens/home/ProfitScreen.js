@@ -66,6 +66,12 @@ export default function ProfitScreen({ navigation }) {
           period={period}
           onOpen={(figure) => navigation.navigate('Figure', { figure, ...period })}
         />
+        <LinkRow
+          icon="file-document-outline"
+          title="Statement"
+          detail="Profit that counts your stock at cost"
+          onPress={() => navigation.navigate('Statement', period)}
+        />
         {overdue > 0 && (
           <LinkRow
             icon="alert-circle"

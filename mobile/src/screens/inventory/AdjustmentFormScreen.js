@@ -4,6 +4,7 @@ import {
   directionFor,
   withCostCopied,
 } from '@mlm/books/records/types/adjustment';
+import { StackActions } from '@react-navigation/native';
 import AppText from '../../components/AppText';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
@@ -14,6 +15,7 @@ import StepperRow from '../../components/form/StepperRow';
 import ProductPicker from '../../components/lines/ProductPicker';
 import RemovedProducts from '../../components/lines/RemovedProducts';
 import StockChange from '../../components/lines/StockChange';
+import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
 import { day, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
@@ -42,6 +44,16 @@ export default function AdjustmentFormScreen() {
           Picker={ProductPicker}
         />
         <ChoiceField name="reason" label="Reason" options={ADJUSTMENT_REASONS} />
+        {record.reason === 'count_correction' && !editor.saved && (
+          <LinkRow
+            icon="clipboard-check-outline"
+            title="Count the shelf instead"
+            detail="It works out the difference, and stays right if you enter a sale late."
+            onPress={() =>
+              editor.finish(StackActions.replace('CountForm', { productId: record.productId }))
+            }
+          />
+        )}
         <ChoiceField
           segmented
           name="direction"

@@ -1,22 +1,75 @@
-import { receivedOn } from '@mlm/books/records/types/order';
+import { cached } from '@mlm/books/cache/cached';
+import { describeLines, productName } from '@mlm/books/records/names';
+import { arrivalProblems, receiving, stillToCome } from '@mlm/books/stock/arrivals';
+import { formatNumber } from '@mlm/books/text/format';
+import { useState } from 'react';
+import AppText from '../../components/AppText';
 import DateField from '../../components/form/DateField';
+import FieldError from '../../components/form/FieldError';
 import FormSheet from '../../components/form/FormSheet';
-import { day } from '../../forms/formValues';
-import { useRecordForm } from '../../forms/useRecordForm';
+import StepperRow from '../../components/form/StepperRow';
+import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
+import { day, optionalWhole } from '../../forms/formValues';
+import { useActionForm } from '../../forms/useActionForm';
+import { usePreview } from '../../forms/useTypedForm';
+import { useBooks } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
+import { newRecordStamp } from '../../services/ids';
 
-export default function ArrivalSheet({ order, onClose }) {
-  const today = useToday();
-  const editor = useRecordForm(
-    'orders',
-    { id: order.id, onSaved: onClose },
-    { fields: { receivedDate: day }, toDraft: (saved) => receivedOn(saved, today) },
+const FIELDS = { receivedDate: day, lines: [{ qty: optionalWhole }] };
+
+const arrivedIn = (draft) => draft.lines.map(({ qty }) => qty);
+
+function StillToCome({ editor, order }) {
+  const books = useBooks();
+  const rest = stillToCome(order, arrivedIn(usePreview(editor)));
+  return (
+    <Notice
+      tone="accent"
+      message={
+        rest.length > 0 &&
+        `${describeLines(books, rest)} will stay on order, as an order of its own.`
+      }
+    />
   );
+}
+
+// Marks an order received. Every line has arrived, unless she lowers it.
+export default function ArrivalSheet({ order: current, onClose }) {
+  const books = useBooks();
+  const today = useToday();
+  const [{ order, stampOf }] = useState(() => ({
+    order: current,
+    stampOf: cached(newRecordStamp),
+  }));
+  const editor = useActionForm({
+    fields: FIELDS,
+    initial: { receivedDate: today, lines: order.lines },
+    toAction: (draft) =>
+      receiving(
+        order,
+        { date: draft.receivedDate, at: new Date().toISOString(), arrived: arrivedIn(draft) },
+        stampOf,
+      ),
+    fieldOf({ field = '' }, { lines }) {
+      const [name, index] = field.split('.');
+      if (name !== 'lines') return field;
+      return index
+        ? `lines.${lines.indexOf(lines.filter(({ qty }) => qty !== 0)[index])}.qty`
+        : null;
+    },
+    problemsOf: (draft) => arrivalProblems(order, arrivedIn(draft)),
+    done: 'Order received',
+    onDone: onClose,
+  });
+
   return (
     <FormSheet
       editor={editor}
-      title="When did it arrive?"
+      title="What arrived, and when?"
       submitLabel="Confirm receipt"
+      summary={<StillToCome editor={editor} order={order} />}
       onClose={onClose}
     >
       <DateField
@@ -24,6 +77,19 @@ export default function ArrivalSheet({ order, onClose }) {
         label="Received date"
         hint="Its products and its cost count from this day."
       />
+      {order.lines.map(({ id, productId, qty }, index) => (
+        <StepperRow
+          key={id}
+          name={`lines.${index}.qty`}
+          label={`arrived: ${productName(books, productId)}`}
+          least={0}
+          most={qty}
+        >
+          <AppText>{productName(books, productId)}</AppText>
+          <Hint variant="caption">{`${formatNumber(qty)} ordered`}</Hint>
+        </StepperRow>
+      ))}
+      <FieldError name="lines" />
     </FormSheet>
   );
 }

@@ -1,15 +1,15 @@
-import { orderTotal } from '@mlm/books/records/types/order';
-import Fact from '../../components/Fact';
+import { orderTotal, orderTotalWithTax } from '@mlm/books/records/types/order';
 import AmountField from '../../components/form/AmountField';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
-import PricedLines from '../../components/lines/PricedLines';
+import { startingLines } from '../../components/lines/LineEditor';
+import LiveTotal from '../../components/lines/LiveTotal';
+import PreviewedLines from '../../components/lines/PreviewedLines';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useAmountFormat } from '../../hooks/useBooks';
 
 const FORM = {
   fields: {
@@ -17,20 +17,29 @@ const FORM = {
     orderDate: day,
     receivedDate: day,
     shipping: optionalAmount,
+    discount: optionalAmount,
+    tax: optionalAmount,
     note: text,
     lines: [{ qty: whole, unitCost: amount }],
   },
-  blank: ({ today }) => ({ orderDate: today, status: 'ordered', discount: 0, tax: 0 }),
+  blank: ({ books, today, productId }) => ({
+    orderDate: today,
+    status: 'ordered',
+    lines: startingLines(books, productId, PRICES),
+  }),
 };
 
 const PRICES = [{ name: 'unitCost', label: 'Unit cost', from: 'defaultCost' }];
 
 export default function OrderFormScreen() {
   const editor = useFormScreen('orders', FORM);
-  const format = useAmountFormat();
-  const renderTotals = (order) => <Fact strong label="Total" value={format(orderTotal(order))} />;
   return (
-    <FormScreen editor={editor}>
+    <FormScreen
+      editor={editor}
+      summary={
+        <LiveTotal editor={editor} totalOf={orderTotal} totalWithTaxOf={orderTotalWithTax} />
+      }
+    >
       <Panel>
         <DateField name="orderDate" label="Order date" />
         {editor.saved?.status === 'received' && (
@@ -38,9 +47,16 @@ export default function OrderFormScreen() {
         )}
         <TextField name="reference" label="Reference" autoCorrect={false} />
       </Panel>
-      <PricedLines editor={editor} prices={PRICES} renderTotals={renderTotals}>
+      <PreviewedLines editor={editor} prices={PRICES} />
+      <Panel tinted>
+        <AmountField name="discount" label="Discount" />
         <AmountField name="shipping" label="Shipping" />
-      </PricedLines>
+        <AmountField
+          name="tax"
+          label="Sales tax prepaid"
+          hint="Tax that your customers pay you back. It is not counted as cost."
+        />
+      </Panel>
       <Panel>
         <NoteField />
       </Panel>

@@ -1,13 +1,20 @@
+import { returnsOfKind } from '@mlm/books/money/sales';
+import { entriesOf } from '@mlm/books/records/recordTypes';
 import { ORDER_STATUSES } from '@mlm/books/records/types/order';
 import { formatNumber } from '@mlm/books/text/format';
 import { useMemo } from 'react';
+import ActionButton from '../../components/ActionButton';
 import TypeList from '../../components/lists/TypeList';
 import Pills from '../../components/Pills';
 import { useBooks } from '../../hooks/useBooks';
+import { useRecordActions } from '../../hooks/useRecordActions';
 import { orderBadge } from './badges';
 
 export default function OrdersPane({ filter, onFilter }) {
-  const { orders } = useBooks();
+  const books = useBooks();
+  const { orders } = books;
+  const { add } = useRecordActions();
+  const returns = useMemo(() => entriesOf('returns', returnsOfKind(books, 'company')), [books]);
   const listed = useMemo(
     () => orders.filter((order) => filter === 'all' || order.status === filter),
     [orders, filter],
@@ -20,10 +27,16 @@ export default function OrdersPane({ filter, onFilter }) {
       type="orders"
       records={listed}
       view={filter}
-      rowOf={({ record }) => ({ badge: orderBadge(record) })}
+      others={filter === 'all' ? returns : undefined}
+      rowOf={({ type, record }) => type === 'orders' && { badge: orderBadge(record) }}
       header={
-        orders.length > 0 && (
-          <Pills spread label="Filter" options={filters} value={filter} onChange={onFilter} />
+        books.products.length > 0 && (
+          <>
+            <ActionButton label="Return to company" onPress={() => add('returns')} />
+            {orders.length > 0 && (
+              <Pills spread label="Filter" options={filters} value={filter} onChange={onFilter} />
+            )}
+          </>
         )
       }
       empty={

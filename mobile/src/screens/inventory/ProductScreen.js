@@ -1,11 +1,16 @@
-import { historyOf, movementTitle } from '@mlm/books/stock/movements';
-import { stockLookup } from '@mlm/books/stock/onHand';
+import { orderType } from '@mlm/books/records/types/order';
+import { isCount } from '@mlm/books/stock/movements';
+import { openOrdersOf, stockLookup } from '@mlm/books/stock/onHand';
+import { quantitiesOf } from '@mlm/books/stock/quantities';
+import { daysBelowZero, historyOf, movementTitle, timelineOf } from '@mlm/books/stock/timeline';
 import { formatDay } from '@mlm/books/text/days';
-import { formatNumber } from '@mlm/books/text/format';
+import { formatNumber, joinParts } from '@mlm/books/text/format';
 import { useMemo } from 'react';
 import ActionButton from '../../components/ActionButton';
 import Badge from '../../components/Badge';
 import Fact from '../../components/Fact';
+import LinkGroup from '../../components/LinkGroup';
+import LinkRow from '../../components/LinkRow';
 import { unpaidBadge } from '../../components/lists/entryRow';
 import HistoryList from '../../components/lists/HistoryList';
 import ListRow from '../../components/lists/ListRow';
@@ -18,12 +23,15 @@ import { productBadge } from './badges';
 import StockButtons from './StockButtons';
 import StockCounts from './StockCounts';
 
+const BELOW_ZERO = { label: 'Below zero', tone: 'bad' };
+
 function ProductPage({ record: product }) {
   const books = useBooks();
   const actions = useRecordActions();
   const format = useAmountFormat();
   const stock = stockLookup(books)(product.id);
   const history = useMemo(() => historyOf(books, product.id).reverse(), [books, product.id]);
+  const belowZero = new Set(daysBelowZero(timelineOf(books, product.id)));
   const badge = productBadge(product, stock.onHand);
 
   return (
@@ -45,15 +53,16 @@ function ProductPage({ record: product }) {
       <HistoryList
         title="Movements"
         items={history}
-        keyOf={(move) => move.line.id}
-        emptyText="None yet. Receive an order, or tap Adjust to enter what you already have."
+        keyOf={(move, index) => String(history.length - index)}
+        emptyText="None yet. Receive an order, or use Count in Inventory to enter what you already have."
         renderRow={(move) => (
           <ListRow
             joined
             title={movementTitle(books, move)}
             subtitle={formatDay(move.date)}
-            badge={unpaidBadge(move.record)}
-            figure={formatNumber(move.qty, { signed: true })}
+            detail={move.record.note}
+            badge={belowZero.has(move) ? BELOW_ZERO : unpaidBadge(books, move.record)}
+            figure={(move.isOpening || !isCount(move)) && formatNumber(move.qty, { signed: true })}
             note={`${formatNumber(move.balance)} left`}
             onPress={() => actions.open(move.type, move.record)}
           />
@@ -66,6 +75,21 @@ function ProductPage({ record: product }) {
         >
           <StockCounts stock={stock} />
         </Panel>
+        {stock.onOrder > 0 && (
+          <LinkGroup title="On order">
+            {openOrdersOf(books, product.id).map((order) => (
+              <LinkRow
+                key={order.id}
+                title={orderType.titleOf(books, order)}
+                detail={joinParts(
+                  `${formatNumber(quantitiesOf(order.lines).get(product.id))} ordered`,
+                  formatDay(order.orderDate),
+                )}
+                onPress={() => actions.open('orders', order)}
+              />
+            ))}
+          </LinkGroup>
+        )}
         <Panel>
           <Fact label="Retail price" value={format(product.retailPrice)} />
           <Fact label="Cost" value={format(product.defaultCost)} />
@@ -74,7 +98,7 @@ function ProductPage({ record: product }) {
             <ActionButton
               kind="text"
               label="Archive product"
-              onPress={() => actions.setArchived(product, true)}
+              onPress={() => actions.archive(product)}
             />
           )}
         </Panel>

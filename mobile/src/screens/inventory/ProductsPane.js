@@ -1,9 +1,15 @@
 import { productSearchFields } from '@mlm/books/records/types/product';
-import { inventoryOf, sortedByOnHand } from '@mlm/books/stock/inventory';
+import {
+  everBelowZero,
+  firstDayBelowZero,
+  inventoryOf,
+  sortedByOnHand,
+} from '@mlm/books/stock/inventory';
 import { stockLookup } from '@mlm/books/stock/onHand';
+import { formatDay } from '@mlm/books/text/days';
 import { formatNumber, joinParts } from '@mlm/books/text/format';
 import { sortedByName } from '@mlm/books/text/search';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import CardList from '../../components/lists/CardList';
 import RecordRow from '../../components/lists/RecordRow';
 import SearchField from '../../components/lists/SearchField';
@@ -25,6 +31,11 @@ const EMPTY = {
     title: 'Nothing is low',
     message: 'Tap All to see every product.',
   },
+  belowZero: {
+    icon: 'check-circle-outline',
+    title: 'Nothing has gone below zero',
+    message: 'Tap All to see every product.',
+  },
   archived: {
     icon: 'archive-outline',
     title: 'Nothing is archived',
@@ -34,18 +45,22 @@ const EMPTY = {
 
 const countIf = (count, text) => count !== 0 && `${formatNumber(count)} ${text}`;
 
-export default function ProductsPane({ filter, onFilter }) {
+export default function ProductsPane({ filter, onFilter, byOnHand, onSort }) {
   const books = useBooks();
   const actions = useRecordActions();
   const stockOf = stockLookup(books);
   const { active, low, archived } = inventoryOf(books);
-  const [byOnHand, setByOnHand] = useState(false);
+
   // A search covers every product, so that an archived one can be found by name.
   const { query, setQuery, matches, searching } = useSearch(
     sortedByName(books.products),
     productSearchFields,
   );
-  const listed = searching ? matches : ({ low, archived }[filter] ?? active);
+  const listed = searching
+    ? matches
+    : filter === 'belowZero'
+      ? everBelowZero(books)
+      : ({ low, archived }[filter] ?? active);
   const products = useMemo(
     () => (byOnHand ? sortedByOnHand(books, listed) : listed),
     [books, listed, byOnHand],
@@ -53,6 +68,7 @@ export default function ProductsPane({ filter, onFilter }) {
 
   function renderRow(product) {
     const { onHand, onOrder, lent, borrowed } = stockOf(product.id);
+    const shortOn = onHand >= 0 && firstDayBelowZero(books, product.id);
     return (
       <RecordRow
         type="products"
@@ -64,6 +80,7 @@ export default function ProductsPane({ filter, onFilter }) {
           countIf(lent, 'lent'),
           countIf(borrowed, 'borrowed'),
         )}
+        alert={shortOn && `Below zero on ${formatDay(shortOn)}`}
         badge={productBadge(product, onHand)}
         count={formatNumber(onHand)}
         note="on hand"
@@ -76,6 +93,7 @@ export default function ProductsPane({ filter, onFilter }) {
     (length > 0 || filter === name) && `${label} ${formatNumber(length)}`;
   const filters = {
     low: pill('low', 'Low stock', low),
+    belowZero: 'Below zero',
     archived: pill('archived', 'Archived', archived),
   };
 
@@ -88,7 +106,7 @@ export default function ProductsPane({ filter, onFilter }) {
         action={{
           icon: byOnHand ? 'sort-numeric-ascending' : 'sort-alphabetical-ascending',
           label: byOnHand ? 'Sort by name' : 'Sort by on hand',
-          onPress: () => setByOnHand(!byOnHand),
+          onPress: () => onSort(!byOnHand),
         }}
       />
       <CardList
@@ -102,7 +120,7 @@ export default function ProductsPane({ filter, onFilter }) {
           !searching && (
             <>
               <StockButtons />
-              {(filters.low || filters.archived) && (
+              {books.products.length > 0 && (
                 <Pills
                   label="Filter"
                   options={{ all: 'All', ...filters }}

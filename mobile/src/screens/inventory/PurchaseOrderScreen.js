@@ -4,6 +4,7 @@ import {
   cancelled,
   orderLineTotal,
   orderTotal,
+  orderTotalWithTax,
   orderType,
 } from '@mlm/books/records/types/order';
 import { formatDay } from '@mlm/books/text/days';
@@ -83,8 +84,11 @@ function OrderPage({ record: order }) {
         <Panel title={orderType.titleOf(books, order)} aside={<Badge {...orderBadge(order)} />}>
           <Fact label="Order date" value={formatDay(order.orderDate)} />
           <Fact label="Received date" value={order.receivedDate && formatDay(order.receivedDate)} />
+          <Fact label="Discount" value={order.discount > 0 && format(-order.discount)} />
           <Fact label="Shipping" value={format(order.shipping)} />
           <Fact strong label="Total" value={format(orderTotal(order))} />
+          <Fact label="Sales tax prepaid" value={order.tax > 0 && format(order.tax)} />
+          <Fact label="With tax" value={order.tax > 0 && format(orderTotalWithTax(order))} />
           {order.note ? <Hint>{order.note}</Hint> : null}
         </Panel>
       </HistoryList>

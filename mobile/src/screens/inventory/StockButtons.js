@@ -3,22 +3,21 @@ import ButtonRow from '../../components/ButtonRow';
 import { useRecordActions } from '../../hooks/useRecordActions';
 
 // Below this width, the full labels would need a second line.
-const FULL_WIDTH = 350;
+const FULL_WIDTH = 375;
 
-// With a `product`, an adjustment starts with it chosen.
+// With a `product`, each record starts with it. Without one, there is the count as well.
 export default function StockButtons({ product }) {
   const { add } = useRecordActions();
   const isNarrow = useWindowDimensions().width < FULL_WIDTH;
+  const adding = (type) => () => add(type, product && { productId: product.id });
   return (
     <ButtonRow
       narrow
       buttons={[
-        { label: isNarrow ? 'New order' : 'New purchase order', onPress: () => add('orders') },
-        { label: 'New trade', onPress: () => add('trades') },
-        {
-          label: 'Adjust',
-          onPress: () => add('adjustments', product && { productId: product.id }),
-        },
+        { label: isNarrow ? 'New order' : 'New purchase order', onPress: adding('orders') },
+        { label: 'New trade', onPress: adding('trades') },
+        { label: 'Adjust', onPress: adding('adjustments') },
+        !product && { label: 'Count', onPress: adding('counts') },
       ]}
     />
   );

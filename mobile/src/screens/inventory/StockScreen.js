@@ -1,5 +1,6 @@
 import { inventoryOf } from '@mlm/books/stock/inventory';
 import { formatCount, formatNumber, joinParts } from '@mlm/books/text/format';
+import { useState } from 'react';
 import Segments from '../../components/Segments';
 import TabScreen from '../../components/TabScreen';
 import { useBooks } from '../../hooks/useBooks';
@@ -21,6 +22,7 @@ export default function StockScreen({ navigation, route }) {
   const { pane: named, filter = 'all', fresh } = route.params ?? {};
   const pane = Object.hasOwn(PANES, named) ? named : 'products';
   const { active, onHand, onOrder } = inventoryOf(useBooks());
+  const [byOnHand, setByOnHand] = useState(false);
   const filtering = { filter, onFilter: (next) => navigation.setParams({ filter: next }) };
 
   return (
@@ -40,7 +42,9 @@ export default function StockScreen({ navigation, route }) {
         />
       }
     >
-      {pane === 'products' && <ProductsPane {...filtering} />}
+      {pane === 'products' && (
+        <ProductsPane {...filtering} byOnHand={byOnHand} onSort={setByOnHand} />
+      )}
       {pane === 'orders' && <OrdersPane {...filtering} />}
       {pane === 'trades' && <TradesPane {...filtering} fresh={fresh} />}
       {pane === 'adjustments' && <AdjustmentsPane />}

@@ -3,12 +3,13 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
 import Panel from '../../components/Panel';
-import { amount, day, text } from '../../forms/formValues';
+import { day, reversibleAmount, text } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
 
 const FORM = {
-  fields: { date: day, amount, periodLabel: text, note: text },
+  fields: { date: day, amount: reversibleAmount('Charged back'), periodLabel: text, note: text },
   blank: ({ today }) => ({ date: today, reversed: false }),
 };
 
@@ -17,6 +18,11 @@ export default function CommissionFormScreen() {
     <FormScreen editor={useFormScreen('commissions', FORM)}>
       <Panel>
         <AmountField name="amount" label="Amount" />
+        <ToggleField
+          name="reversed"
+          label="Charged back"
+          hint="The company took this amount back."
+        />
         <DateField />
         <TextField
           name="periodLabel"

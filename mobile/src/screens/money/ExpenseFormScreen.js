@@ -6,13 +6,20 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
+import ToggleField from '../../components/form/ToggleField';
 import Panel from '../../components/Panel';
-import { amount, day, text } from '../../forms/formValues';
+import { day, reversibleAmount, text } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
 import { useBooks } from '../../hooks/useBooks';
 
 const FORM = {
-  fields: { date: day, category: text, amount, payee: text, note: text },
+  fields: {
+    date: day,
+    category: text,
+    amount: reversibleAmount('Refunded'),
+    payee: text,
+    note: text,
+  },
   blank: ({ today }) => ({ date: today, reversed: false }),
 };
 
@@ -26,6 +33,11 @@ export default function ExpenseFormScreen({ navigation }) {
     <FormScreen editor={editor}>
       <Panel>
         <AmountField name="amount" label="Amount" />
+        <ToggleField
+          name="reversed"
+          label="Refunded"
+          hint="You got this amount back. It comes off its category."
+        />
         <DateField />
         <ChoiceField
           name="category"

@@ -5,8 +5,8 @@ import { FIRST_YEAR, LAST_YEAR, yearOf } from '@mlm/books/text/days';
 import { useMemo, useState } from 'react';
 import ActionButton from '../../components/ActionButton';
 import Fact from '../../components/Fact';
-import Hint from '../../components/Hint';
 import IconAction from '../../components/IconAction';
+import LinkRow from '../../components/LinkRow';
 import TypeList from '../../components/lists/TypeList';
 import Panel from '../../components/Panel';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
@@ -16,13 +16,18 @@ import { useToday } from '../../hooks/useToday';
 export default function MileagePane() {
   const books = useBooks();
   const today = useToday();
-  const { add } = useRecordActions();
+  const { add, edit } = useRecordActions();
   const format = useAmountFormat();
-  // The year follows the trip entered last, so a late entry is in view after saving.
-  const lastTrip = books.trips.at(-1);
-  const [chosen, setChosen] = useState(null);
-  const year =
-    chosen && chosen.lastTrip === lastTrip ? chosen.year : yearOf(lastTrip?.date ?? today);
+  // The year follows the trip saved last, so a late entry or a moved one is in view after saving.
+  const [{ year, seen }, setView] = useState({
+    year: yearOf(books.trips.at(-1)?.date ?? today),
+    seen: books.trips,
+  });
+  if (seen !== books.trips) {
+    const known = new Set(seen);
+    const saved = books.trips.findLast((trip) => !known.has(trip));
+    setView({ year: saved ? yearOf(saved.date) : year, seen: books.trips });
+  }
   const { trips, miles, rate, deduction } = useMemo(() => mileageOf(books, year), [books, year]);
 
   const step = (icon, label, next) => (
@@ -31,7 +36,7 @@ export default function MileagePane() {
       icon={icon}
       label={label}
       disabled={next < FIRST_YEAR || next > LAST_YEAR}
-      onPress={() => setChosen({ year: next, lastTrip })}
+      onPress={() => setView({ year: next, seen })}
     />
   );
 
@@ -60,7 +65,10 @@ export default function MileagePane() {
           {rate ? (
             <>
               <Fact label="Estimated deduction" value={format(deduction)} />
-              <Hint>{`At ${describeRate(rate)}`}</Hint>
+              <LinkRow
+                title={`At ${describeRate(rate)}`}
+                onPress={() => edit('mileageRates', rate)}
+              />
             </>
           ) : (
             <ActionButton

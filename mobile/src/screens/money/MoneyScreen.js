@@ -3,6 +3,7 @@ import TypeList from '../../components/lists/TypeList';
 import Segments from '../../components/Segments';
 import TabScreen from '../../components/TabScreen';
 import MileagePane from './MileagePane';
+import SalesPane from './SalesPane';
 
 const PANES = {
   sales: 'Sales',
@@ -12,11 +13,6 @@ const PANES = {
 };
 
 const EMPTY = {
-  sales: {
-    icon: 'cart-outline',
-    title: 'No sales yet',
-    message: 'Tap + to enter what a customer bought.',
-  },
   commissions: {
     icon: 'account-group-outline',
     title: 'No commissions yet',
@@ -37,7 +33,11 @@ export default function MoneyScreen() {
       subtitle="What came in and what went out"
       switcher={<Segments label="Show" options={PANES} value={pane} onChange={setPane} />}
     >
-      {pane === 'trips' ? <MileagePane /> : <TypeList key={pane} type={pane} empty={EMPTY[pane]} />}
+      {pane === 'sales' && <SalesPane />}
+      {pane in EMPTY && (
+        <TypeList key={pane} type={pane} searchLabel={`Search ${pane}`} empty={EMPTY[pane]} />
+      )}
+      {pane === 'trips' && <MileagePane />}
     </TabScreen>
   );
 }

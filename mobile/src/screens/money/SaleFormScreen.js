@@ -1,18 +1,20 @@
+import { saleTotal, saleTotalWithTax } from '@mlm/books/money/sales';
 import { customerName } from '@mlm/books/records/names';
-import { PAYMENT_METHODS, saleTotal, saleTotalWithTax } from '@mlm/books/records/types/sale';
-import Fact from '../../components/Fact';
+import { PAYMENT_METHODS } from '@mlm/books/records/types/sale';
 import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import PickerField from '../../components/form/PickerField';
 import ToggleField from '../../components/form/ToggleField';
-import PricedLines from '../../components/lines/PricedLines';
+import LiveTotal from '../../components/lines/LiveTotal';
+import PreviewedLines from '../../components/lines/PreviewedLines';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import { useBooks } from '../../hooks/useBooks';
 import CustomerPicker from '../customers/CustomerPicker';
+import AfterSale from './AfterSale';
 
 const FORM = {
   fields: {
@@ -36,15 +38,12 @@ const PRICES = [{ name: 'unitPrice', label: 'Unit price', from: 'retailPrice' }]
 export default function SaleFormScreen() {
   const editor = useFormScreen('sales', FORM);
   const books = useBooks();
-  const format = useAmountFormat();
-  const renderTotals = (sale) => (
-    <>
-      <Fact strong label="Total" value={format(saleTotal(sale))} />
-      <Fact label="With tax" value={sale.taxCollected > 0 && format(saleTotalWithTax(sale))} />
-    </>
-  );
   return (
-    <FormScreen editor={editor}>
+    <FormScreen
+      editor={editor}
+      summary={<LiveTotal editor={editor} totalOf={saleTotal} totalWithTaxOf={saleTotalWithTax} />}
+    >
+      {editor.saved && <AfterSale editor={editor} />}
       <Panel>
         <PickerField
           name="customerId"
@@ -56,7 +55,8 @@ export default function SaleFormScreen() {
         />
         <DateField />
       </Panel>
-      <PricedLines editor={editor} prices={PRICES} renderTotals={renderTotals}>
+      <PreviewedLines editor={editor} prices={PRICES} />
+      <Panel tinted>
         <AmountField name="discount" label="Discount" />
         <AmountField name="shippingCharged" label="Shipping charged" />
         <AmountField
@@ -64,7 +64,7 @@ export default function SaleFormScreen() {
           label="Tax collected"
           hint="Kept on record, and not counted as income"
         />
-      </PricedLines>
+      </Panel>
       <Panel>
         <ChoiceField name="paymentMethod" label="Payment method" options={PAYMENT_METHODS} />
         <ToggleField name="paid" label="Paid" hint="An unpaid sale still counts as income." />

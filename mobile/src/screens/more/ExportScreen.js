@@ -6,18 +6,12 @@ import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { usePremium } from '../../context/PremiumContext';
 import { useBooks } from '../../hooks/useBooks';
-import { useShareFile } from '../../hooks/useShareFile';
-import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
+import { useCsvExport } from '../../hooks/useCsvExport';
 
 export default function ExportScreen() {
   const books = useBooks();
   const { premium } = usePremium();
-  const share = useShareFile();
-  const offerUpgrade = useUpgradePrompt();
-  const exportList = (list) =>
-    premium
-      ? share(list, 'csv', () => writeCsv(books, list))
-      : offerUpgrade('CSV export comes with Premium. Backups are free.');
+  const exportCsv = useCsvExport();
 
   return (
     <Screen title="CSV export">
@@ -31,7 +25,7 @@ export default function ExportScreen() {
               key={list}
               title={label}
               trailingIcon={premium ? 'export-variant' : 'lock-outline'}
-              onPress={() => exportList(list)}
+              onPress={() => exportCsv(list, () => writeCsv(books, list))}
             />
           ))}
         </LinkGroup>

@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import ActionButton from '../../components/ActionButton';
 import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
 import { amount } from '../../forms/formValues';
+import { useFollowedOffer } from '../../forms/useFollowedOffer';
 import { useAmountFormat, useCurrency } from '../../hooks/useBooks';
 import { CASH_WAYS, cashOf, cashToDraft } from './cashDraft';
 
@@ -14,18 +14,12 @@ export default function CashFields({ draft, offer, offerName, followsOffer }) {
   const currency = useCurrency();
   const format = useAmountFormat();
   const cash = cashOf(draft);
-  const lastOffer = useRef(offer);
-
-  const takeOffer = useCallback(() => {
+  function takeOffer() {
     const offered = cashToDraft(offer);
     setValue('cashWay', offered.cashWay, { shouldDirty: true });
     setValue('amount', amount.toText(offered.amount, currency), { shouldDirty: true });
-  }, [offer, currency, setValue]);
-
-  useEffect(() => {
-    if (followsOffer && offer !== lastOffer.current && cash === lastOffer.current) takeOffer();
-    lastOffer.current = offer;
-  }, [followsOffer, offer, cash, takeOffer]);
+  }
+  useFollowedOffer(cash, offer, takeOffer, Boolean(followsOffer));
 
   return (
     <>

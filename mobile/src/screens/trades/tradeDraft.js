@@ -1,6 +1,7 @@
 import { formatCount, formatList } from '@mlm/books/text/format';
 import { describeCash } from '@mlm/books/trades/cash';
 import { linesGoing } from '@mlm/books/trades/value';
+import { startingLines } from '../../components/lines/LineEditor';
 import { amount, day, text, whole } from '../../forms/formValues';
 import { cashOf, cashProblems, cashToDraft } from './cashDraft';
 
@@ -53,7 +54,12 @@ export const TRADE_FORM = {
     give: TRADE_LINES,
     get: TRADE_LINES,
   },
-  blank: ({ today, distributor }) => ({ kind: 'swap', distributor, date: today, lines: [] }),
+  blank: ({ books, today, distributor, productId }) => ({
+    kind: 'swap',
+    distributor,
+    date: today,
+    lines: going(startingLines(books, productId, TRADE_PRICES, true), 'out'),
+  }),
   toDraft: ({ lines, cash, ...trade }) => ({
     ...trade,
     ...cashToDraft(cash),

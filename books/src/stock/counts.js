@@ -1,0 +1,54 @@
+import { byId } from '../cache/indexes.js';
+import { groupBy } from '../collections.js';
+import { compareMoments, isCount, productMovements } from './movements.js';
+import { timelineOf, wholeTimeline } from './timeline.js';
+
+const movementsWithout = (books, productId, countId) =>
+  productMovements(books, productId).filter(({ record }) => record.id !== countId);
+
+// What the books expect a `count` ({ id, date, createdAt }) to find of a product.
+export function expectedAt(books, productId, count) {
+  const moment = { date: count.date, time: count.createdAt, record: count };
+  const timeline = wholeTimeline(movementsWithout(books, productId, count.id));
+  return timeline.findLast((movement) => compareMoments(movement, moment) < 0)?.balance ?? 0;
+}
+
+// The lines of the count with `countId`, from { id, productId, counted }. A line that is saved keeps
+// its cost and its mark. A new one takes the product's cost, and is opening stock if nothing of the
+// product has been counted or has come in.
+export function countLines(books, countId, entered) {
+  const saved = groupBy(byId(books.counts).get(countId)?.lines ?? [], (line) => line.productId);
+  return entered.map(({ id, productId, counted }) => {
+    if (saved.has(productId)) return { ...saved.get(productId)[0], counted };
+    const opening = !timelineOf(books, productId).some(
+      (movement) => isCount(movement) || movement.qty > 0,
+    );
+    return {
+      id,
+      productId,
+      counted,
+      unitCost: byId(books.products).get(productId).defaultCost,
+      opening,
+    };
+  });
+}
+
+// The count that says what she already has of a new product.
+export const openingCount = (product, counted, { id, createdAt, date, lineId }) => ({
+  id,
+  createdAt,
+  date,
+  lines: [
+    { id: lineId, productId: product.id, counted, unitCost: product.defaultCost, opening: true },
+  ],
+});
+
+// The lines of a count that differ from what is expected, as { productId, expected, counted }.
+export const differencesIn = (books, count) =>
+  count.lines
+    .map(({ productId, counted }) => ({
+      productId,
+      counted,
+      expected: expectedAt(books, productId, count),
+    }))
+    .filter(({ counted, expected }) => counted !== expected);

@@ -1,0 +1,110 @@
+import { cached } from '../cache/cached.js';
+import { sumOf } from '../collections.js';
+import { roundedSum } from '../money/fractions.js';
+import { orderLineSum, orderTotal } from '../records/types/order.js';
+import { isLoan, loanOf, settledQuantity } from '../trades/loans.js';
+import { compareMoments, recordsOfProduct, STOCK_TYPES } from './movements.js';
+import { timelineOf } from './timeline.js';
+
+// Stock at cost, first in, first out: the units that she owns are the latest that she acquired.
+// A unit's cost is a fraction, [factors above the line, factors below], so nothing is rounded early.
+
+const plainCost = (unitCost) => [[unitCost], []];
+
+const orderSums = cached((order) => ({
+  cost: orderTotal(order),
+  lineSum: orderLineSum(order),
+  units: sumOf(order.lines, (line) => line.qty),
+}));
+
+// An order's discount and shipping are spread over its lines by their cost.
+function orderedCost({ record, line }) {
+  const { cost, lineSum, units } = orderSums(record);
+  return lineSum === 0 ? [[cost], [units]] : [[line.unitCost, cost], [lineSum]];
+}
+
+// What a movement does to the units owned, with their `cost` if it acquires them.
+function ownershipOf(movement) {
+  const { type, record, line, qty } = movement;
+  // Goods on loan stay their owner's, going out and coming back.
+  if (type === 'trades' && (isLoan(record) || !line.direction)) return undefined;
+  if (qty <= 0 || type === 'returns') return movement;
+  return {
+    ...movement,
+    cost: type === 'orders' ? orderedCost(movement) : plainCost(line.unitCost),
+  };
+}
+
+// Units on loan change owner, without moving, when they are settled in any way but returning.
+function settledUnits(books, productId, trades) {
+  return trades.flatMap((record) =>
+    (record.clears ?? [])
+      .filter((ways) => ways.productId === productId)
+      .map((ways) => {
+        const { trade, items } = loanOf(books, record.loanId);
+        const qty = settledQuantity(ways) - ways.returned;
+        const event = {
+          type: 'trades',
+          record,
+          date: record.date,
+          time: record.createdAt,
+          line: ways,
+        };
+        if (trade.kind === 'lend') return { ...event, qty: 0 - qty };
+        const item = items.find((borrowed) => borrowed.productId === productId);
+        return { ...event, qty, cost: [[item.cost], [item.qty]] };
+      }),
+  );
+}
+
+function valueOf(layers, owned) {
+  const taken = [];
+  for (let index = layers.length - 1, left = owned; index >= 0 && left > 0; index -= 1) {
+    const {
+      qty,
+      cost: [above, below],
+    } = layers[index];
+    taken.push([[Math.min(qty, left), ...above], below]);
+    left -= qty;
+  }
+  return taken.length > 0 ? roundedSum(taken) : 0;
+}
+
+// A product's history begins with what she brought in, if that is not something that she bought.
+const isBroughtIn = ({ isOpening, type, qty }) => isOpening || (type === 'adjustments' && qty > 0);
+
+// One product over a period: { opening, closing } as { owned, value }, and the movements within it
+// that are `broughtIn` or `personalUse`, each with its `amount`.
+export function valuationOf(books, productId, { from, to }) {
+  const timeline = timelineOf(books, productId);
+  const trades = recordsOfProduct(books, productId)[STOCK_TYPES.indexOf('trades')];
+  const events = [
+    ...settledUnits(books, productId, trades),
+    ...timeline.map(ownershipOf).filter(Boolean),
+  ].sort(compareMoments);
+
+  const layers = [];
+  let owned = 0;
+  const position = () => ({ owned, value: valueOf(layers, owned) });
+  const valuation = { broughtIn: [], personalUse: [] };
+  for (const event of events.filter(({ date }) => date <= to)) {
+    const isWithin = event.date >= from;
+    if (isWithin) valuation.opening ??= position();
+    if (isWithin && event.record.reason === 'personal_use' && event.qty < 0) {
+      valuation.personalUse.push({
+        ...event,
+        amount: valueOf(layers, owned) - valueOf(layers, owned + event.qty),
+      });
+    }
+    owned += event.qty;
+    if (event.cost) layers.push(event);
+  }
+  valuation.closing = position();
+  valuation.opening ??= valuation.closing;
+
+  const [first] = timeline;
+  if (first && isBroughtIn(first) && first.date >= from && first.date <= to) {
+    valuation.broughtIn.push({ ...first, amount: first.qty * first.line.unitCost });
+  }
+  return valuation;
+}

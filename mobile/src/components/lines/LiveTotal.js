@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+import { usePreview } from '../../forms/useTypedForm';
+import { useAmountFormat } from '../../hooks/useBooks';
+import Fact from '../Fact';
+
+// An order's or a sale's total as the form stands, and with its tax if it has any.
+export default function LiveTotal({ editor, totalOf, totalWithTaxOf }) {
+  const format = useAmountFormat();
+  const record = usePreview(editor);
+  const [total, withTax] = [totalOf(record), totalWithTaxOf(record)];
+  return (
+    <View>
+      <Fact strong label="Total" value={format(total)} />
+      <Fact label="With tax" value={withTax !== total && format(withTax)} />
+    </View>
+  );
+}

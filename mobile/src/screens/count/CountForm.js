@@ -1,0 +1,155 @@
+import { cached } from '@mlm/books/cache/cached';
+import { byId } from '@mlm/books/cache/indexes';
+import { productSearchFields } from '@mlm/books/records/types/product';
+import { expectedAt } from '@mlm/books/stock/counts';
+import { formatCount } from '@mlm/books/text/format';
+import { sortedByName } from '@mlm/books/text/search';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import ButtonRow from '../../components/ButtonRow';
+import DateField from '../../components/form/DateField';
+import FormStatus from '../../components/form/FormStatus';
+import NoteField from '../../components/form/NoteField';
+import Hint from '../../components/Hint';
+import CardList from '../../components/lists/CardList';
+import SearchField from '../../components/lists/SearchField';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { useFeedback } from '../../context/FeedbackContext';
+import { DISCARD_PROMPT } from '../../forms/useDiscardGuard';
+import { usePreview } from '../../forms/useTypedForm';
+import { useBooks } from '../../hooks/useBooks';
+import { useRecordActions } from '../../hooks/useRecordActions';
+import { useSearch } from '../../hooks/useSearch';
+import { useToday } from '../../hooks/useToday';
+import CountRow from './CountRow';
+import { useCountForm } from './useCountForm';
+
+const EMPTY = {
+  icon: 'package-variant',
+  title: 'No products yet',
+  message: 'Add your products first, each with what you have on hand.',
+};
+
+function Progress({ typed }) {
+  const counted = useSyncExternalStore(typed.subscribe, typed.size);
+  return (
+    <Hint variant="caption">{`${formatCount(counted, 'product')} counted. Rows left blank are not counted.`}</Hint>
+  );
+}
+
+// Back keeps what she has typed for later, and only Discard drops it.
+export default function CountForm({ id, productId, draft: kept, keeper }) {
+  const books = useBooks();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { ask, attempt } = useFeedback();
+  const { remove } = useRecordActions();
+  const [{ saved, draft }] = useState(() => ({
+    saved: byId(books.counts).get(id),
+    // The app may have closed between saving a new count and dropping its draft.
+    draft: !id && byId(books.counts).has(kept?.id) ? null : kept,
+  }));
+
+  async function finish() {
+    await attempt('What you typed could not be cleared', () => keeper.write(null));
+    navigation.goBack();
+  }
+  const editor = useCountForm({ saved, draft, keeper, onDone: finish });
+  const { typed, momentOn } = editor;
+  const { date = today } = usePreview(editor);
+  const expectedOf = useMemo(
+    () => cached((product) => expectedAt(books, product.id, momentOn(date))),
+    [books, date, momentOn],
+  );
+
+  // An archived product is found by a search, and stays listed once it is counted.
+  const { query, setQuery, matches, searching } = useSearch(
+    sortedByName(books.products),
+    productSearchFields,
+    byId(books.products).get(productId)?.name,
+  );
+  const products = useMemo(
+    () =>
+      searching ? matches : matches.filter((product) => !product.archived || typed.get(product.id)),
+    [matches, searching, typed],
+  );
+
+  const [inputs] = useState(() => new Map());
+  const focusNext = useCallback(
+    (after) => {
+      const next = inputs.get(
+        products[products.findIndex((product) => product.id === after) + 1]?.id,
+      );
+      if (next) next.focus();
+      else Keyboard.dismiss();
+    },
+    [inputs, products],
+  );
+
+  const discard = async () =>
+    ((!saved && typed.size() === 0) || (await ask(DISCARD_PROMPT))) && finish();
+
+  return (
+    <FormProvider {...editor.form}>
+      <Screen
+        title={saved ? 'Edit count' : 'Count'}
+        actions={[
+          saved && {
+            icon: 'delete',
+            label: 'Delete',
+            onPress: async () => (await remove('counts', saved)) && finish(),
+          },
+        ]}
+        footer={
+          <>
+            <FormStatus editor={editor} />
+            <Notice
+              tone="warn"
+              message={
+                editor.keepFailed &&
+                'Storage is full, so this will be lost if you leave before saving.'
+              }
+            />
+            <Progress typed={typed} />
+            <ButtonRow
+              buttons={[
+                { label: 'Cancel', onPress: discard },
+                { label: 'Save count', kind: 'primary', onPress: editor.submit },
+              ]}
+            />
+          </>
+        }
+      >
+        <SearchField label="Search name or SKU" value={query} onChange={setQuery} />
+        <CardList
+          items={products}
+          view={query}
+          searching={searching}
+          empty={EMPTY}
+          renderRow={(product) => (
+            <CountRow
+              product={product}
+              expected={expectedOf(product)}
+              typed={typed}
+              inputs={inputs}
+              onNext={focusNext}
+            />
+          )}
+          header={
+            <>
+              <Notice
+                tone="accent"
+                message={draft && 'This is where you left off. It is not saved yet.'}
+              />
+              <DateField hint="Count what is on your shelf, without what you have lent." />
+              <NoteField />
+            </>
+          }
+        />
+      </Screen>
+    </FormProvider>
+  );
+}

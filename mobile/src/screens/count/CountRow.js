@@ -1,0 +1,115 @@
+import * as parts from '@mlm/books/records/schemaParts';
+import { formatNumber } from '@mlm/books/text/format';
+import { memo, useSyncExternalStore } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
+import Tappable from '../../components/Tappable';
+import { whole } from '../../forms/formValues';
+import { SELECT_ON_FOCUS, NEXT_KEY } from '../../services/keyboard';
+import { paint } from '../../theme/paint';
+import { radius, space, textStyles, TOUCH } from '../../theme/sizes';
+import { usePalette } from '../../theme/themes';
+
+// One product: what the books expect, which a tap accepts, the number counted and the difference.
+function CountRow({ product, expected, typed, inputs, onNext }) {
+  const palette = usePalette();
+  const { id, name, sku } = product;
+  const text = useSyncExternalStore(typed.subscribe, () => typed.get(id));
+  const counted = whole.fromText(text);
+  const error =
+    counted === undefined ? undefined : parts.count.safeParse(counted).error?.issues[0].message;
+  const difference = error || counted === undefined ? undefined : counted - expected;
+  const accepted = Math.max(expected, 0);
+
+  return (
+    <View
+      style={[
+        styles.card,
+        paint('backgroundColor', palette.card),
+        paint('borderColor', palette.border),
+      ]}
+    >
+      <View style={styles.row}>
+        <View style={styles.names}>
+          <AppText variant="title">{name}</AppText>
+          {sku ? <Hint variant="caption">{sku}</Hint> : null}
+          {difference !== undefined && (
+            <AppText variant="control" tone={difference === 0 ? 'good' : 'warn'}>
+              {difference === 0
+                ? 'As expected'
+                : `Difference ${formatNumber(difference, { signed: true })}`}
+            </AppText>
+          )}
+        </View>
+        <Tappable
+          label={`Expected ${formatNumber(expected)} ${name}: accept`}
+          tabIndex={-1}
+          onPress={() => typed.set(id, String(accepted))}
+          style={[styles.expected, paint('backgroundColor', palette.panel)]}
+        >
+          <AppText variant="tiny" tone="muted">
+            Expected
+          </AppText>
+          <AppText variant="title" tone="accent">
+            {formatNumber(expected)}
+          </AppText>
+        </Tappable>
+        <TextInput
+          ref={(input) => {
+            inputs.set(id, input);
+            return () => inputs.delete(id);
+          }}
+          aria-label={`Counted: ${name}`}
+          aria-invalid={Boolean(error)}
+          placeholder="Count"
+          placeholderTextColor={palette.muted}
+          inputMode="numeric"
+          {...SELECT_ON_FOCUS}
+          {...NEXT_KEY}
+          value={text}
+          onChangeText={(next) => typed.set(id, next)}
+          onSubmitEditing={() => onNext(id)}
+          style={[
+            styles.input,
+            paint('backgroundColor', palette.field),
+            paint('borderColor', error ? palette.bad : palette.outline),
+            paint('color', palette.text),
+          ]}
+        />
+      </View>
+      <Notice message={error} />
+    </View>
+  );
+}
+
+export default memo(CountRow);
+
+const styles = StyleSheet.create({
+  card: { gap: space.tiny, padding: space.gap, borderRadius: radius.card, borderWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.small,
+  },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  expected: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.small,
+    borderRadius: radius.control,
+  },
+  input: {
+    ...textStyles.body,
+    lineHeight: undefined,
+    width: 72,
+    minHeight: TOUCH,
+    padding: 0,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,132 @@
+import { byId } from '@mlm/books/cache/indexes';
+import { refundOffered } from '@mlm/books/money/refunds';
+import { productName } from '@mlm/books/records/names';
+import { saleType } from '@mlm/books/records/types/sale';
+import { formatDay } from '@mlm/books/text/days';
+import { formatNumber } from '@mlm/books/text/format';
+import { StackActions } from '@react-navigation/native';
+import { useState } from 'react';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import Fact from '../../components/Fact';
+import AmountField from '../../components/form/AmountField';
+import DateField from '../../components/form/DateField';
+import FieldError from '../../components/form/FieldError';
+import FormScreen from '../../components/form/FormScreen';
+import NoteField from '../../components/form/NoteField';
+import StepperRow from '../../components/form/StepperRow';
+import ToggleField from '../../components/form/ToggleField';
+import Hint from '../../components/Hint';
+import StockChange from '../../components/lines/StockChange';
+import Panel from '../../components/Panel';
+import { optionalAmount } from '../../forms/formValues';
+import { useFollowedOffer } from '../../forms/useFollowedOffer';
+import { useFormScreen } from '../../forms/useFormScreen';
+import { useStockPreview } from '../../forms/useStockPreview';
+import { useAmountFormat, useBooks, useCurrency } from '../../hooks/useBooks';
+import { customerReturnForm } from './customerReturnDraft';
+
+function ReturnedRow({ index, row, unreturned, effect }) {
+  const name = productName(useBooks(), row.productId);
+  return (
+    <>
+      <StepperRow
+        name={`rows.${index}.qty`}
+        label={`returned: ${name}`}
+        least={0}
+        most={unreturned}
+      >
+        <AppText>{name}</AppText>
+        <Hint variant="caption">{`${formatNumber(unreturned)} unreturned`}</Hint>
+        <StockChange effect={effect} />
+      </StepperRow>
+      <FieldError name={`unreturned.${row.productId}`} />
+      {row.qty > 0 && (
+        <ToggleField
+          name={`rows.${index}.restocked`}
+          label="Back on the shelf"
+          spoken={`Back on the shelf: ${name}`}
+          hint="Untick it if it cannot be sold again."
+        />
+      )}
+    </>
+  );
+}
+
+function GoodsAndRefund({ editor, returnable }) {
+  const currency = useCurrency();
+  const format = useAmountFormat();
+  const { draft, record, effects } = useStockPreview(editor);
+  const offer = refundOffered(returnable, record.lines);
+  const take = (name) =>
+    editor.form.setValue(name, optionalAmount.toText(offer[name], currency), { shouldDirty: true });
+  useFollowedOffer(draft.amount, offer.amount, () => take('amount'));
+  useFollowedOffer(draft.tax, offer.tax, () => take('tax'));
+  const unreturned = new Map(returnable.items.map((item) => [item.productId, item.unreturned]));
+
+  return (
+    <>
+      <Panel
+        title="What came back"
+        subtitle={
+          draft.rows.length > 0
+            ? 'Leave these at 0 to refund only money.'
+            : 'Everything already has. You can still refund money.'
+        }
+      >
+        {draft.rows.map((row, index) => (
+          <ReturnedRow
+            key={row.id}
+            index={index}
+            row={row}
+            unreturned={unreturned.get(row.productId)}
+            effect={effects.get(row.productId)}
+          />
+        ))}
+        <FieldError name="lines" />
+      </Panel>
+      <Panel tinted>
+        <AmountField name="amount" label="Refund" hint="Without tax" />
+        <AmountField name="tax" label="Tax refunded" />
+        {offer.amount > 0 && (offer.amount !== draft.amount || offer.tax !== draft.tax) && (
+          <ActionButton
+            label={`Refund the price, ${format(offer.amount)}`}
+            onPress={() => ['amount', 'tax'].forEach(take)}
+          />
+        )}
+        <Fact
+          strong
+          label={returnable.sale.paid ? 'To give back' : 'Comes off what is owed'}
+          value={format(draft.amount + draft.tax)}
+        />
+      </Panel>
+    </>
+  );
+}
+
+export default function CustomerReturnForm({ returnable }) {
+  const books = useBooks();
+  const { sale } = returnable;
+  const [form] = useState(() => customerReturnForm(returnable));
+  const editor = useFormScreen('returns', form);
+
+  function exchange() {
+    const customerId = byId(books.customers).get(sale.customerId)?.id;
+    editor.submitAnd(() => editor.finish(StackActions.replace('SaleForm', { customerId })));
+  }
+
+  return (
+    <FormScreen
+      editor={editor}
+      otherSave={!editor.saved && { label: 'Exchange', onPress: exchange }}
+    >
+      <Panel title={saleType.titleOf(books, sale)} subtitle={formatDay(sale.date)}>
+        <DateField label="Return date" />
+      </Panel>
+      <GoodsAndRefund editor={editor} returnable={returnable} />
+      <Panel>
+        <NoteField />
+      </Panel>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  addLine,
+  expectShown,
+  field,
+  fill,
+  openApp,
+  relaunch,
+  shown,
+  tap,
+} from '../support/driver';
+import { make, storedBooks } from '../support/sellers';
+
+const { red, pink } = make;
+const stockOf = (products, qty) =>
+  products.map((product) => make.adjustment({ ...make.units(qty, product), date: '2026-01-01' }));
+
+describe('a count of 150 products', () => {
+  const products = make.many(150, (index) => make.product({ name: `Shade ${index + 1}` }));
+  const search = (query) => fill({ 'Search name or SKU': query });
+
+  beforeEach(async () => {
+    await openApp({
+      products,
+      adjustments: stockOf(products, 10),
+      sales: [make.sale({ date: '2026-03-10', lines: [make.sold(3, products[0])] })],
+    });
+    await tap('Inventory', 'Count');
+  });
+
+  test('keeps what was typed over a search, a new date and a restart, and outlasts a late sale', async () => {
+    expectShown('Expected 7 Shade 1: accept');
+    await fill({ 'Counted: Shade 1': '8', Date: 'Mar 5, 2026' });
+    expectShown('Expected 10 Shade 1: accept', 'Difference −2');
+    await search('shade 150');
+    await tap('Expected 10 Shade 150: accept');
+    await relaunch();
+    await tap('Inventory', 'Count', 'Save count');
+    expectShown(
+      'Save the count of Mar 5, 2026?',
+      'You counted 2 products. 1 differs from your books:',
+      'Shade 1: 10 → 8 (−2)',
+    );
+    await tap('Save', /^Shade 1, /);
+    expectShown('On hand: 5', 'Counted 8 (−2), Mar 5, 2026, 8 left');
+
+    await tap('Money', 'Add sale');
+    await addLine('Shade 1', 2);
+    await fill({ Date: 'Mar 2, 2026' });
+    await tap('Save sale', 'Inventory');
+    expectShown('On hand: 5', 'Counted 8 (as expected), Mar 5, 2026, 8 left');
+    await tap('Back', 'Count');
+    expect(field('Counted: Shade 1')).toHaveDisplayValue('');
+  });
+
+  test('is not saved for a day still to come, or with a row that is no number', async () => {
+    await fill({ 'Counted: Shade 1': '8', Date: 'Mar 16, 2026' });
+    await tap('Save count');
+    expectShown('A count cannot be dated after today');
+    await fill({ 'Counted: Shade 2': 'x', Date: 'Mar 15, 2026' });
+    await tap('Save count');
+    expectShown('Not saved yet. Check the number for Shade 2');
+    expect((await storedBooks()).counts).toEqual([]);
+  });
+
+  test('is listed with the adjustments, and can be edited and deleted', async () => {
+    await fill({ 'Counted: Shade 1': '6' });
+    await tap('Save count', 'Save', 'Adjustments', /^Count, /);
+    expectShown('Expected 7 Shade 1: accept');
+    await fill({ 'Counted: Shade 1': '5' });
+    await tap('Save count', 'Save', 'Count, Mar 15, 2026, 5 Shade 1', 'Delete');
+    expectShown('Shade 1: on hand 5 → 7');
+    await tap('Delete');
+    expect((await storedBooks()).counts).toEqual([]);
+  });
+});
+
+test('a new product brings its opening stock, and the form is ready for the next', async () => {
+  await openApp();
+  await tap('Add product');
+  await fill({ Name: 'Red', Cost: '10', 'On hand now': '12' });
+  await tap('Save and add another');
+  await fill({ Name: 'Pink' });
+  await tap('Save product', 'Inventory', /^Red, /);
+  expectShown('Opening stock, Mar 15, 2026, +12 12 left');
+  expect((await storedBooks()).counts).toMatchObject([
+    { lines: [{ counted: 12, unitCost: 1000, opening: true }] },
+  ]);
+});
+
+test('a short delivery leaves the rest on order, where the product’s page finds it', async () => {
+  await openApp({
+    products: [red],
+    orders: [make.order({ reference: '1001', lines: [make.bought(9, red)] })],
+  });
+  await tap('Inventory', /^Red, /, /^Order 1001, 9 ordered/, 'Mark received');
+  await fill({ 'Arrived: Red': '10' });
+  await tap('Confirm receipt');
+  expectShown('The order has only 9. If more came, edit the order first');
+  await fill({ 'Arrived: Red': '6' });
+  expectShown('3 Red will stay on order, as an order of its own.');
+  await tap('Confirm receipt', 'Back');
+  expectShown('On hand: 6', 'On order: 3', 'Order 1001, 3 ordered · Mar 1, 2026');
+});
+
+describe('Inventory', () => {
+  beforeEach(async () => {
+    const early = make.sale({ date: '2025-12-30', lines: [make.sold(1, pink)] });
+    await openApp({ products: [red, pink], adjustments: stockOf([red, pink], 11), sales: [early] });
+    await tap('Inventory');
+  });
+
+  test('asks before stock is archived, and then leaves it out of the header', async () => {
+    await tap(/^Red, /, 'Archive product');
+    expect(shown().join()).toContain('You still have 11 on hand');
+    await tap('Archive', 'Back');
+    expectShown('1 product · 10 on hand · 0 on order');
+  });
+
+  test('marks and filters a product that was below zero, and its day', async () => {
+    await tap('Below zero');
+    expect(shown()).not.toContain('Red, 0 on order, 11 on hand');
+    await tap('Pink, 0 on order, Below zero on Dec 30, 2025, 10 on hand');
+    expectShown('Sale, Dec 30, 2025, Below zero, −1 −1 left');
+  });
+
+  test.each(['New purchase order', 'New trade'])(
+    '%s from a product’s page holds that product',
+    async (button) => {
+      await tap(/^Red, /, button);
+      expect(field('Quantity of Red')).toHaveDisplayValue('1');
+    },
+  );
+
+  test('keeps its sort, and searches adjustments, which lead with their product', async () => {
+    await tap('Sort by on hand', 'Adjustments');
+    await fill({ 'Search adjustments and counts': 'pink' });
+    expect(shown().filter((text) => text.includes('Count correction, '))).toEqual([
+      'Pink, Jan 1, 2026, Count correction, +11',
+    ]);
+    await tap('Products');
+    expectShown('Sort by name');
+  });
+});
