@@ -35,7 +35,7 @@ export const formatOf = cached((currency) => {
 });
 
 export function parseAmount(typed, code, { decimals = decimalsOf(code), mark } = {}) {
-  const sign = currencySignIn(typed);
+  const sign = /[^\d.,]/.test(typed) && currencySignIn(typed);
   const ownSign = sign && currencySignIn(formatOf(code).format(0));
   return ownSign && ownSign !== sign
     ? new Mistyped(`Your books are in ${code}, not ${sign}. Enter the amount in ${code}`)

@@ -22,6 +22,13 @@ const formatMonthDay = (day) => `${monthNameOf(day)} ${Number(day.slice(8))}`;
 
 export const formatDay = (day) => `${formatMonthDay(day)}, ${yearOf(day)}`;
 
+// The day that formatDay wrote as `text`, if it did.
+export function dayWrittenAs(text) {
+  const [, name, date, year] = /^(\w{3}) (\d\d?), ((?:19|20)\d\d)$/.exec(text) ?? [];
+  const day = year && dayOf(new Date(year, MONTH_NAMES.indexOf(name), date, 12));
+  return day && formatDay(day) === text ? day : undefined;
+}
+
 export function formatPeriod({ from, to }) {
   if (from === to) return formatDay(from);
   const start = yearOf(from) === yearOf(to) ? formatMonthDay(from) : formatDay(from);

@@ -2,6 +2,7 @@ import { Mistyped } from '../records/refusal.js';
 import { withPlainDigits } from './characters.js';
 
 const LONGEST_NUMBER = 40;
+const PLAIN = /^(\d{1,12})(?:[.,](\d\d?))?$/;
 
 export const NEGATIVE = new Mistyped('This cannot be negative');
 // The cent sign is left out on purpose: 50¢ is not 50.
@@ -43,6 +44,10 @@ export function spellOutNumber(typed, mark) {
 // Typed text as a whole number of 10^-decimals units. Digits are joined as text, never scaled
 // as a float. Gives undefined for blank text and Mistyped for anything doubtful.
 export function parseDecimal(typed, decimals, { mark = '.', currency } = {}) {
+  // A form reads all of its numbers at each keystroke, and nearly all are as plain as the app writes them.
+  const [, units, cents = ''] = PLAIN.exec(typed) ?? [];
+  if (units && cents.length <= decimals) return Number(units + cents.padEnd(decimals, '0'));
+
   if (typed.trim().length > LONGEST_NUMBER) return new Mistyped('That number is too long');
   let text = tidy(typed, mark);
   if (text === '') return undefined;

@@ -1,24 +1,29 @@
 import { Mistyped } from '@mlm/books/records/refusal';
 import { decimalsOf, parseAmount } from '@mlm/books/text/currency';
-import { formatDay } from '@mlm/books/text/days';
+import { dayWrittenAs, formatDay } from '@mlm/books/text/days';
 import { decimalText, NEGATIVE, parseDecimal, shortDecimalText } from '@mlm/books/text/numbers';
 import { parseDay } from '@mlm/books/text/typedDay';
 import { currentDay } from '../services/clock';
-import { deviceRegion } from '../services/region';
+import { regionDateOrder, regionMark } from '../services/region';
 
 // A form holds text. Its `fields` name, for each typed field, the kind that turns a value into
 // text and back. A kind's `standIn` takes the place of unreadable text in a live preview.
 const shown = (format) => (value, currency) => (value === undefined ? '' : format(value, currency));
 // A number is written with the region's decimal mark, since that is how it will be read back.
-const marked = (number) => number.replace('.', deviceRegion().mark);
+const marked = (number) => number.replace('.', regionMark());
 const amountText = (value, currency) => marked(decimalText(value, decimalsOf(currency)));
-const readAmount = (typed, currency) => parseAmount(typed, currency, deviceRegion());
+const readAmount = (typed, currency) => parseAmount(typed, currency, { mark: regionMark() });
 
 export const text = { toText: shown(String), fromText: (typed) => typed.trim() || undefined };
 
 export const day = {
   toText: shown(formatDay),
-  fromText: (typed) => parseDay(typed, { ...deviceRegion(), today: currentDay() }),
+  // Most dates are left as the app wrote them, and need no parser.
+  fromText: (typed) =>
+    typed === ''
+      ? undefined
+      : (dayWrittenAs(typed) ??
+        parseDay(typed, { dateOrder: regionDateOrder(), today: currentDay() })),
 };
 
 export const amount = { toText: shown(amountText), fromText: readAmount, standIn: 0 };
@@ -31,13 +36,13 @@ export const optionalAmount = {
 
 export const decimal = (decimals) => ({
   toText: shown((value) => marked(shortDecimalText(value, decimals))),
-  fromText: (typed) => parseDecimal(typed, decimals, deviceRegion()),
+  fromText: (typed) => parseDecimal(typed, decimals, { mark: regionMark() }),
 });
 
 // An amount with more decimals than its currency has.
 export const preciseAmount = (decimals) => ({
   ...decimal(decimals),
-  fromText: (typed, currency) => parseAmount(typed, currency, { ...deviceRegion(), decimals }),
+  fromText: (typed, currency) => parseAmount(typed, currency, { mark: regionMark(), decimals }),
 });
 
 export const whole = { ...decimal(0), standIn: 0 };

@@ -56,7 +56,7 @@ export function useActionForm({
 
   const editor = useTypedForm({
     ...typed,
-    schema: parts.withRules(z.any(), messagesFor),
+    schemaOf: () => parts.withRules(z.any(), messagesFor),
     currency: useCurrency(),
     onSubmit: async (draft) => {
       const other = instead?.(draft);

@@ -1,6 +1,6 @@
 import { CommonActions, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useDiscardGuard } from './useDiscardGuard';
+import { useLeaving } from './DiscardGuard';
 import { useRecordForm } from './useRecordForm';
 
 // Only a product is offered in place of a new record.
@@ -26,10 +26,10 @@ export function useFormScreen(type, description) {
     },
     description,
   );
-  const finish = useDiscardGuard(editor.form);
+  const { finish, finished } = useLeaving();
   function submitAnd(then) {
     afterSave.current = then;
     return editor.submit();
   }
-  return { ...editor, finish, submitAnd, submit: () => submitAnd(() => finish()) };
+  return { ...editor, finish, finished, submitAnd, submit: () => submitAnd(() => finish()) };
 }

@@ -1,43 +1,66 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { createFormControl } from 'react-hook-form';
 import * as z from 'zod';
 import { useFeedback } from '../context/FeedbackContext';
 import { useOneAtATime } from '../hooks/useOneAtATime';
 import { draftOf, previewOf, textsOf } from './formValues';
 
-// A form over `schema`. Its text is read through `fields`, then by `prepare`, then checked, and
-// `onSubmit` gets the clean result. Whatever `onSubmit` throws becomes `failure`, and what was
-// typed stays.
-export function useTypedForm({
-  fields = {},
-  initial,
-  schema,
-  prepare = (draft) => draft,
-  currency,
-  onSubmit,
-}) {
-  const [defaultValues] = useState(() => textsOf(fields, initial, currency));
-  const form = useForm({
-    defaultValues,
-    resolver: zodResolver(
-      z.preprocess((texts) => prepare(draftOf(fields, texts, currency)), schema),
-    ),
-  });
+// `latest` is a ref to the form's description.
+function createEditor(latest) {
+  const read = (convert, texts) => {
+    const { fields = {}, prepare = (draft) => draft, currency } = latest.current;
+    return prepare(convert(fields, texts, currency));
+  };
+  const { fields = {}, initial, currency } = latest.current;
+  const form = createFormControl({
+    defaultValues: textsOf(fields, initial, currency),
+    resolver: (...args) =>
+      zodResolver(z.preprocess((texts) => read(draftOf, texts), latest.current.schemaOf()))(
+        ...args,
+      ),
+  }).formControl;
+
+  const listeners = new Set();
+  let preview;
+  return {
+    form,
+    // The form's values as they stand, read once for each change. Mistyped numbers count as zero.
+    preview: () => (preview ??= read(previewOf, form.getValues())),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    changed() {
+      preview = undefined;
+      for (const listener of listeners) listener();
+    },
+  };
+}
+
+// A form over `schema`, to be drawn inside a Form. Its text is read through `fields`, then by
+// `prepare`, then checked, and `onSubmit` gets the clean result. Whatever `onSubmit` throws becomes
+// `failure`, and what was typed stays. Typing does not redraw the caller: each part of the form
+// listens for what it shows.
+export function useTypedForm({ schema, schemaOf = () => schema, ...description }) {
+  const latest = useRef(null);
+  latest.current = { ...description, schemaOf };
+  const [editor] = useState(() => createEditor(latest));
+  const { form } = editor;
   const [failure, setFailure] = useState(null);
-  const [busy, setBusy] = useState(false);
   const { dismissToast } = useFeedback();
   const alone = useOneAtATime();
   const tried = useRef(false);
 
   // Some rules span fields, so after a first try every change checks the whole form again.
-  const recheck = useCallback(() => {
-    setFailure(null);
-    if (tried.current) form.trigger();
-  }, [form]);
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: recheck }),
-    [form, recheck],
+    () =>
+      editor.subscribe(() => {
+        if (!tried.current) return;
+        setFailure(null);
+        form.trigger();
+      }),
+    [editor, form],
   );
 
   async function submit() {
@@ -45,13 +68,10 @@ export function useTypedForm({
     // An earlier “saved” would cover this form's own message.
     dismissToast();
     setFailure(null);
-    setBusy(true);
     try {
-      await form.handleSubmit(onSubmit)();
+      await form.handleSubmit(description.onSubmit)();
     } catch (error) {
       setFailure(error.message);
-    } finally {
-      setBusy(false);
     }
   }
 
@@ -60,11 +80,18 @@ export function useTypedForm({
     form.reset();
   }
 
-  const preview = (texts) => prepare(previewOf(fields, texts, currency));
-  return { form, submit: () => alone(submit), reset, recheck, busy, failure, preview };
+  return { ...editor, submit: () => alone(submit), reset, failure };
 }
 
-// The form's values as they stand, for live totals. Mistyped numbers count as zero.
-export function usePreview({ form, preview }) {
-  return preview(useWatch({ control: form.control }));
+// What `select` makes of the form's values as they stand, or else all of them. The caller is drawn
+// again only when that changes.
+export function usePreview({ subscribe, preview }, select) {
+  const last = useRef(null);
+  return useSyncExternalStore(subscribe, () => {
+    if (!select) return preview();
+    const value = select(preview());
+    const key = JSON.stringify(value);
+    if (!last.current || last.current.key !== key) last.current = { key, value };
+    return last.current.value;
+  });
 }

@@ -24,3 +24,5 @@ export function revealFocusedInput(scrollView, view, margin) {
 
 // The return key reads Next, and leaves the keyboard up. iOS puts it above a number pad.
 export const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' };
+
+export const INPUT_THEME = undefined;

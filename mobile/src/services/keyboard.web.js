@@ -7,3 +7,6 @@ export const GROWING_INPUT = { fieldSizing: 'content' };
 export function revealFocusedInput() {}
 
 export const NEXT_KEY = { enterKeyHint: 'next', blurOnSubmit: false };
+
+// A browser would redraw each field at every frame of its label's animation, also as a form opens.
+export const INPUT_THEME = { animation: { scale: 0 } };

@@ -1,10 +1,11 @@
 import { decimalsOf } from '@mlm/books/text/currency';
+import { memo } from 'react';
 import { amount } from '../../forms/formValues';
 import { useCurrency } from '../../hooks/useBooks';
 import { SELECT_ON_FOCUS } from '../../services/keyboard';
 import TextField from './TextField';
 
-export default function AmountField(props) {
+function AmountField(props) {
   const currency = useCurrency();
   return (
     <TextField
@@ -15,3 +16,5 @@ export default function AmountField(props) {
     />
   );
 }
+
+export default memo(AmountField);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme/sizes';
@@ -8,7 +9,7 @@ import Segments from '../Segments';
 
 // Pills under their label, or with `segmented` one bar whose choices speak for themselves.
 // `implied` stands chosen until she chooses for herself.
-export default function ChoiceField({ name, label, options, segmented, implied, onChosen }) {
+function ChoiceField({ name, label, options, segmented, implied, onChosen }) {
   const { field, fieldState } = useController({ name });
   const Choices = segmented ? Segments : Pills;
   return (
@@ -31,5 +32,7 @@ export default function ChoiceField({ name, label, options, segmented, implied, 
     </View>
   );
 }
+
+export default memo(ChoiceField);
 
 const styles = StyleSheet.create({ field: { gap: space.tiny } });

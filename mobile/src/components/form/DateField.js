@@ -1,5 +1,5 @@
 import { formatDay, yearOf } from '@mlm/books/text/days';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { day as dayKind } from '../../forms/formValues';
@@ -24,10 +24,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, long
   const today = useToday();
   const text = useWatch({ name });
   const [picking, setPicking] = useState(false);
-  const read = useMemo(
-    () => (text === formatDay(today) ? today : dayKind.fromText(text)),
-    [text, today],
-  );
+  const read = dayKind.fromText(text);
   const typed = typeof read === 'string' ? read : undefined;
 
   function pick(day) {

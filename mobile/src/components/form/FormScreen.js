@@ -1,6 +1,7 @@
 import { canDelete } from '@mlm/books/records/recordTypes';
 import { useNavigation } from '@react-navigation/native';
-import { FormProvider } from 'react-hook-form';
+import { DiscardGuard } from '../../forms/DiscardGuard';
+import Form from '../../forms/Form';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import ButtonRow from '../ButtonRow';
 import Screen from '../Screen';
@@ -14,11 +15,13 @@ export default function FormScreen({ editor, title, saveLabel, summary, otherSav
   const actions = useRecordActions();
   const { type, saved } = editor;
   const noun = editor.label?.toLowerCase();
+  const isChanged = () =>
+    Object.keys(editor.form.getValues()).some((name) => editor.form.getFieldState(name).isDirty);
   const remove = async () =>
-    (await actions.remove(type, saved, { unsaved: editor.form.formState.isDirty })) &&
-    editor.finish();
+    (await actions.remove(type, saved, { unsaved: isChanged() })) && editor.finish();
   return (
-    <FormProvider {...editor.form}>
+    <Form editor={editor}>
+      <DiscardGuard editor={editor} />
       <Screen
         title={title ?? `${saved ? 'Edit' : 'New'} ${noun}`}
         actions={[
@@ -44,6 +47,6 @@ export default function FormScreen({ editor, title, saveLabel, summary, otherSav
       >
         <Scroll>{children}</Scroll>
       </Screen>
-    </FormProvider>
+    </Form>
   );
 }

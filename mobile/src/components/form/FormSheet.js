@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { FormProvider, useFormState } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../../context/FeedbackContext';
-import { DISCARD_PROMPT } from '../../forms/useDiscardGuard';
+import { DISCARD_PROMPT } from '../../forms/DiscardGuard';
+import Form from '../../forms/Form';
 import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
 import Scroll from '../Scroll';
@@ -24,7 +25,7 @@ export default function FormSheet({
   // iOS's swipe back would take the screen, and this sheet with it.
   usePreventRemove(isDirty, close);
   return (
-    <FormProvider {...editor.form}>
+    <Form editor={editor}>
       <Sheet
         title={title}
         onClose={close}
@@ -43,6 +44,6 @@ export default function FormSheet({
       >
         <Scroll>{children}</Scroll>
       </Sheet>
-    </FormProvider>
+    </Form>
   );
 }

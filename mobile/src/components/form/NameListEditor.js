@@ -1,5 +1,5 @@
-import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import Form from '../../forms/Form';
 import ActionButton from '../ActionButton';
 import AppText from '../AppText';
 import IconAction from '../IconAction';
@@ -8,10 +8,10 @@ import Notice from '../Notice';
 // A short list of texts that can be removed, under a one-field form (`children`) that adds one.
 export default function NameListEditor({ editor, addLabel, names, onRemove, children }) {
   return (
-    <FormProvider {...editor.form}>
+    <Form editor={editor}>
       {children}
       <Notice message={editor.failure} />
-      <ActionButton label={addLabel} icon="plus" disabled={editor.busy} onPress={editor.submit} />
+      <ActionButton label={addLabel} icon="plus" onPress={editor.submit} />
       <View>
         {names.map((name) => (
           <View key={name} style={styles.row}>
@@ -25,7 +25,7 @@ export default function NameListEditor({ editor, addLabel, names, onRemove, chil
           </View>
         ))}
       </View>
-    </FormProvider>
+    </Form>
   );
 }
 

@@ -1,4 +1,5 @@
 import { formatAmount } from '@mlm/books/text/format';
+import { memo } from 'react';
 import { get, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { amount, previewOf, whole } from '../../forms/formValues';
@@ -9,7 +10,6 @@ import AppText from '../AppText';
 import AmountField from '../form/AmountField';
 import StepperRow from '../form/StepperRow';
 import IconAction from '../IconAction';
-import { memoByValue } from '../memoByValue';
 import StockChange from './StockChange';
 
 const LONG_NAME = 40;
@@ -26,7 +26,7 @@ function LineTotal({ path, price, productName }) {
   );
 }
 
-function LineRow({ list, index, productName, effect, prices, pricesShown, onRemove }) {
+function LineRow({ list, index, productId, productName, prices, pricesShown, onRemove }) {
   const palette = usePalette();
   const path = `${list}.${index}`;
   const errors = get(useFormState({ name: path }).errors, path);
@@ -42,7 +42,7 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
         remove={!showPrices && remove}
       >
         <AppText>{productName}</AppText>
-        <StockChange effect={effect} />
+        <StockChange productId={productId} />
       </StepperRow>
       {showPrices && (
         <View style={styles.pricing}>
@@ -71,7 +71,7 @@ function LineRow({ list, index, productName, effect, prices, pricesShown, onRemo
   );
 }
 
-export default memoByValue(LineRow, 'effect');
+export default memo(LineRow);
 
 const styles = StyleSheet.create({
   line: { gap: space.small, borderTopWidth: 1, paddingTop: space.gap },

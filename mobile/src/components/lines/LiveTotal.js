@@ -6,8 +6,10 @@ import Fact from '../Fact';
 // An order's or a sale's total as the form stands, and with its tax if it has any.
 export default function LiveTotal({ editor, totalOf, totalWithTaxOf }) {
   const format = useAmountFormat();
-  const record = usePreview(editor);
-  const [total, withTax] = [totalOf(record), totalWithTaxOf(record)];
+  const [total, withTax] = usePreview(editor, (record) => [
+    totalOf(record),
+    totalWithTaxOf(record),
+  ]);
   return (
     <View>
       <Fact strong label="Total" value={format(total)} />

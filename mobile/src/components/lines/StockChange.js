@@ -1,13 +1,21 @@
+import { stockLookup } from '@mlm/books/stock/onHand';
 import { formatDay } from '@mlm/books/text/days';
 import { formatNumber } from '@mlm/books/text/format';
+import { useStockPreview } from '../../forms/useStockPreview';
 import { describeShortfall } from '../../hooks/stockPrompts';
+import { useBooks } from '../../hooks/useBooks';
 import AppText from '../AppText';
 import Hint from '../Hint';
 import Notice from '../Notice';
 
-// "On hand 3 → 2", for one of the effects that stockEffects gives.
-export default function StockChange({ effect }) {
-  if (!effect) return null;
+// "On hand 3 → 2": what saving the form would do to a product. With `always` it also shows for a
+// product that does not move.
+export default function StockChange({ productId, always }) {
+  const books = useBooks();
+  const moved = useStockPreview(({ effects }) => effects.get(productId));
+  if (!moved && !always) return null;
+  const onHand = moved?.before ?? stockLookup(books)(productId).onHand;
+  const effect = moved ?? { before: onHand, after: onHand };
   const { before, after, onDay, countedOn, shortfall } = effect;
   const dayDiffers = onDay && (onDay.before !== before || onDay.after !== after);
   const tone =

@@ -1,4 +1,3 @@
-import { FormProvider } from 'react-hook-form';
 import { Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
@@ -6,10 +5,12 @@ import AboveKeyboard from '../../components/AboveKeyboard';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Footer from '../../components/Footer';
+import SubmitButton from '../../components/form/SubmitButton';
 import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Scroll from '../../components/Scroll';
+import Form from '../../forms/Form';
 import { iconSize, radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 
@@ -30,14 +31,9 @@ export default function AccountForm({ editor, title, submitLabel, notice, links,
         </View>
         <Panel tinted title={title}>
           <Notice tone="accent" message={notice} />
-          <FormProvider {...editor.form}>{children}</FormProvider>
+          <Form editor={editor}>{children}</Form>
           <Notice message={editor.failure} />
-          <ActionButton
-            kind="primary"
-            label={submitLabel}
-            busy={editor.busy}
-            onPress={editor.submit}
-          />
+          <SubmitButton editor={editor} label={submitLabel} />
         </Panel>
         <View>
           {links.map((link) => (

@@ -1,7 +1,6 @@
-import { FormProvider } from 'react-hook-form';
 import * as z from 'zod';
-import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
+import SubmitButton from '../../components/form/SubmitButton';
 import TextField from '../../components/form/TextField';
 import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
@@ -9,6 +8,7 @@ import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
 import { useSession } from '../../context/SessionContext';
+import Form from '../../forms/Form';
 import { useTypedForm } from '../../forms/useTypedForm';
 
 const schema = z.object({
@@ -32,13 +32,7 @@ export default function DeleteAccountScreen() {
       footer={
         <>
           <Notice message={editor.failure} />
-          <ActionButton
-            kind="primary"
-            destructive
-            label="Delete account and books"
-            busy={editor.busy}
-            onPress={editor.submit}
-          />
+          <SubmitButton editor={editor} destructive label="Delete account and books" />
         </>
       }
     >
@@ -49,14 +43,14 @@ export default function DeleteAccountScreen() {
             You may need these records for your taxes, so back them up first. Deleting needs a
             connection.
           </Hint>
-          <FormProvider {...editor.form}>
+          <Form editor={editor}>
             <TextField
               name="word"
               label="Type DELETE"
               autoCapitalize="characters"
               autoCorrect={false}
             />
-          </FormProvider>
+          </Form>
         </Panel>
       </Scroll>
     </Screen>

@@ -6,7 +6,6 @@ import { formatCount } from '@mlm/books/text/format';
 import { sortedByName } from '@mlm/books/text/search';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import ButtonRow from '../../components/ButtonRow';
 import DateField from '../../components/form/DateField';
@@ -18,7 +17,8 @@ import SearchField from '../../components/lists/SearchField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { useFeedback } from '../../context/FeedbackContext';
-import { DISCARD_PROMPT } from '../../forms/useDiscardGuard';
+import { DISCARD_PROMPT } from '../../forms/DiscardGuard';
+import Form from '../../forms/Form';
 import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';
@@ -59,7 +59,7 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
   }
   const editor = useCountForm({ saved, draft, keeper, onDone: finish });
   const { typed, momentOn } = editor;
-  const { date = today } = usePreview(editor);
+  const date = usePreview(editor, (values) => values.date) ?? today;
   const expectedOf = useMemo(
     () => cached((product) => expectedAt(books, product.id, momentOn(date))),
     [books, date, momentOn],
@@ -93,7 +93,7 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
     ((!saved && typed.size() === 0) || (await ask(DISCARD_PROMPT))) && finish();
 
   return (
-    <FormProvider {...editor.form}>
+    <Form editor={editor}>
       <Screen
         title={saved ? 'Edit count' : 'Count'}
         actions={[
@@ -150,6 +150,6 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
           }
         />
       </Screen>
-    </FormProvider>
+    </Form>
   );
 }

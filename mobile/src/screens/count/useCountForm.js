@@ -4,7 +4,7 @@ import { saving } from '@mlm/books/records/actions';
 import { productName } from '@mlm/books/records/names';
 import * as parts from '@mlm/books/records/schemaParts';
 import { countLines } from '@mlm/books/stock/counts';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { day, text, whole } from '../../forms/formValues';
 import { useActionForm } from '../../forms/useActionForm';
 import { useToday } from '../../hooks/useToday';
@@ -58,22 +58,18 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     onDone,
   });
 
-  const { form, preview } = editor;
-  const changed = useEffectEvent(() => {
-    const { date, note } = preview(form.getValues());
-    keeper.write({ id, date, note, counts: typed }).then(
-      () => setKeepFailed(false),
-      () => setKeepFailed(true),
-    );
-    editor.recheck();
-  });
+  const { preview, subscribe, changed } = editor;
   useEffect(() => {
-    const stops = [
-      typed.subscribe(() => changed()),
-      form.subscribe({ formState: { values: true }, callback: () => changed() }),
-    ];
+    function keep() {
+      const { date, note } = preview();
+      keeper.write({ id, date, note, counts: typed }).then(
+        () => setKeepFailed(false),
+        () => setKeepFailed(true),
+      );
+    }
+    const stops = [typed.subscribe(changed), subscribe(keep)];
     return () => stops.forEach((stop) => stop());
-  }, [typed, form]);
+  }, [id, typed, keeper, preview, subscribe, changed]);
 
   return { ...editor, typed, momentOn, keepFailed };
 }

@@ -19,7 +19,7 @@ import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
 import { day, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useStockPreview } from '../../forms/useStockPreview';
+import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 
 const FORM = {
@@ -32,7 +32,11 @@ const FORM = {
 export default function AdjustmentFormScreen() {
   const editor = useFormScreen('adjustments', FORM);
   const books = useBooks();
-  const { record, effects } = useStockPreview(editor);
+  const record = usePreview(editor, ({ productId, reason, direction }) => ({
+    productId,
+    reason,
+    direction,
+  }));
   return (
     <FormScreen editor={editor}>
       <Panel>
@@ -63,10 +67,10 @@ export default function AdjustmentFormScreen() {
         />
         <StepperRow name="qty" label="quantity">
           <AppText>Quantity</AppText>
-          <StockChange effect={record.productId && effects.get(record.productId)} />
+          {record.productId && <StockChange productId={record.productId} />}
         </StepperRow>
       </Panel>
-      <RemovedProducts effects={effects} lines={[record]} />
+      <RemovedProducts />
       <Panel>
         <DateField />
         <NoteField />

@@ -4,9 +4,9 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import TextField from '../../components/form/TextField';
-import { startingLines } from '../../components/lines/LineEditor';
+import LineEditor, { startingLines } from '../../components/lines/LineEditor';
 import LiveTotal from '../../components/lines/LiveTotal';
-import PreviewedLines from '../../components/lines/PreviewedLines';
+import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
@@ -47,7 +47,8 @@ export default function OrderFormScreen() {
         )}
         <TextField name="reference" label="Reference" autoCorrect={false} />
       </Panel>
-      <PreviewedLines editor={editor} prices={PRICES} />
+      <LineEditor prices={PRICES} />
+      <RemovedProducts />
       <Panel tinted>
         <AmountField name="discount" label="Discount" />
         <AmountField name="shipping" label="Shipping" />

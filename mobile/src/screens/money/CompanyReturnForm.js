@@ -4,7 +4,8 @@ import AmountField from '../../components/form/AmountField';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
-import PreviewedLines from '../../components/lines/PreviewedLines';
+import LineEditor from '../../components/lines/LineEditor';
+import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
@@ -49,7 +50,8 @@ export default function CompanyReturnForm() {
       <Panel>
         <DateField />
       </Panel>
-      <PreviewedLines editor={editor} prices={NO_PRICES} />
+      <LineEditor prices={NO_PRICES} />
+      <RemovedProducts />
       <Panel tinted>
         <AmountField
           name="amount"

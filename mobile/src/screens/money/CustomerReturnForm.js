@@ -22,11 +22,11 @@ import Panel from '../../components/Panel';
 import { optionalAmount } from '../../forms/formValues';
 import { useFollowedOffer } from '../../forms/useFollowedOffer';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useStockPreview } from '../../forms/useStockPreview';
+import { usePreview } from '../../forms/useTypedForm';
 import { useAmountFormat, useBooks, useCurrency } from '../../hooks/useBooks';
 import { customerReturnForm } from './customerReturnDraft';
 
-function ReturnedRow({ index, row, unreturned, effect }) {
+function ReturnedRow({ index, row, unreturned }) {
   const name = productName(useBooks(), row.productId);
   return (
     <>
@@ -38,7 +38,7 @@ function ReturnedRow({ index, row, unreturned, effect }) {
       >
         <AppText>{name}</AppText>
         <Hint variant="caption">{`${formatNumber(unreturned)} unreturned`}</Hint>
-        <StockChange effect={effect} />
+        <StockChange productId={row.productId} />
       </StepperRow>
       <FieldError name={`unreturned.${row.productId}`} />
       {row.qty > 0 && (
@@ -56,8 +56,8 @@ function ReturnedRow({ index, row, unreturned, effect }) {
 function GoodsAndRefund({ editor, returnable }) {
   const currency = useCurrency();
   const format = useAmountFormat();
-  const { draft, record, effects } = useStockPreview(editor);
-  const offer = refundOffered(returnable, record.lines);
+  const draft = usePreview(editor);
+  const offer = refundOffered(returnable, editor.recordOf(draft).lines);
   const take = (name) =>
     editor.form.setValue(name, optionalAmount.toText(offer[name], currency), { shouldDirty: true });
   useFollowedOffer(draft.amount, offer.amount, () => take('amount'));
@@ -80,7 +80,6 @@ function GoodsAndRefund({ editor, returnable }) {
             index={index}
             row={row}
             unreturned={unreturned.get(row.productId)}
-            effect={effects.get(row.productId)}
           />
         ))}
         <FieldError name="lines" />

@@ -7,8 +7,9 @@ import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
 import PickerField from '../../components/form/PickerField';
 import ToggleField from '../../components/form/ToggleField';
+import LineEditor from '../../components/lines/LineEditor';
 import LiveTotal from '../../components/lines/LiveTotal';
-import PreviewedLines from '../../components/lines/PreviewedLines';
+import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
@@ -55,7 +56,8 @@ export default function SaleFormScreen() {
         />
         <DateField />
       </Panel>
-      <PreviewedLines editor={editor} prices={PRICES} />
+      <LineEditor prices={PRICES} />
+      <RemovedProducts />
       <Panel tinted>
         <AmountField name="discount" label="Discount" />
         <AmountField name="shippingCharged" label="Shipping charged" />

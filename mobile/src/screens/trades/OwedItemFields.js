@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import FieldError from '../../components/form/FieldError';
 import StepperRow from '../../components/form/StepperRow';
 import StockChange from '../../components/lines/StockChange';
+import { memoByValue } from '../../components/memoByValue';
 import Panel from '../../components/Panel';
 
 // Units are set off only by settling up.
@@ -18,7 +19,7 @@ const LABELS = {
 
 // How many of one owed product are settled in each way. On a long loan, the ways other than
 // returning it wait behind a button.
-export default function OwedItemFields({ index, productId, name, owed, ways, effect, folded }) {
+function OwedItemFields({ index, productId, name, owed, ways, folded }) {
   const [unfolded, setUnfolded] = useState(!folded || settledQuantity(ways) > ways.returned);
   const settled = settledQuantity(ways);
   const left = Math.max(owed - settled, 0);
@@ -33,7 +34,7 @@ export default function OwedItemFields({ index, productId, name, owed, ways, eff
           most={ways[way] + left}
         >
           <AppText>{LABELS[way]}</AppText>
-          {way === 'returned' && <StockChange effect={effect} />}
+          {way === 'returned' && <StockChange always productId={productId} />}
         </StepperRow>
       ))}
       <FieldError name={`owed.${productId}`} />
@@ -48,3 +49,5 @@ export default function OwedItemFields({ index, productId, name, owed, ways, eff
     </Panel>
   );
 }
+
+export default memoByValue(OwedItemFields, 'ways');

@@ -21,9 +21,9 @@ import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import ToggleField from '../../components/form/ToggleField';
 import Panel from '../../components/Panel';
+import { useLeaving } from '../../forms/DiscardGuard';
 import { amount, day, text } from '../../forms/formValues';
 import { useActionForm } from '../../forms/useActionForm';
-import { useDiscardGuard } from '../../forms/useDiscardGuard';
 import { usePreview } from '../../forms/useTypedForm';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
@@ -86,11 +86,11 @@ export default function SettleUpFormScreen({ route }) {
     done: 'Settled up',
     onDone: () => finish(),
   });
-  const finish = useDiscardGuard(editor.form);
+  const { finish, finished } = useLeaving();
 
   return (
     <FormScreen
-      editor={{ ...editor, type: 'trades', saved: saved[0], finish }}
+      editor={{ ...editor, type: 'trades', saved: saved[0], finish, finished }}
       title={`Settle up with ${distributor.name}`}
       saveLabel="Save"
     >

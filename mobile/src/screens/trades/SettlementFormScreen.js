@@ -1,5 +1,4 @@
 import { productName } from '@mlm/books/records/names';
-import { stockLookup } from '@mlm/books/stock/onHand';
 import { formatDay } from '@mlm/books/text/days';
 import { joinParts } from '@mlm/books/text/format';
 import { loanOf } from '@mlm/books/trades/loans';
@@ -14,7 +13,7 @@ import LineEditor from '../../components/lines/LineEditor';
 import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useStockPreview } from '../../forms/useStockPreview';
+import { usePreview } from '../../forms/useTypedForm';
 import { useBooks, useRecord } from '../../hooks/useBooks';
 import CashFields from './CashFields';
 import OwedItemFields from './OwedItemFields';
@@ -25,11 +24,7 @@ const MOST_UNFOLDED = 2;
 
 function Ways({ editor, balance, takesLines }) {
   const books = useBooks();
-  const { draft, record, effects } = useStockPreview(editor);
-  const unmoved = (productId) => {
-    const { onHand } = stockLookup(books)(productId);
-    return { before: onHand, after: onHand };
-  };
+  const draft = usePreview(editor);
   return (
     <>
       <FieldError name="clears" />
@@ -41,7 +36,7 @@ function Ways({ editor, balance, takesLines }) {
           name={productName(books, productId)}
           owed={owed}
           ways={draft.ways[index]}
-          effect={effects.get(productId) ?? unmoved(productId)}
+
           folded={balance.owing.length > MOST_UNFOLDED}
         />
       ))}
@@ -50,10 +45,9 @@ function Ways({ editor, balance, takesLines }) {
           title={balance.trade.kind === 'lend' ? 'You get instead' : 'You give instead'}
           prices={TRADE_PRICES}
           pricesFolded
-          effects={effects}
         />
       )}
-      <RemovedProducts effects={effects} lines={[...balance.owing, ...record.lines]} />
+      <RemovedProducts shown={balance.owing} />
       <Panel tinted>
         <CashFields
           draft={draft}

@@ -9,7 +9,7 @@ import RemovedProducts from '../../components/lines/RemovedProducts';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import { useFormScreen } from '../../forms/useFormScreen';
-import { useStockPreview } from '../../forms/useStockPreview';
+import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 import CashFields from './CashFields';
 import DistributorField from './DistributorField';
@@ -18,22 +18,22 @@ import ValueTable from './ValueTable';
 
 const KINDS = { swap: 'Swap', lend: 'Lend', borrow: 'Borrow' };
 
-function GoodsAndCash({ editor }) {
-  const { draft, record, effects } = useStockPreview(editor);
+function LeftOut({ editor }) {
   const books = useBooks();
-  const side = { prices: TRADE_PRICES, pricesFolded: true, effects };
+  return (
+    <Notice tone="warn" message={usePreview(editor, (draft) => describeLeftOut(books, draft))} />
+  );
+}
+
+function Totals({ editor }) {
+  const draft = usePreview(editor);
+  const { lines } = editor.recordOf(draft);
   return (
     <>
-      <Notice tone="warn" message={describeLeftOut(books, draft)} />
-      {draft.kind !== 'borrow' && <LineEditor name="give" title="You give" {...side} />}
-      {draft.kind !== 'lend' && <LineEditor name="get" title="You get" {...side} />}
-      <RemovedProducts effects={effects} lines={record.lines} />
-      <Panel tinted>
-        <ValueTable value={tradeValue(record.lines)} />
-        {draft.kind === 'swap' && (
-          <CashFields draft={draft} offer={evenCash(record.lines)} offerName="difference" />
-        )}
-      </Panel>
+      <ValueTable value={tradeValue(lines)} />
+      {draft.kind === 'swap' && (
+        <CashFields draft={draft} offer={evenCash(lines)} offerName="difference" />
+      )}
     </>
   );
 }
@@ -71,7 +71,17 @@ export default function TradeFormScreen() {
           />
         )}
       </Panel>
-      <GoodsAndCash editor={editor} />
+      <LeftOut editor={editor} />
+      {kind !== 'borrow' && (
+        <LineEditor name="give" title="You give" prices={TRADE_PRICES} pricesFolded />
+      )}
+      {kind !== 'lend' && (
+        <LineEditor name="get" title="You get" prices={TRADE_PRICES} pricesFolded />
+      )}
+      <RemovedProducts />
+      <Panel tinted>
+        <Totals editor={editor} />
+      </Panel>
       <Panel>
         <NoteField />
       </Panel>

@@ -12,22 +12,27 @@ export const DISCARD_PROMPT = {
   destructive: true,
 };
 
-// Asks before a changed form is left, by any way out. Gives a function that leaves without asking.
-export function useDiscardGuard(form) {
+// Gives { finish, finished }: a function that leaves a form without asking, and a ref that says so.
+export function useLeaving() {
+  const navigation = useNavigation();
+  const finished = useRef(false);
+  function finish(leaving = CommonActions.goBack()) {
+    if (finished.current) return;
+    finished.current = true;
+    navigation.dispatch(leaving);
+  }
+  return { finish, finished };
+}
+
+// Asks before a changed form is left, by any way out but its editor's `finish`.
+export function DiscardGuard({ editor: { form, finished } }) {
   const navigation = useNavigation();
   const { ask } = useFeedback();
   const { isDirty } = useFormState({ control: form.control });
-  const finished = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
     if (finished.current || (await ask(DISCARD_PROMPT))) navigation.dispatch(data.action);
   });
   useEffect(() => (isDirty ? guardUnload() : undefined), [isDirty]);
-
-  return (leaving = CommonActions.goBack()) => {
-    if (finished.current) return;
-    finished.current = true;
-
-    navigation.dispatch(leaving);
-  };
+  return null;
 }
