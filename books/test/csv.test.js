@@ -1,44 +1,51 @@
-import Papa from 'papaparse';
 import { sumOf } from '../src/collections.js';
 import { CSV_LISTS, writeCsv } from '../src/files/csv.js';
+import { ALL_TIME } from '../src/money/profit.js';
 import { emptyBooks } from '../src/records/books.js';
 import { booksWith, inCurrency } from './support/books.js';
+import { readCsv, sumOfColumn } from './support/csv.js';
 import { fixtureBooks } from './support/fixtures.js';
 import * as oracle from './support/oracle.js';
 import { always, anyBooks } from './support/plays.js';
-import { customer, expense, given, product, red, sale, sold, swap } from './support/records.js';
+import * as make from './support/records.js';
 
+const { customer, expense, given, product, red, sale, sold, swap } = make;
 const LISTS = Object.keys(CSV_LISTS);
 
-function rowsOf(books, list) {
-  const { data, errors } = Papa.parse(writeCsv(books, list), {
-    header: true,
-    delimiter: ',',
-    skipEmptyLines: true,
-  });
-  expect(errors).toEqual([]);
-  return data;
-}
+const rowsOf = (books, list) => readCsv(writeCsv(books, list));
 
-// In the column's smallest unit, since every cell of a column has the same decimals.
-const total = (books, list, column) =>
-  sumOf(rowsOf(books, list), (row) => Number(row[column].replace('.', '')));
+const total = (books, list, column) => sumOfColumn(rowsOf(books, list), column);
 
 test('the amount columns sum to the all-time totals', () => {
   always([anyBooks], (books) => {
     const { income, costOfGoods, expenses, tradeCash } = oracle.profit(books);
     const ofSales = (column) => total(books, 'sales', column);
-    expect(ofSales('Sale total') + total(books, 'commissions', 'Amount')).toBe(income);
+    const [ofOrders, ofReturns] = ['orders', 'returns'].map(
+      (list) => (column) => total(books, list, column),
+    );
+    expect(
+      ofSales('Sale total') - ofReturns('Refund') + total(books, 'commissions', 'Amount'),
+    ).toBe(income);
     expect(ofSales('Line total') - ofSales('Discount') + ofSales('Shipping charged')).toBe(
       ofSales('Sale total'),
     );
     expect(ofSales('Tax collected')).toBe(sumOf(books.sales, (its) => its.taxCollected));
-    expect(total(books, 'orders', 'Cost received')).toBe(costOfGoods);
-    expect(total(books, 'orders', 'Line total') + total(books, 'orders', 'Shipping')).toBe(
-      total(books, 'orders', 'Order total'),
+    expect(ofOrders('Cost received') - ofReturns('Credit')).toBe(costOfGoods);
+    expect(ofOrders('Line total') - ofOrders('Discount') + ofOrders('Shipping')).toBe(
+      ofOrders('Order total'),
     );
+    expect(ofReturns('Tax')).toBe(sumOf(books.returns, (its) => its.tax));
     expect(total(books, 'expenses', 'Amount')).toBe(expenses);
     expect(total(books, 'trades', 'Cash')).toBe(tradeCash);
+  });
+});
+
+test('the orders’ tax, less the tax that the company gave back, sums to the tax prepaid', () => {
+  always([anyBooks], (books) => {
+    const credited = sumOf(books.returns, ({ kind, tax }) => (kind === 'company' ? tax : 0));
+    expect(total(books, 'orders', 'Tax prepaid') - credited).toBe(
+      oracle.statement(books, ALL_TIME).taxPrepaid,
+    );
   });
 });
 
@@ -49,6 +56,9 @@ test('the quantity columns sum to the stock, the loans and the miles', () => {
     expect(total(books, 'products', 'On order')).toBe(stock('onOrder'));
     expect(total(books, 'movements', 'Change')).toBe(stock('onHand'));
     expect(total(books, 'loans', 'Still owed')).toBe(stock('lent') + stock('borrowed'));
+    const linesOf = (type) => books[type].flatMap((record) => record.lines);
+    expect(total(books, 'counts', 'Counted')).toBe(sumOf(linesOf('counts'), (its) => its.counted));
+    expect(total(books, 'returns', 'Quantity')).toBe(sumOf(linesOf('returns'), (its) => its.qty));
     expect(total(books, 'trips', 'Miles')).toBe(
       sumOf(books.trips, (trip) => trip.miles * (trip.roundTrip ? 2 : 1)),
     );
@@ -56,7 +66,7 @@ test('the quantity columns sum to the stock, the loans and the miles', () => {
 });
 
 test.each(LISTS)('the %s list has rows with names, and no ids or holes', (list) => {
-  const books = fixtureBooks('backup-v1');
+  const books = fixtureBooks('backup-v2');
   expect(rowsOf(books, list).length).toBeGreaterThan(0);
   expect(writeCsv(books, list)).not.toMatch(/[\da-f]{8}-[\da-f]{4}-|undefined|NaN|\[object/);
 });
@@ -69,10 +79,13 @@ test.each(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '＝1+1', '007', '1e3', '40063813
   'the text %j is marked as text wherever it appears',
   (name) => {
     const [item, buyer] = [product({ name, sku: name }), customer({ name })];
+    const bought = sale({ customerId: buyer.id, lines: [sold(1, item)] });
     const books = booksWith({
       products: [item],
       customers: [buyer],
-      sales: [sale({ customerId: buyer.id, lines: [sold(1, item)] })],
+      sales: [bought],
+      returns: [make.customerReturn(bought, { note: name, lines: [make.broughtBack(1, item)] })],
+      counts: [make.count({ note: name, lines: [make.counted(1, item)] })],
       trades: [swap({ distributor: name, note: name, lines: [given(1, item)] })],
       expenses: [expense({ category: name, payee: name, note: name })],
     });
@@ -86,6 +99,28 @@ test('a note keeps its accents, comma, semicolon, quote and line break in one ce
   const note = 'Crème, "brûlée";\r\n=1+1';
   expect(rowsOf(booksWith({ expenses: [expense({ note })] }), 'expenses')).toMatchObject([
     { Note: note },
+  ]);
+});
+
+test('the counts and returns lists have a row for each line, and one for money alone', () => {
+  const year = fixtureBooks('shelf-year');
+  const books = { ...year, returns: [...year.returns, make.companyReturn({ amount: 500 })] };
+  const linesOf = (list) => writeCsv(books, list).trim().split('\r\n');
+  expect(linesOf('counts')).toEqual([
+    'Count no.,Date,Product,Counted,Unit cost,Opening,Note',
+    '1,2026-01-06,Red,12,10.00,Yes,',
+    '1,2026-01-06,Serum,2,25.00,Yes,',
+    '2,2026-12-31,Red,12,10.00,No,',
+    '2,2026-12-31,Serum,2,25.00,No,',
+    '2,2026-12-31,Toner,1,9.00,No,',
+  ]);
+  expect(linesOf('returns')).toEqual([
+    'Return no.,Date,Kind,Sale date,Customer,Product,Quantity,Back on the shelf,Refund,Credit,Tax,Note',
+    '1,2026-03-01,Return to company,,,,,,0.00,5.00,0.00,',
+    '2,2026-04-20,Customer return,2026-04-10,,Red,1,Yes,18.00,0.00,1.44,',
+    '3,2026-04-25,Customer return,2026-04-10,,Serum,1,No,45.00,0.00,3.60,',
+    '4,2026-05-01,Return to company,,,Serum,1,,0.00,22.00,0.00,',
+    '5,2027-01-04,Customer return,2026-12-20,,Red,1,Yes,20.00,0.00,1.60,',
   ]);
 });
 

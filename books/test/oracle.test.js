@@ -1,7 +1,11 @@
-import { compareEntered } from '../src/collections.js';
+import { compareEntered, sumOf } from '../src/collections.js';
 import { purchasesOf } from '../src/money/customers.js';
 import { profitOf } from '../src/money/profit.js';
+import { owedOn } from '../src/money/sales.js';
+import { statementFigures, statementOf } from '../src/money/statement.js';
 import { checkAction } from '../src/records/check.js';
+import { countLines, expectedAt } from '../src/stock/counts.js';
+import { stockEffects } from '../src/stock/effects.js';
 import { isProductUsed } from '../src/stock/movements.js';
 import { historyOf } from '../src/stock/timeline.js';
 import { openLoans } from '../src/trades/loans.js';
@@ -9,6 +13,7 @@ import { allStock, refusalOf, warningsOf } from './support/books.js';
 import * as oracle from './support/oracle.js';
 import {
   always,
+  anyDay,
   anyBooks,
   anyMoves,
   anyPeriod,
@@ -16,6 +21,7 @@ import {
   play,
   PREMIUM,
 } from './support/plays.js';
+import * as make from './support/records.js';
 
 const byProduct = (a, b) => a.productId.localeCompare(b.productId);
 
@@ -38,7 +44,86 @@ test('the warning names the products, days and balances that a day-by-day count 
   );
 });
 
-test('a change is refused exactly when it would break an order, a loan or a used product', () => {
+test('a preview gives the balances of today and of its own day, and names a later count', () => {
+  let hidden = 0;
+  always([anyMoves], (moves) =>
+    play(moves, ({ before, change, after }) => {
+      for (const [id, effect] of stockEffects(before, change)) {
+        const on = (day) => ({
+          before: oracle.onHand(before, id, day),
+          after: oracle.onHand(after, id, day),
+        });
+        const { date } = effect.onDay;
+        expect(effect).toMatchObject({ ...on(), onDay: on(date) });
+        if (Array.isArray(change) || !change.record) continue;
+
+        const moves = oracle
+          .movesOf(after, id)
+          .filter(({ type, shelf, isOpeningStock }) =>
+            type === 'counts' ? !isOpeningStock : shelf !== 0,
+          );
+        const own = moves.findIndex(({ record }) => record.id === change.id);
+        if (own < 0) continue;
+        const laterCount = moves.slice(own + 1).findLast(({ type }) => type === 'counts');
+        expect([date, effect.countedOn]).toEqual([moves[own].date, laterCount?.date]);
+        if (laterCount) hidden += 1;
+      }
+    }),
+  );
+  expect(hidden).toBeGreaterThan(100);
+});
+
+test('a count, new or saved, expects what the books hold at its moment', () => {
+  always([anyBooks, anyDay], (books, date) => {
+    for (const count of [...books.counts, make.count({ date })]) {
+      for (const { id } of books.products) {
+        expect(expectedAt(books, id, count)).toBe(oracle.expectedAt(books, id, count));
+      }
+    }
+  });
+});
+
+test('a new count line is an opening one until its product is counted or comes in', () => {
+  always([anyMoves], (moves) =>
+    play(moves, ({ after }) => {
+      const entered = after.products.map((item) => make.counted(1, item));
+      expect(countLines(after, make.newId(), entered).map((line) => line.opening)).toEqual(
+        after.products.map(({ id }) => !oracle.hasComeIn(after, id)),
+      );
+    }),
+  );
+});
+
+test('the statement matches a valuation made one unit at a time', () => {
+  const timesUsed = {};
+  always(
+    [anyBooks, anyPeriod],
+    (books, period) => {
+      const figures = statementFigures(statementOf(books, period));
+      expect(figures).toEqual(oracle.statement(books, period));
+      for (const key in figures) timesUsed[key] = (timesUsed[key] ?? 0) + (figures[key] ? 1 : 0);
+    },
+    600,
+  );
+  expect(Object.keys(timesUsed).filter((key) => timesUsed[key] < 20)).toEqual([]);
+});
+
+test('what customers owe and have spent is net of their returns', () => {
+  always([anyBooks], (books) => {
+    const refunded = (sale) => sumOf(oracle.returnsOf(books, sale), ({ amount }) => amount);
+    for (const sale of books.sales)
+      expect(owedOn(books, sale)).toBe(oracle.stillToPay(books, sale));
+    for (const { id } of books.customers) {
+      const sales = books.sales.filter(({ customerId }) => customerId === id);
+      expect(purchasesOf(books, id)).toMatchObject({
+        total: sumOf(sales, (sale) => oracle.saleTotal(sale) - refunded(sale)),
+        owed: sumOf(sales, (sale) => oracle.stillToPay(books, sale)),
+      });
+    }
+  });
+});
+
+test('a change is refused exactly when it would break an order, a loan, a return, a count or a used product', () => {
   const seen = { allowed: 0, refused: 0 };
   always([anyBooks, anyMoves], (books, moves) => {
     for (const change of moves.map((move) => changeFor(books, move))) {

@@ -16,7 +16,8 @@ const figuresOf = (books) => ({ stock: allStock(books), ...profitOf(books) });
 /** The same records entered one by one into new books, each after those that it needs. */
 function enteredAfresh(books, arrange = (entries) => entries) {
   const entries = TYPE_NAMES.flatMap((type) => books[type].map((record) => ({ type, record })));
-  const turn = ({ type, record }) => (type === 'products' ? 0 : record.loanId ? 2 : 1);
+  const turn = ({ type, record }) =>
+    type === 'products' ? 0 : record.loanId || record.saleId ? 2 : 1;
   return arrange(entries)
     .sort((a, b) => turn(a) - turn(b))
     .reduce(

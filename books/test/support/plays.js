@@ -2,10 +2,11 @@
 // `changeFor` reads it against the books as they then stand. Some changes are ones to refuse.
 import fc from 'fast-check';
 import { changingSettings, deleting, saving } from '../../src/records/actions.js';
+import { receiving } from '../../src/stock/arrivals.js';
 import { recentDistributors, renaming } from '../../src/trades/distributors.js';
 import { settleUpChoices, settlingUp } from '../../src/trades/settleUp.js';
 import { booksWith, commit } from './books.js';
-import { allows, applied } from './oracle.js';
+import { allows, applied, hasComeIn } from './oracle.js';
 import * as make from './records.js';
 
 // Few days, so that records collide on them, and all at the edge of a month or a year.
@@ -68,15 +69,65 @@ function settle(books, move, loan) {
   });
 }
 
+function count(books, move, saved) {
+  const lines = linesOf(books, move, (qty, item, unitCost) =>
+    make.counted((qty - 1) * 2, item, {
+      unitCost,
+      opening:
+        saved?.lines.find(({ productId }) => productId === item.id)?.opening ??
+        !hasComeIn(books, item.id),
+    }),
+  );
+  const eachOnce = [...new Map(lines.map((line) => [line.productId, line])).values()];
+  return make.count({ date: move.day, note: move.note, lines: move.pick % 9 ? eachOnce : lines });
+}
+
+function giveBack(books, move, sale) {
+  const fields = { amount: move.amount % 5 ? move.amount % 1500 : 0, note: move.note };
+  const lines = move.lines.slice(move.pick % 5 ? 0 : 1);
+  if (!sale) {
+    return make.companyReturn({
+      ...fields,
+      date: move.day,
+      tax: move.pick % 100,
+      lines: linesOf(books, { lines }, make.sentBack),
+    });
+  }
+  return make.customerReturn(sale, {
+    ...fields,
+    date: move.pick % 7 ? later(move.day, sale.date) : move.day,
+    tax: move.amount % 60,
+    lines: lines
+      .slice(0, 2)
+      .map(({ item, qty, price }) =>
+        make.broughtBack(
+          Math.ceil(qty / 4),
+          { id: pick(sale.lines, item).productId },
+          price % 3 > 0,
+        ),
+      ),
+  });
+}
+
+const amountOf = ({ day, amount, note, flag }) => ({ date: day, amount, note, reversed: flag });
+
 // Each gives a fresh record of its type. `saved` is the record that it will replace, if any.
 const RECORDS = {
   products: (books, move) =>
     make.product({ name: `Product ${move.pick}`, defaultCost: move.amount, archived: move.flag }),
   orders(books, move, saved) {
-    const lines = linesOf(books, move, make.bought);
-    const fields = { shipping: move.amount, note: move.note };
+    const isFree = move.pick % 11 === 1;
+    const lines = linesOf(books, move, (qty, item, cost) =>
+      make.bought(qty, item, isFree ? 0 : cost),
+    );
+    const discount = move.pick % 2 || isFree ? 0 : move.amount % 2000;
+    const fields = { shipping: move.amount, discount, tax: move.pick % 400, note: move.note };
     return (saved ? saved.status === 'received' : move.flag)
-      ? make.received(move.day, lines, { ...fields, orderDate: DAYS[0] })
+      ? make.received(move.day, lines, {
+          ...fields,
+          orderDate: DAYS[0],
+          receivedAt: saved?.receivedAt,
+        })
       : make.order({ ...fields, orderDate: move.day, lines });
   },
   trades: (books, move, saved) =>
@@ -91,13 +142,24 @@ const RECORDS = {
           move,
           saved && move.flag ? saved.kind : pick(['swap', 'lend', 'borrow'], move.amount),
         ),
-  adjustments: (books, { lines: [{ item, qty, out }], day, note }) =>
+  adjustments: (books, { lines: [{ item, qty, price, out }], day, note, amount }) =>
     make.adjustment({
       ...make.units(qty, pick(books.products, item)),
       direction: out ? 'out' : 'in',
+      reason: amount % 3 ? 'personal_use' : 'other',
+      unitCost: price,
       date: day,
       note,
     }),
+  counts: count,
+  returns: (books, move, saved) =>
+    giveBack(
+      books,
+      move,
+      saved
+        ? books.sales.find(({ id }) => id === saved.saleId)
+        : move.flag && pick(books.sales, move.pick),
+    ),
   customers: (books, move) => make.customer({ name: `Customer ${move.pick}`, notes: move.note }),
   sales: (books, move) =>
     make.sale({
@@ -109,8 +171,9 @@ const RECORDS = {
       paid: move.flag,
       lines: linesOf(books, move, make.sold),
     }),
-  commissions: (books, { day, amount, note }) => make.commission({ date: day, amount, note }),
-  expenses: (books, { day, amount, note }) => make.expense({ date: day, amount, note }),
+  commissions: (books, move) => make.commission(amountOf(move)),
+  expenses: (books, move) =>
+    make.expense({ ...amountOf(move), category: pick(['Supplies', 'Postage'], move.pick) }),
   trips: (books, move) => make.trip({ date: move.day, miles: move.amount, roundTrip: move.flag }),
 };
 
@@ -123,6 +186,15 @@ const onOrder = (fieldsOf) => (books, move) => {
   const saved = pick(books.orders, move.pick);
   return saved && saving('orders', { ...saved, ...fieldsOf(saved, move) });
 };
+
+/** Receives at least one unit of an order, and perhaps all of it. */
+export function receivingPart(order, move) {
+  const arrived = order.lines.map(({ qty }, index) =>
+    Math.min(qty, pick(move.lines, index).qty - (index === 0 ? 0 : 1)),
+  );
+  const date = later(order.orderDate, move.day);
+  return receiving(order, { date, at: make.stamp().createdAt, arrived }, make.stamp);
+}
 
 const ACTIONS = {
   add: (books, move) => saving(move.type, RECORDS[move.type](books, move)),
@@ -137,9 +209,25 @@ const ACTIONS = {
   receive: onOrder((saved, move) => ({
     status: 'received',
     receivedDate: later(saved.orderDate, move.day),
+    receivedAt: make.stamp().createdAt,
   })),
-  undoReceipt: onOrder(() => ({ status: 'ordered', receivedDate: undefined })),
-  cancel: onOrder(() => ({ status: 'cancelled', receivedDate: undefined })),
+  receiveShort(books, move) {
+    const order = pick(
+      books.orders.filter(({ status }) => status === 'ordered'),
+      move.pick,
+    );
+    return order && receivingPart(order, move);
+  },
+  takeBack(books, move) {
+    const sale = pick(books.sales, move.pick);
+    return sale && saving('returns', giveBack(books, move, sale));
+  },
+  undoReceipt: onOrder(() => ({
+    status: 'ordered',
+    receivedDate: undefined,
+    receivedAt: undefined,
+  })),
+  cancel: onOrder(() => ({ status: 'cancelled', receivedDate: undefined, receivedAt: undefined })),
   settle(books, move) {
     const loans = books.trades.filter(({ kind }) => kind === 'lend' || kind === 'borrow');
     return loans.length > 0 && saving('trades', settle(books, move, pick(loans, move.pick)));
@@ -148,7 +236,7 @@ const ACTIONS = {
     const distributor = pick(recentDistributors(books), move.pick);
     const chosen = distributor ? settleUpChoices(books, distributor) : [];
     const entered = { settleUpId: make.newId(), date: DAYS.at(-1), cash: move.amount - 2500 };
-    return chosen.length > 0 && settlingUp(entered, chosen, [], () => make.expense());
+    return chosen.length > 0 && settlingUp(entered, chosen, [], make.stamp);
   },
   rename(books, move) {
     const distributor = pick(recentDistributors(books), move.pick);
@@ -184,11 +272,13 @@ const weighted = (weights) =>
 
 export const anyMove = fc.record({
   action: weighted({
-    add: 14,
+    add: 18,
     edit: 6,
     delete: 4,
     settle: 5,
+    takeBack: 2,
     receive: 2,
+    receiveShort: 2,
     undoReceipt: 2,
     cancel: 1,
     settleUp: 1,
@@ -200,7 +290,9 @@ export const anyMove = fc.record({
     trades: 8,
     sales: 4,
     orders: 4,
-    adjustments: 2,
+    adjustments: 3,
+    counts: 4,
+    returns: 2,
     products: 1,
     customers: 1,
     commissions: 1,

@@ -1,14 +1,17 @@
 // Well-formed records with few words. Ids and entry times count up, so every run is the same.
-let count = 0;
+let made = 0;
 
-export const newId = () => `10000000-0000-4000-8000-${String(++count).padStart(12, '0')}`;
+export const newId = () => `10000000-0000-4000-8000-${String(++made).padStart(12, '0')}`;
 
 const builder = (defaults) => (fields) => ({
   id: newId(),
-  createdAt: new Date(Date.UTC(2026, 0, 1) + count * 1000).toISOString(),
+  createdAt: new Date(Date.UTC(2026, 0, 1) + made * 1000).toISOString(),
   ...defaults,
   ...fields,
 });
+
+/** The id and entry time of the next record. */
+export const stamp = () => builder()();
 
 const date = '2026-03-01';
 
@@ -41,6 +44,10 @@ export const adjustment = builder({
   reason: 'count_correction',
   unitCost: 1000,
 });
+export const count = builder({ date });
+export const companyReturn = builder({ date, kind: 'company', amount: 0, tax: 0, lines: [] });
+export const customerReturn = ({ id, date: day }, fields) =>
+  companyReturn({ kind: 'customer', saleId: id, date: day, ...fields });
 export const customer = builder({ name: 'Customer A' });
 export const commission = builder({ date, amount: 4000, reversed: false });
 export const expense = builder({ date, category: 'Supplies', amount: 1500, reversed: false });
@@ -68,6 +75,16 @@ export const cleared = (qty, item, way = 'writtenOff') => ways(item, { [way]: qt
 const line = (qty, item, fields) => ({ id: newId(), ...units(qty, item), ...fields });
 export const bought = (qty, item, unitCost = item.defaultCost) => line(qty, item, { unitCost });
 export const sold = (qty, item, unitPrice = item.retailPrice) => line(qty, item, { unitPrice });
+export const sentBack = (qty, item) => line(qty, item);
+export const broughtBack = (qty, item, restocked = true) => line(qty, item, { restocked });
+export const counted = (number, item, fields) => ({
+  id: newId(),
+  productId: item.id,
+  counted: number,
+  unitCost: item.defaultCost,
+  opening: false,
+  ...fields,
+});
 
 const traded =
   (direction) =>
