@@ -86,6 +86,56 @@ test('reports the example of IRS Publication 334', () => {
   });
 });
 
+describe('--statement', () => {
+  const shelfYear = [
+    pathOf('../fixtures/shelf-year.json'),
+    '--from',
+    '2026-01-01',
+    '--to',
+    '2026-12-31',
+  ];
+
+  test('gives the statement of the period', () => {
+    expect(report(...shelfYear, '--statement').statement).toEqual({
+      sales: 26000,
+      refunds: 6300,
+      commissions: 7500,
+      expensesByCategory: { Supplies: 2500, Postage: 800 },
+      tradeCashReceived: 2300,
+      tradeCashPaid: 0,
+      taxCollected: 1256,
+      taxPrepaid: 3200,
+      openingStock: 0,
+      stockBroughtIn: 19000,
+      personalUse: 2000,
+      closingStock: 22980,
+      costOfGoodsSold: 17420,
+      profitAfterStock: 8780,
+    });
+  });
+
+  test('adds that one key, and changes nothing else', () => {
+    const { statement, ...rest } = report(...shelfYear, '--statement');
+    expect(Object.keys(rest)).toEqual([
+      'income',
+      'costOfGoods',
+      'expenses',
+      'tradeCash',
+      'net',
+      'stock',
+    ]);
+    expect(run(...shelfYear).stdout).toBe(`${JSON.stringify(rest, null, 2)}\n`);
+  });
+
+  test('reads format 1 over all time, with cash paid as a positive figure', () => {
+    expect(report(YEAR, '--statement').statement).toMatchObject({
+      tradeCashReceived: 1500,
+      tradeCashPaid: 1400,
+      openingStock: 0,
+    });
+  });
+});
+
 test('lists archived products too', () => {
   const path = alteredYear(({ products }) => (products[0].archived = true));
   expect(report(path).stock).toEqual(YEAR_END_STOCK);
