@@ -3,6 +3,7 @@ import { emptyBooks } from '@mlm/books/records/books';
 import fc from 'fast-check';
 import { allows, applied } from '../../../books/test/support/oracle';
 import { anyMove, changeFor, PREMIUM } from '../../../books/test/support/plays';
+import { listPages } from '../../src/storage/keys';
 import * as stores from './support/stores';
 
 const { booksOnDisk, booksWith, createFakeAsyncStorage, make, openStore, succeeds } = stores;
@@ -34,7 +35,7 @@ function longRun() {
   fc.sample(anyMove, { seed: 2026, numRuns: 400 }).forEach((move, index) => {
     events[index]?.();
     // Long notes make the run turn pages.
-    change(changeFor(steps.at(-1).books, { ...move, note: move.note && 'x'.repeat(2000) }));
+    change(changeFor(steps.at(-1).books, { ...move, note: 'x'.repeat(2000) }));
   });
   return steps;
 }
@@ -93,9 +94,30 @@ async function breakAt(disk, index, fault, after) {
 test('the run turns pages, writes several at once, and restores and undoes twice', async () => {
   const storage = createFakeAsyncStorage('web');
   const store = await openStore(storage);
-  for (const { act } of steps.slice(1)) await act(store);
+  const pagesIn = (dump) => listPages(Object.keys(dump), stores.SELLER_A.id);
+  const seen = { turned: 0, several: 0, replaced: 0 };
+  for (let index = 1; index < steps.length; index++) {
+    const before = storage.dump();
+    await steps[index].act(store);
+    const after = storage.dump();
+    const written = pagesIn(after).filter(({ key }) => after[key] !== before[key]);
+    const isNew = ({ generation, collection, number }) =>
+      !pagesIn(before).some(
+        (old) =>
+          old.generation === generation && old.collection === collection && old.number === number,
+      );
+    if (steps[index].replaced !== steps[index - 1].replaced) {
+      seen.replaced += 1;
+    } else {
+      if (written.some((page) => page.number > 0 && isNew(page))) seen.turned += 1;
+      if (written.length > 1) seen.several += 1;
+    }
+  }
   expect(await booksOnDisk(storage)).toEqual(steps.at(-1).books);
   expect(store.snapshot().replaced.undone).toBe(true);
+  expect(seen.replaced).toBe(4);
+  expect(seen.turned).toBeGreaterThan(0);
+  expect(seen.several).toBeGreaterThan(5);
   expect(Object.keys(storage.dump())).toContainEqual(
     expect.stringMatching(/(trades|orders|adjustments)\/1(\/spare)?$/),
   );

@@ -1,6 +1,8 @@
 import { checkFileSize, writeBooksFile } from '@mlm/books/files/backup';
-import { profitOf } from '@mlm/books/money/profit';
+import { ALL_TIME, profitOf } from '@mlm/books/money/profit';
+import { statementOf } from '@mlm/books/money/statement';
 import { deleting } from '@mlm/books/records/actions';
+import { countLines } from '@mlm/books/stock/counts';
 import { stockLookup } from '@mlm/books/stock/onHand';
 import * as stores from './support/stores';
 
@@ -54,6 +56,29 @@ test('a record of 500 lines, larger than a page, is stored whole between its nei
   );
   await stores.storeHolding(storage, booksWith({ trades }));
   expect((await booksOnDisk(storage)).trades).toEqual(trades);
+});
+
+test('a count of 5,000 products is one write, and can be edited and reopened', async () => {
+  const storage = android();
+  const products = many(5000, (index) => make.product({ name: `Product ${index}` }));
+  const store = await openStore(storage);
+  await restore(store, booksWith({ products }));
+  const count = make.count();
+  const saveCount = (counted) => {
+    const entered = products.map((item) => make.counted(counted, item));
+    const lines = countLines(store.snapshot().books, count.id, entered);
+    return save(store, 'counts', { ...count, lines });
+  };
+
+  const writesBefore = storage.writes();
+  await saveCount(2);
+  expect(storage.writes() - writesBefore).toBe(1);
+  await saveCount(3);
+
+  const books = await booksOnDisk(storage);
+  expect(products.map(({ id }) => stockLookup(books)(id).onHand)).toEqual(many(5000, () => 3));
+  expect(statementOf(books, ALL_TIME).rowOf('stockBroughtIn').total).toBe(5000 * 3 * 1000);
+  expect(largestValue(storage)).toBeLessThan(2 * 2 ** 20);
 });
 
 test('saving stops before the books are too large to be restored', async () => {
