@@ -1,12 +1,16 @@
 import { addToGroup, compareEntered } from '../../books/src/collections.js';
+import { FORMAT_VERSION } from '../../books/src/files/upgrade.js';
 import { emptyBooks } from '../../books/src/records/books.js';
 import { TYPE_NAMES } from '../../books/src/records/recordTypes.js';
 import { day as daySchema } from '../../books/src/records/schemaParts.js';
 import { createCalendar, TODAY } from './calendar.js';
 import { makeCustomers, makeProducts } from './catalogue.js';
+import { makeCounts } from './counts.js';
+import { inFormatOne } from './formatOne.js';
 import { makeAdjustment, makeOrder, makeSale } from './goods.js';
 import { makeCommission, makeExpense, makeMileageRates, makeTrip } from './money.js';
 import { createRandom, times } from './random.js';
+import { makeReturn } from './returns.js';
 import { createShelf } from './shelf.js';
 import { makeTrade } from './trades.js';
 
@@ -19,6 +23,7 @@ const USUAL = {
   distributors: 12,
   orders: 200,
   sales: 2000,
+  returns: 60,
   trades: 300,
   adjustments: 200,
   commissions: 40,
@@ -35,6 +40,7 @@ export const SIZES = {
 const MAKERS = {
   orders: makeOrder,
   sales: makeSale,
+  returns: makeReturn,
   trades: makeTrade,
   adjustments: makeAdjustment,
   commissions: makeCommission,
@@ -55,33 +61,45 @@ function planDays(random, counts) {
   return days;
 }
 
-function checkOptions({ seed, size, today }) {
+function checkOptions({ seed, size, today, format }) {
   if (!Number.isInteger(seed)) throw new Error('The seed needs to be a whole number');
   if (!Object.hasOwn(SIZES, size)) throw new Error(`There is no size called ${size}`);
   if (!daySchema.safeParse(today).success) throw new Error(`${today} is not a real date`);
+  if (![1, FORMAT_VERSION].includes(format))
+    throw new Error(`The format needs to be 1 or ${FORMAT_VERSION}`);
 }
 
 // Three years of a seller's books, up to `today`. `writeBooksFile` turns them into a books file.
-export function generateBooks({ seed = 1, size = 'usual', today = DEFAULT_TODAY } = {}) {
-  checkOptions({ seed, size, today });
-  const counts = SIZES[size];
+// In `format` 1 they hold only what the first release knew, in the form in which it wrote them.
+export function generateBooks({
+  seed = 1,
+  size = 'usual',
+  today = DEFAULT_TODAY,
+  format = FORMAT_VERSION,
+} = {}) {
+  checkOptions({ seed, size, today, format });
+  const counts = { ...SIZES[size], ...(format === 1 && { returns: 0 }) };
   const random = createRandom(seed);
   const basics = { random, calendar: createCalendar(random, today) };
   const products = makeProducts(basics, counts.products);
   const customers = makeCustomers(basics, counts.customers);
+  const books = { ...emptyBooks(), products, customers, mileageRates: makeMileageRates(basics) };
   const world = {
     ...basics,
+    format,
+    books,
+    products,
     customers,
     shelf: createShelf(random, products),
     distributors: times(counts.distributors, (index) => `Distributor ${index + 1}`),
     loansToSettle: [],
   };
-  const books = { ...emptyBooks(), products, customers, mileageRates: makeMileageRates(basics) };
   const days = planDays(random, counts);
   for (let day = 0; day <= TODAY; day++) {
-    for (const type of days.get(day) ?? []) books[type].push(MAKERS[type](world, day));
+    for (const type of days.get(day) ?? []) books[type].push(...[MAKERS[type](world, day)].flat());
     world.shelf.endDay(day);
+    if (format > 1) books.counts.push(...makeCounts(world, day));
   }
   for (const type of TYPE_NAMES) books[type].sort(compareEntered);
-  return books;
+  return format === 1 ? inFormatOne(books, random) : books;
 }

@@ -1,9 +1,16 @@
 import { sumOf } from '../../books/src/collections.js';
 import { saleLineTotal } from '../../books/src/money/sales.js';
+import { orderLineSum } from '../../books/src/records/types/order.js';
 import { TODAY } from './calendar.js';
 import { times } from './random.js';
 
-export function makeOrder({ random, calendar, shelf }, day) {
+// Tax is charged on the retail value, which is about twice the cost.
+const discountAndTax = (random, lineSum) => ({
+  discount: random.chance(0.2) ? Math.round(lineSum * random.pick([0.05, 0.1])) : 0,
+  tax: random.chance(0.7) ? Math.round(lineSum * 2 * 0.07) : 0,
+});
+
+export function makeOrder({ random, calendar, shelf, format }, day) {
   // The first day's orders are her starter stock.
   const arrival = day === 0 ? 0 : day + random.between(3, 14);
   const cancelled = day > 0 && random.chance(0.03);
@@ -18,10 +25,13 @@ export function makeOrder({ random, calendar, shelf }, day) {
     reference: random.sometimes(0.85, `W${random.between(100000, 999999)}`),
     orderDate: calendar.dateOf(day),
     receivedDate: status === 'received' ? calendar.dateOf(arrival) : undefined,
+    receivedAt:
+      format > 1 && day > 0 && status === 'received'
+        ? calendar.stamp(arrival).createdAt
+        : undefined,
     status,
     shipping: random.pick([0, 595, 895, 1250]),
-    discount: 0,
-    tax: 0,
+    ...(format > 1 && discountAndTax(random, orderLineSum({ lines }))),
     note: random.sometimes(0.1, random.pick(['Party order', 'Seasonal launch', 'Restock'])),
     lines,
   };

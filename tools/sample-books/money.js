@@ -6,21 +6,21 @@ import { times } from './random.js';
 const PAYEES = ['Post office', 'Print shop', 'Office store', 'Market hall', 'Phone company'];
 const PURPOSES = ['Delivery', 'Home party', 'Post office', 'Team meeting', 'Craft fair'];
 
-export const makeCommission = ({ random, calendar }, day) => ({
+export const makeCommission = ({ random, calendar, format }, day) => ({
   ...calendar.stampMaybeLate(day),
   date: calendar.dateOf(day),
   amount: random.few(1500, 40000),
-  reversed: false,
+  reversed: format > 1 && random.chance(0.1),
   periodLabel: random.sometimes(0.8, formatMonth(calendar.dateOf(day))),
   note: random.sometimes(0.1, 'Team bonus'),
 });
 
-export const makeExpense = ({ random, calendar }, day) => ({
+export const makeExpense = ({ random, calendar, format }, day) => ({
   ...calendar.stampMaybeLate(day),
   date: calendar.dateOf(day),
   category: random.favourite(DEFAULT_SETTINGS.expenseCategories),
   amount: random.few(300, 15000),
-  reversed: false,
+  reversed: format > 1 && random.chance(0.03),
   payee: random.sometimes(0.7, random.pick(PAYEES)),
   note: random.sometimes(0.15, 'Receipt in the folder'),
 });

@@ -9,9 +9,14 @@ export function createShelf(random, products) {
   const awaited = new Set();
   // Products that were asked for, or ran low.
   const wanted = new Set();
+  const countedOrIn = new Set();
   const countOf = (product) => onHand.get(product) ?? 0;
-  const add = (product, qty) => onHand.set(product, countOf(product) + qty);
   const want = (product) => !awaited.has(product) && wanted.add(product);
+
+  function add(product, qty) {
+    onHand.set(product, countOf(product) + qty);
+    if (qty > 0) countedOrIn.add(product);
+  }
 
   function findInStock() {
     let product = random.favourite(products);
@@ -25,6 +30,11 @@ export function createShelf(random, products) {
   return {
     add,
     countOf,
+    isNew: (product) => !countedOrIn.has(product),
+    correct(product, counted) {
+      onHand.set(product, counted);
+      countedOrIn.add(product);
+    },
     // Now and then she records what the books say she does not have, as real sellers do.
     take(most) {
       const product = random.chance(0.002) ? random.favourite(products) : findInStock();

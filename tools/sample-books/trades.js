@@ -1,3 +1,4 @@
+import { sumOf } from '../../books/src/collections.js';
 import { clearing } from '../../books/src/trades/settlements.js';
 import { evenCash } from '../../books/src/trades/value.js';
 import { TODAY } from './calendar.js';
@@ -25,13 +26,13 @@ function swap(world) {
   return { kind: 'swap', cash: world.random.chance(0.4) ? evenCash(lines) : 0, lines };
 }
 
-function loan(world, day, id) {
+function loan(world, day, id, distributor) {
   const { random, calendar, loansToSettle } = world;
   const kind = random.pick(['lend', 'borrow']);
   const direction = kind === 'lend' ? 'out' : 'in';
   const owed = someMoves(world, direction);
   // A few are forgotten, and stay open for good.
-  if (!random.chance(0.08)) loansToSettle.push({ id, kind, owed, day });
+  if (!random.chance(0.08)) loansToSettle.push({ id, kind, owed, day, distributor });
   return {
     kind,
     dueDate: random.sometimes(0.7, calendar.dateOf(day + random.pick([14, 30, 30, 60]))),
@@ -68,22 +69,54 @@ function settlement(world, { id, kind, owed }) {
   return record;
 }
 
+// A settlement for each loan. Where they all run one way, their units are paid for.
+function settlingUp({ random, calendar }, day, loans) {
+  const way = loans.some(({ kind }) => kind !== loans[0].kind) ? 'setOff' : 'paid';
+  const cash = sumOf(loans, ({ kind, owed }) =>
+    sumOf(owed, ({ product, qty }) => (kind === 'lend' ? qty : -qty) * product.defaultCost),
+  );
+  const carrier = loans.find(({ kind }) => (kind === 'lend') === cash > 0);
+  const shared = { ...calendar.stamp(day), date: calendar.dateOf(day), settleUpId: random.id() };
+  return loans.map((open) => {
+    const owed = open.owed.splice(0).filter(({ qty }) => qty > 0);
+    return {
+      ...shared,
+      id: random.id(),
+      kind: 'settlement',
+      loanId: open.id,
+      clears: clearing(
+        owed.map(({ product, qty }) => ({ productId: product.id, qty })),
+        way,
+      ),
+      cash: open === carrier ? cash : 0,
+      lines: [],
+    };
+  });
+}
+
+// One trade, or the several of a settling up.
 export function makeTrade(world, day) {
-  const { random, calendar, distributors, loansToSettle } = world;
+  const { random, calendar, distributors, loansToSettle, format } = world;
   const dated = { ...calendar.stamp(day), date: calendar.dateOf(day) };
   const due = loansToSettle.filter(
     (open) => open.day + 7 < day && open.owed.some(({ qty }) => qty > 0),
   );
   // Settling slows in the last month, so that any seed ends with loans under way.
   if (due.length > 0 && random.chance(day > TODAY - 30 ? 0.2 : 0.5)) {
-    return { ...dated, ...settlement(world, random.favourite(due)) };
+    const chosen = random.favourite(due);
+    const theirs = due.filter(({ distributor }) => distributor === chosen.distributor);
+    if (format > 1 && theirs.length > 1 && random.chance(0.5))
+      return settlingUp(world, day, theirs);
+    return { ...dated, ...settlement(world, chosen) };
   }
   const isSwap = random.chance(0.45);
+  const stamp = isSwap ? calendar.stampMaybeLate(day) : {};
+  const distributor = random.favourite(distributors);
   return {
     ...dated,
-    ...(isSwap ? calendar.stampMaybeLate(day) : {}),
-    distributor: random.favourite(distributors),
+    ...stamp,
+    distributor,
     note: random.sometimes(0.15, random.pick(['At the team meeting', 'For a party', 'By post'])),
-    ...(isSwap ? swap(world) : loan(world, day, dated.id)),
+    ...(isSwap ? swap(world) : loan(world, day, dated.id, distributor)),
   };
 }
