@@ -34,7 +34,9 @@ test('the amount columns sum to the all-time totals', () => {
     expect(ofOrders('Line total') - ofOrders('Discount') + ofOrders('Shipping')).toBe(
       ofOrders('Order total'),
     );
-    expect(ofReturns('Tax')).toBe(sumOf(books.returns, (its) => its.tax));
+    expect(ofReturns('Tax refunded') + ofReturns('Tax credited')).toBe(
+      sumOf(books.returns, (its) => its.tax),
+    );
     expect(total(books, 'expenses', 'Amount')).toBe(expenses);
     expect(total(books, 'trades', 'Cash')).toBe(tradeCash);
   });
@@ -115,12 +117,12 @@ test('the counts and returns lists have a row for each line, and one for money a
     '2,2026-12-31,Toner,1,9.00,No,',
   ]);
   expect(linesOf('returns')).toEqual([
-    'Return no.,Date,Kind,Sale date,Customer,Product,Quantity,Back on the shelf,Refund,Credit,Tax,Note',
-    '1,2026-03-01,Return to company,,,,,,0.00,5.00,0.00,',
-    '2,2026-04-20,Customer return,2026-04-10,,Red,1,Yes,18.00,0.00,1.44,',
-    '3,2026-04-25,Customer return,2026-04-10,,Serum,1,No,45.00,0.00,3.60,',
-    '4,2026-05-01,Return to company,,,Serum,1,,0.00,22.00,0.00,',
-    '5,2027-01-04,Customer return,2026-12-20,,Red,1,Yes,20.00,0.00,1.60,',
+    'Return no.,Date,Kind,Sale date,Customer,Product,Quantity,Back on the shelf,Refund,Credit,Tax refunded,Tax credited,Note',
+    '1,2026-03-01,Return to company,,,,,,0.00,5.00,0.00,0.00,',
+    '2,2026-04-20,Customer return,2026-04-10,,Red,1,Yes,18.00,0.00,1.44,0.00,',
+    '3,2026-04-25,Customer return,2026-04-10,,Serum,1,No,45.00,0.00,3.60,0.00,',
+    '4,2026-05-01,Return to company,,,Serum,1,,0.00,22.00,0.00,0.00,',
+    '5,2027-01-04,Customer return,2026-12-20,,Red,1,Yes,20.00,0.00,1.60,0.00,',
   ]);
 });
 

@@ -3,18 +3,19 @@ import { purchasesOf } from '../src/money/customers.js';
 import { profitOf } from '../src/money/profit.js';
 import { owedOn } from '../src/money/sales.js';
 import { statementFigures, statementOf } from '../src/money/statement.js';
+import { outlookOf } from '../src/records/actions.js';
 import { checkAction } from '../src/records/check.js';
 import { countLines, expectedAt } from '../src/stock/counts.js';
 import { stockEffects } from '../src/stock/effects.js';
-import { isProductUsed } from '../src/stock/movements.js';
+import { firstUseOf } from '../src/stock/movements.js';
 import { historyOf } from '../src/stock/timeline.js';
 import { openLoans } from '../src/trades/loans.js';
 import { allStock, refusalOf, warningsOf } from './support/books.js';
 import * as oracle from './support/oracle.js';
 import {
   always,
-  anyDay,
   anyBooks,
+  anyDay,
   anyMoves,
   anyPeriod,
   changeFor,
@@ -138,7 +139,7 @@ test('a change is refused exactly when it would break an order, a loan, a return
 describe('indexes carried from save to save', () => {
   const indexed = (books) => ({
     stock: allStock(books),
-    used: books.products.map(({ id }) => isProductUsed(books, id)),
+    used: books.products.map(({ id }) => Boolean(firstUseOf(outlookOf(books), id))),
     histories: books.products.map(({ id }) =>
       historyOf(books, id).map(({ line, date, qty, balance }) => [line.id, date, qty, balance]),
     ),

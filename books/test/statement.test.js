@@ -1,6 +1,6 @@
 import { writeStatementCsv, writeStockCsv } from '../src/files/csv.js';
 import { wholeYear } from '../src/money/periods.js';
-import { profitOf } from '../src/money/profit.js';
+import { ALL_TIME, profitOf } from '../src/money/profit.js';
 import { itemsInOrder, statementFigures, statementOf } from '../src/money/statement.js';
 import { COSTING, explainProfit, statementText } from '../src/money/statementWording.js';
 import { booksWith, save, stockOf } from './support/books.js';
@@ -110,7 +110,7 @@ test('the text to share holds every row', () => {
     '',
     'Trade cash:',
     '• Trade cash received: $23.00',
-    '• Trade cash paid: $0.00',
+    '• Less trade cash paid: $0.00',
     '',
     'Outside profit:',
     '• Sales tax collected: $12.56',
@@ -172,4 +172,21 @@ describe('as a spreadsheet', () => {
       expect.objectContaining({ Row: "'@SUM(A1)", Amount: '-15.00' }),
     );
   });
+});
+
+test('stock that turns up after a product’s history began is pointed out, since it reads as profit', () => {
+  const { red } = make;
+  const bought = booksWith({ orders: [make.received('2026-01-05', [make.bought(1, red)])] });
+  const found = save(bought, 'adjustments', make.adjustment(make.units(20, red)));
+  const brought = save(
+    bought,
+    'adjustments',
+    make.adjustment({ ...make.units(20, red), date: '2026-01-01' }),
+  );
+  const [ofFound, ofBrought] = [found, brought].map((books) =>
+    statementText(books, statementOf(books, ALL_TIME)),
+  );
+  expect(ofFound).toMatch(/Profit after stock: \$200\.00.*added \$200\.00 of stock/s);
+  expect(ofBrought).toContain('Profit after stock: $0.00');
+  expect(ofBrought).not.toContain('added');
 });

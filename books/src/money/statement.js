@@ -72,7 +72,11 @@ const ROWS_OF = {
 
 function fileStock(books, period, file) {
   for (const { id: productId } of sortedByName(books.products)) {
-    const { opening, closing, broughtIn, personalUse } = valuationOf(books, productId, period);
+    const { opening, closing, broughtIn, personalUse, found } = valuationOf(
+      books,
+      productId,
+      period,
+    );
     for (const [key, { owned, value }] of [
       ['openingStock', opening],
       ['closingStock', closing],
@@ -81,6 +85,7 @@ function fileStock(books, period, file) {
     }
     for (const movement of broughtIn) file('stockBroughtIn', movement);
     for (const movement of personalUse) file('personalUse', movement);
+    for (const movement of found) file('found', movement);
   }
 }
 
@@ -124,12 +129,18 @@ function build(books, [from, to]) {
   const categories = [...items.keys()]
     .filter((key) => key.startsWith(CATEGORY))
     .map((key) => rowOf(key));
-  return { period, rowOf, categories: categories.sort((a, b) => b.total - a.total) };
+  return {
+    period,
+    rowOf,
+    found: sumOf(items.get('found') ?? [], (item) => item.amount),
+    categories: categories.sort((a, b) => b.total - a.total),
+  };
 }
 
 const keptStatement = cached(build);
 
-// { period, rowOf(key), categories }, where a row is { key, label, total, items }.
+// { period, rowOf(key), categories, found }, where a row is { key, label, total, items }, and `found`
+// is the cost of stock that turned up without an order or a trade.
 export const statementOf = (books, { from, to }) => keptStatement(books, [from, to]);
 
 export const isStatementRow = (key) =>

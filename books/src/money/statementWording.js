@@ -7,7 +7,7 @@ export const COSTING =
   'Stock is valued at cost, first in, first out, with an order’s discount and shipping spread over its products.';
 
 // The rows that are taken off within their section.
-const TAKEN_OFF = ['refunds', 'personalUse', 'closingStock'];
+const TAKEN_OFF = ['refunds', 'personalUse', 'closingStock', 'tradeCashPaid'];
 
 export const isTakenOff = (row) => TAKEN_OFF.includes(row.key);
 
@@ -42,6 +42,12 @@ export function cautionOn({ key, items }) {
   );
 }
 
+// Stock that she had all along, but entered after its product's history began, reads as profit.
+export const explainFound = (books, { found }) =>
+  found > 0 &&
+  `Counts and adjustments added ${formatAmount(found, books.settings.currency)} of stock, which lowers cost of goods sold and raises this profit. ` +
+    'If you bought it, enter its order. If you had it from the start, add it with an adjustment dated before the product’s first record.';
+
 export function explainProfit(books, { period }) {
   const net = formatAmount(profitOf(books, period).totals.net, books.settings.currency);
   return `Net profit on Home, ${net}, counts stock when it arrives, while this leaves out the stock that you still own or used yourself.`;
@@ -57,6 +63,9 @@ export function statementText(books, statement) {
     ...sectionsOf(statement).map(({ title, rows, total }) =>
       [total ? line(total) : `${title}:`, ...rows.map((row) => `• ${line(row)}`)].join('\n'),
     ),
+    explainFound(books, statement),
     COSTING,
-  ].join('\n\n');
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 }

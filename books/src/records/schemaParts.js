@@ -58,9 +58,6 @@ export const signedAmount = wholeNumber({
   tooSmall: AMOUNT_TOO_LARGE,
 });
 
-// An amount stays above zero, and counts the other way if its record is `reversed`.
-export const signedAmountOf = (entry) => (entry.reversed ? -entry.amount : entry.amount);
-
 export const count = wholeNumber({ missing: 'Enter a number', most: MAX_QUANTITY });
 export const quantity = wholeNumber({
   missing: 'Enter a quantity',

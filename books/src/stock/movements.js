@@ -1,7 +1,6 @@
 import { cached } from '../cache/cached.js';
 import { byId, recordIndex } from '../cache/indexes.js';
 import { compareText, groupBy } from '../collections.js';
-import { outlookOf } from '../records/actions.js';
 import { RECORD_TYPES, typesWith } from '../records/recordTypes.js';
 
 export const STOCK_TYPES = typesWith('stockChange');
@@ -57,8 +56,6 @@ export function firstUseOf(outlook, productId) {
   }
   return undefined;
 }
-
-export const isProductUsed = (books, productId) => Boolean(firstUseOf(outlookOf(books), productId));
 
 // The records that name a product: a list for each of STOCK_TYPES.
 export const recordsOfProduct = (books, productId) =>

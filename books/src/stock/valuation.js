@@ -71,10 +71,13 @@ function valueOf(layers, owned) {
 }
 
 // A product's history begins with what she brought in, if that is not something that she bought.
-const isBroughtIn = ({ isOpening, type, qty }) => isOpening || (type === 'adjustments' && qty > 0);
+const isBroughtIn = ({ isOpening, type }) => isOpening || type === 'adjustments';
+
+// The ways in that cost her nothing in the books.
+const GAINS = ['counts', 'adjustments'];
 
 // One product over a period: { opening, closing } as { owned, value }, and the movements within it
-// that are `broughtIn` or `personalUse`, each with its `amount`.
+// that are `broughtIn`, `personalUse` or `found` later, each with its `amount`.
 export function valuationOf(books, productId, { from, to }) {
   const timeline = timelineOf(books, productId);
   const trades = recordsOfProduct(books, productId)[STOCK_TYPES.indexOf('trades')];
@@ -86,7 +89,7 @@ export function valuationOf(books, productId, { from, to }) {
   const layers = [];
   let owned = 0;
   const position = () => ({ owned, value: valueOf(layers, owned) });
-  const valuation = { broughtIn: [], personalUse: [] };
+  const valuation = { broughtIn: [], personalUse: [], found: [] };
   for (const event of events.filter(({ date }) => date <= to)) {
     const isWithin = event.date >= from;
     if (isWithin) valuation.opening ??= position();
@@ -102,9 +105,14 @@ export function valuationOf(books, productId, { from, to }) {
   valuation.closing = position();
   valuation.opening ??= valuation.closing;
 
-  const [first] = timeline;
-  if (first && isBroughtIn(first) && first.date >= from && first.date <= to) {
-    valuation.broughtIn.push({ ...first, amount: first.qty * first.line.unitCost });
+  const gains = timeline.filter(
+    ({ type, qty, date }) => GAINS.includes(type) && qty > 0 && date >= from && date <= to,
+  );
+  for (const gain of gains) {
+    valuation[gain === timeline[0] && isBroughtIn(gain) ? 'broughtIn' : 'found'].push({
+      ...gain,
+      amount: gain.qty * gain.line.unitCost,
+    });
   }
   return valuation;
 }

@@ -59,12 +59,13 @@ export const adjustmentType = {
   titleOf: (books, { reason }) => `Adjustment: ${ADJUSTMENT_REASONS[reason].toLowerCase()}`,
   detailOf: (books, adjustment) =>
     joinParts(`${describeLines(books, [adjustment])} ${adjustment.direction}`, adjustment.note),
-  csv: ({ text, product }) => ({
+  csv: ({ text, amount, product }) => ({
     Date: (adjustment) => adjustment.date,
     Product: (adjustment) => product(adjustment.productId),
     Direction: (adjustment) => adjustment.direction,
     Quantity: (adjustment) => adjustment.qty,
     Reason: (adjustment) => ADJUSTMENT_REASONS[adjustment.reason],
     Note: (adjustment) => text(adjustment.note),
+    'Unit cost': (adjustment) => amount(adjustment.unitCost),
   }),
 };

@@ -1,4 +1,5 @@
 import { once } from '../../cache/cached.js';
+import { signedAmountOf } from '../../money/reversals.js';
 import { joinParts } from '../../text/format.js';
 import * as parts from '../schemaParts.js';
 
@@ -14,14 +15,14 @@ export const commissionType = {
     }),
   ),
   dateOf: (commission) => commission.date,
-  amountOf: parts.signedAmountOf,
+  amountOf: signedAmountOf,
   figureOf: () => 'income',
   holdsAmounts: () => true,
   titleOf: (books, { reversed }) => (reversed ? 'Commission charged back' : 'Commission'),
   detailOf: (books, { periodLabel, note }) => joinParts(periodLabel, note),
   csv: ({ text, amount }) => ({
     Date: (commission) => commission.date,
-    Amount: (commission) => amount(parts.signedAmountOf(commission)),
+    Amount: (commission) => amount(signedAmountOf(commission)),
     Period: (commission) => text(commission.periodLabel),
     Note: (commission) => text(commission.note),
   }),

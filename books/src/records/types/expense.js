@@ -1,4 +1,5 @@
 import { once } from '../../cache/cached.js';
+import { signedAmountOf } from '../../money/reversals.js';
 import { joinParts } from '../../text/format.js';
 import * as parts from '../schemaParts.js';
 
@@ -15,7 +16,7 @@ export const expenseType = {
     }),
   ),
   dateOf: (expense) => expense.date,
-  amountOf: parts.signedAmountOf,
+  amountOf: signedAmountOf,
   figureOf: () => 'expenses',
   holdsAmounts: () => true,
   titleOf: (books, { category, reversed }) => (reversed ? `${category} refunded` : category),
@@ -23,7 +24,7 @@ export const expenseType = {
   csv: ({ text, amount }) => ({
     Date: (expense) => expense.date,
     Category: (expense) => text(expense.category),
-    Amount: (expense) => amount(parts.signedAmountOf(expense)),
+    Amount: (expense) => amount(signedAmountOf(expense)),
     Payee: (expense) => text(expense.payee),
     Note: (expense) => text(expense.note),
   }),

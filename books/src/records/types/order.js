@@ -102,6 +102,6 @@ export const orderType = {
     'Cost received': firstLine((order) => amount(isReceived(order) ? orderTotal(order) : 0)),
     Note: firstLine((order) => text(order.note)),
     Discount: firstLine((order) => amount(order.discount)),
-    'Tax prepaid': firstLine((order) => amount(order.tax)),
+    'Tax prepaid': firstLine((order) => amount(isReceived(order) ? order.tax : 0)),
   }),
 };

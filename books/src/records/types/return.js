@@ -75,7 +75,8 @@ export const returnType = {
         line && isCustomers(given) ? yesNo(line.restocked) : '',
       Refund: firstLine((given) => amount(isCustomers(given) ? given.amount : 0)),
       Credit: firstLine((given) => amount(isCustomers(given) ? 0 : given.amount)),
-      Tax: firstLine((given) => amount(given.tax)),
+      'Tax refunded': firstLine((given) => amount(isCustomers(given) ? given.tax : 0)),
+      'Tax credited': firstLine((given) => amount(isCustomers(given) ? 0 : given.tax)),
       Note: firstLine((given) => text(given.note)),
     };
   },

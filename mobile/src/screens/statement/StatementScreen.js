@@ -2,6 +2,7 @@ import { writeStatementCsv } from '@mlm/books/files/csv';
 import { statementOf } from '@mlm/books/money/statement';
 import {
   COSTING,
+  explainFound,
   explainProfit,
   sectionsOf,
   statementText,
@@ -10,6 +11,7 @@ import { formatPeriod } from '@mlm/books/text/days';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import Hint from '../../components/Hint';
+import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import Screen from '../../components/Screen';
 import Scroll from '../../components/Scroll';
@@ -40,6 +42,7 @@ export default function StatementScreen({ route }) {
         <Panel tinted>
           <StatementLine strong row={statement.rowOf('profitAfterStock')} period={period} />
           <Hint>{explainProfit(books, statement)}</Hint>
+          <Notice tone="warn" message={explainFound(books, statement)} />
         </Panel>
         {sectionsOf(statement).map(({ title, rows, total }) => (
           <Panel key={title} title={total ? undefined : title}>
