@@ -1,10 +1,27 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import express, { Router } from 'express';
+import { Router } from 'express';
+import expressStaticGzip from 'express-static-gzip';
 import { notFound } from '../middleware/errors.js';
 
 // Expo puts a hash of the content in each of these files' names.
 const HASHED_FOLDERS = ['_expo', 'assets'];
+
+// Sends the build's compressed copy of a file, if it has one that the browser accepts.
+function filesIn(folder, options) {
+  const serve = expressStaticGzip(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { redirect: false, ...options },
+  });
+  return (req, res, next) =>
+    serve(req, res, (error) => {
+      // The library leaves the file's headers on a reply that turns out to be an error.
+      res.removeHeader('Content-Encoding');
+      res.removeHeader('Content-Type');
+      next(error);
+    });
+}
 
 export function webAppRoutes(webRoot) {
   const root = path.resolve(webRoot);
@@ -13,16 +30,17 @@ export function webAppRoutes(webRoot) {
   }
 
   const router = Router();
+  // Matching a parameter refuses a malformed address in JSON. The library would use plain text.
+  router.all('/*address', (req, res, next) => next());
   for (const folder of HASHED_FOLDERS) {
-    const files = express.static(path.join(root, folder), {
+    const files = filesIn(path.join(root, folder), {
       // An asset's path mirrors where its package is installed, which can be in a dot folder.
       dotfiles: 'allow',
-      redirect: false,
       setHeaders: (res) => res.set('Cache-Control', 'public, max-age=31536000, immutable'),
     });
     router.use(`/${folder}`, files, notFound);
   }
-  router.use(express.static(root, { redirect: false }));
+  router.use(filesIn(root));
 
   // Any other page address is one of the app's screens.
   router.get('/*screen', (req, res, next) => {

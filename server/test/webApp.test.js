@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { expect, test } from '@jest/globals';
 import { startFresh, tempFolder } from './support/testServer.js';
 
 const BUNDLE = '_expo/static/js/web/index-0a1b.js';
-const FONT = 'assets/__node_modules/.store/@expo/vector-icons/Icons.0a1b.ttf';
+const FONT = 'assets/__node_modules/.store/@expo/vector-icons/Icons.0a1b.woff2';
 
 function startWithWebApp() {
   // Package caches put the export itself under a dot folder.
@@ -13,6 +14,9 @@ function startWithWebApp() {
     fs.mkdirSync(path.dirname(path.join(webRoot, file)), { recursive: true });
     fs.writeFileSync(path.join(webRoot, file), `content of ${file}`);
   }
+  const bundle = path.join(webRoot, BUNDLE);
+  fs.writeFileSync(`${bundle}.br`, brotliCompressSync(fs.readFileSync(bundle)));
+  fs.writeFileSync(`${bundle}.gz`, gzipSync(fs.readFileSync(bundle)));
   return startFresh({}, { webRoot });
 }
 
@@ -31,6 +35,31 @@ test('hashed files are cached for good', async () => {
     expect(headers['cache-control']).toContain('immutable');
   }
   await http.get('/favicon.ico').expect(200).expect('Cache-Control', 'no-store');
+});
+
+test.each([
+  ['gzip, deflate, br', 'br'],
+  ['gzip, deflate', 'gzip'],
+  ['gzip, br;q=0', 'gzip'],
+  ['identity', undefined],
+])('a browser that accepts %s gets the script as %s', async (accepted, encoding) => {
+  const { http } = await startWithWebApp();
+  const { text, type, headers } = await http.get(`/${BUNDLE}`).set('Accept-Encoding', accepted);
+  expect([text, type]).toEqual([`content of ${BUNDLE}`, 'text/javascript']);
+  expect(headers['content-encoding']).toBe(encoding);
+  expect(headers.vary).toContain('Accept-Encoding');
+  expect(headers['cache-control']).toContain('immutable');
+});
+
+test('API replies and errors are never compressed', async () => {
+  const { http } = await startWithWebApp();
+  for (const [method, address] of [
+    ['get', '/health'],
+    ['post', `/${BUNDLE}`],
+  ]) {
+    const { type, headers } = await http[method](address).set('Accept-Encoding', 'gzip, br');
+    expect([type, headers['content-encoding']]).toEqual(['application/json', undefined]);
+  }
 });
 
 test('a missing file or API path is an uncached JSON error, never the page', async () => {
