@@ -1,10 +1,16 @@
+import { Platform } from 'react-native';
+
 export const space = { tiny: 4, small: 8, gap: 12, page: 16, large: 24 };
 export const radius = { control: 8, card: 12, chip: 16, sheet: 20, round: 999 };
 export const TOUCH = 44;
 export const COLUMN_WIDTH = 560;
 export const iconSize = { small: 18, normal: 24, disc: 36, empty: 48, mark: 88 };
 
-export const fonts = { regular: 'InterRegular', bold: 'InterBold' };
+export const fontNames = { regular: 'InterRegular', bold: 'InterBold' };
+
+// Left to itself, a browser uses a serif font for whatever Inter lacks. A phone takes one name.
+const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+export const fonts = { regular: family(fontNames.regular), bold: family(fontNames.bold) };
 
 const face = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
