@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { fromRoot } from './command.js';
+import { compress } from './compress.js';
 
 const [webRoot] = process.argv.slice(2);
 
@@ -19,9 +20,10 @@ const { manifestEntries, warnings } = await getManifest({
 assert.deepEqual(warnings, []);
 
 const files = JSON.stringify(manifestEntries);
+const outfile = join(webRoot, 'serviceWorker.js');
 await build({
   entryPoints: [fromRoot('mobile/serviceWorker.js')],
-  outfile: join(webRoot, 'serviceWorker.js'),
+  outfile,
   bundle: true,
   minify: true,
   define: {
@@ -29,3 +31,4 @@ await build({
     BUILD_ID: JSON.stringify(createHash('sha256').update(files).digest('hex').slice(0, 16)),
   },
 });
+compress(outfile);

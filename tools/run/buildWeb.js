@@ -2,8 +2,9 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { EXPO_CLI, EXPO_ENV, fromRoot, runStep } from './command.js';
+import { compress } from './compress.js';
 
-const FOLDERS = ['books/src', 'mobile/src', 'mobile/assets'];
+const FOLDERS = ['books/src', 'mobile/src', 'mobile/assets', 'tools/run'];
 const FILES = [
   'App.js',
   'index.js',
@@ -12,7 +13,7 @@ const FILES = [
   'metro.config.js',
   'serviceWorker.js',
 ];
-const BUILD_WORKER = 'tools/run/buildServiceWorker.js';
+const WEB_FONTS = fromRoot('mobile/webFonts');
 
 export const WEB_ROOT = fromRoot('mobile/dist');
 const STAMP = join(WEB_ROOT, '.sources');
@@ -20,7 +21,6 @@ const STAMP = join(WEB_ROOT, '.sources');
 function hashSources() {
   const paths = [
     'package-lock.json',
-    BUILD_WORKER,
     ...FILES.map((name) => join('mobile', name)),
     ...FOLDERS.flatMap((folder) =>
       readdirSync(fromRoot(folder), { recursive: true }).map((name) => join(folder, name)),
@@ -38,11 +38,15 @@ export function buildWeb() {
   const sources = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return;
   console.error('Building the web app. This takes about a minute.');
+  // Steps of their own, since their libraries may only just have been installed.
+  runStep(process.execPath, ['tools/run/buildWebFonts.js', WEB_FONTS]);
   runStep(process.execPath, [EXPO_CLI, 'export', '--platform', 'web'], {
     cwd: 'mobile',
-    env: { ...EXPO_ENV, NODE_ENV: 'production' },
+    env: { ...EXPO_ENV, NODE_ENV: 'production', WEB_FONTS },
   });
-  // A step of its own, since its libraries may only just have been installed.
-  runStep(process.execPath, [BUILD_WORKER, WEB_ROOT]);
+  for (const name of readdirSync(WEB_ROOT, { recursive: true })) {
+    if (/\.(js|ico)$/.test(name)) compress(join(WEB_ROOT, name));
+  }
+  runStep(process.execPath, ['tools/run/buildServiceWorker.js', WEB_ROOT]);
   writeFileSync(STAMP, sources);
 }

@@ -37,6 +37,8 @@ async function checkFiles(address) {
   async function download(path, file = path) {
     const response = await fetch(address + path);
     assert.equal(response.status, 200, `${path} is not served`);
+    const isCompressed = response.headers.has('Content-Encoding');
+    assert.ok(isCompressed || !path.endsWith('.js'), `${path} is not compressed`);
     const body = Buffer.from(await response.arrayBuffer());
     assert.ok(body.equals(readFileSync(join(WEB_ROOT, file))), `${path} differs from the build`);
     return body.toString();
@@ -51,7 +53,7 @@ async function checkFiles(address) {
     for (const named of pathsIn(text, /"(\/(?:assets|_expo)\/[^"]+\.\w+)"/g)) paths.add(named);
   }
   // If Expo changed how it names files, the patterns above would find nothing and pass.
-  for (const ending of ['.js', '.ttf', '.png']) {
+  for (const ending of ['.js', '.woff2', '.png']) {
     const found = [...paths].some((path) => path.endsWith(ending));
     assert.ok(found, `The app names no ${ending} file`);
   }
