@@ -52,5 +52,9 @@ export function refundOffered({ sale, others, items }, lines) {
   };
 }
 
+// Where she refunds less than the `offer`, its tax falls in proportion.
+export const taxOffered = (offer, amount) =>
+  amount < offer.amount ? roundedSum([[[offer.tax, amount], [offer.amount]]]) : offer.tax;
+
 export const costOfLines = (books, lines) =>
   sumOf(lines, ({ productId, qty }) => qty * byId(books.products).get(productId).defaultCost);

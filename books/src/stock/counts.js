@@ -13,23 +13,23 @@ export function expectedAt(books, productId, count) {
   return timeline.findLast((movement) => compareMoments(movement, moment) < 0)?.balance ?? 0;
 }
 
-// The lines of the count with `countId`, from { id, productId, counted }. A line that is saved keeps
-// its cost and its mark. A new one takes the product's cost, and is opening stock if nothing of the
-// product has been counted or has come in.
+// Whether something of the product was entered for `date` after the moment `since`.
+export const hasMovedSince = (books, productId, date, since) =>
+  timelineOf(books, productId).some((movement) => movement.date === date && movement.time > since);
+
+// The lines of the count with `countId`, from { id, productId, counted, recost }. A line that is
+// saved keeps its mark, and its cost unless `recost` is set. A new one takes the product's cost, and
+// is opening stock if nothing of the product has been counted or has come in.
 export function countLines(books, countId, entered) {
   const saved = groupBy(byId(books.counts).get(countId)?.lines ?? [], (line) => line.productId);
-  return entered.map(({ id, productId, counted }) => {
-    if (saved.has(productId)) return { ...saved.get(productId)[0], counted };
+  return entered.map(({ id, productId, counted, recost }) => {
+    const unitCost = byId(books.products).get(productId).defaultCost;
+    if (saved.has(productId))
+      return { ...saved.get(productId)[0], counted, ...(recost && { unitCost }) };
     const opening = !timelineOf(books, productId).some(
       (movement) => isCount(movement) || movement.qty > 0,
     );
-    return {
-      id,
-      productId,
-      counted,
-      unitCost: byId(books.products).get(productId).defaultCost,
-      opening,
-    };
+    return { id, productId, counted, unitCost, opening };
   });
 }
 

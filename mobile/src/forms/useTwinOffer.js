@@ -10,7 +10,7 @@ export function useTwinOffer() {
   return (found) => {
     const prompt = {
       title: describeTwin(found),
-      message: `A second one would split its stock in two. If this is a different product, go back and change its ${found.field === 'sku' ? 'SKU' : 'name'}.`,
+      message: `A second one would split its stock in two, so nothing that you typed here will be saved. If this is a different product, go back and change its ${found.field === 'sku' ? 'SKU' : 'name'}.`,
       confirmLabel: found.twin.archived ? 'Restore it' : 'Use that one',
       cancelLabel: 'Go back',
     };

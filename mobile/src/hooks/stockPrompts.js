@@ -1,3 +1,4 @@
+import { byId } from '@mlm/books/cache/indexes';
 import { productName } from '@mlm/books/records/names';
 import { stockEffects } from '@mlm/books/stock/effects';
 import { formatDay } from '@mlm/books/text/days';
@@ -15,7 +16,12 @@ export const describeShortfall = ({ date, balance }) =>
 // and the negative-stock warning joins it, so that she is asked once.
 export function promptFor(books, action, prompt) {
   const effects = [...stockEffects(books, action).values()];
-  const named = (effect, text) => `${productName(books, effect.productId)}: ${text}`;
+  // The action may be what adds the product.
+  const nameOf = (productId) =>
+    byId(books.products).has(productId)
+      ? productName(books, productId)
+      : action.find(({ id }) => id === productId).record.name;
+  const named = (effect, text) => `${nameOf(effect.productId)}: ${text}`;
   const shortfalls = effects
     .filter((effect) => effect.shortfall)
     .map((effect) => named(effect, describeShortfall(effect.shortfall)));

@@ -175,3 +175,20 @@ describe('keypads', () => {
     expectKeypads({ Code: 'numeric' });
   });
 });
+
+test('a long sale shows its first lines and the rest on request, and saves them all', async () => {
+  const products = make.many(23, (index) => make.product({ name: `Shade ${index + 1}` }));
+  const lines = products.map((product) => make.sold(1, product));
+  const adjustments = products.map((product) =>
+    make.adjustment({ ...make.units(5, product), date: '2026-01-01' }),
+  );
+  await openApp({ products, adjustments, sales: [make.sale({ lines })] });
+  await tap('Money', /^Sale, /);
+  expect(screen.queryByLabelText('Quantity of Shade 23')).toBeNull();
+  await fill({ 'Quantity of Shade 1': '2' });
+  await tap('Save sale', /^Sale, /, 'Show more of 3 other lines');
+  await fill({ 'Quantity of Shade 23': '3' });
+  await tap('Save sale');
+  const [sale] = (await storedBooks()).sales;
+  expect(sale.lines.map(({ qty }) => qty)).toEqual([2, ...Array(21).fill(1), 3]);
+});

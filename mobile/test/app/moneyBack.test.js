@@ -1,4 +1,4 @@
-import { expectShown, fill, openApp, shown, tap, title } from '../support/driver';
+import { expectShown, field, fill, openApp, shown, tap, title } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
 
 const { red } = make;
@@ -41,6 +41,15 @@ test('a return counts on its own day, lowers what is owed, and can be edited and
   expectShown('Some of this sale has come back. Delete its 1 return first');
   await tap('OK', /^Return of /, 'Delete', 'Delete');
   expectShown('Still owed: $108.23');
+});
+
+test('the tax falls with a lowered refund, until she types her own', async () => {
+  await tap('Money', /^Sale to/, 'Return', 'Increase returned: Red', 'Increase returned: Red');
+  await fill({ Refund: '40' });
+  expect(field('Tax refunded')).toHaveDisplayValue('3.30');
+  await fill({ 'Tax refunded': '1' });
+  await fill({ Refund: '50' });
+  expectShown('Comes off what is owed: $51.00');
 });
 
 test('an exchange goes on to a new sale for the same customer', async () => {

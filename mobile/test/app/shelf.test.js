@@ -6,6 +6,7 @@ import {
   openApp,
   relaunch,
   shown,
+  systemBack,
   tap,
 } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
@@ -52,6 +53,50 @@ describe('a count of 150 products', () => {
     expect(field('Counted: Shade 1')).toHaveDisplayValue('');
   });
 
+  test('asks again for a row that was typed before a sale of the same day', async () => {
+    await fill({ 'Counted: Shade 2': '10', 'Counted: Shade 3': '9' });
+    await tap('Back');
+    expectShown('Count kept for later, not saved');
+    await tap('Money', 'Add sale');
+    await addLine('Shade 2', 2);
+    await tap('Save sale', 'Inventory', 'Count');
+    expectShown(
+      'This is where you left off. Count these again, as they have moved since: Shade 2 (10).',
+    );
+    await tap('Save count', 'Save');
+    expect((await storedBooks()).counts).toMatchObject([
+      { lines: [{ productId: products[2].id, counted: 9 }] },
+    ]);
+  });
+
+  test.each([
+    ['Start a new one', 'Jun 1, 2026', ''],
+    ['Continue it', 'Mar 15, 2026', '8'],
+  ])('left on an earlier day, it asks: %s', async (answer, date, counted) => {
+    await fill({ 'Counted: Shade 1': '8' });
+    await relaunch(() => jest.setSystemTime(new Date(2026, 5, 1, 12)));
+    await tap('Inventory', 'Count', answer);
+    expect(field('Date')).toHaveDisplayValue(date);
+    expect(field('Counted: Shade 1')).toHaveDisplayValue(counted);
+  });
+
+  test('that was emptied again is not kept', async () => {
+    await fill({ 'Counted: Shade 1': '8' });
+    await fill({ 'Counted: Shade 1': '' });
+    await relaunch(() => jest.setSystemTime(new Date(2026, 5, 1, 12)));
+    await tap('Inventory', 'Count');
+    expect(field('Date')).toHaveDisplayValue('Jun 1, 2026');
+  });
+
+  test('once saved, asks before a change to it is dropped, and only then', async () => {
+    await fill({ 'Counted: Shade 1': '6' });
+    await tap('Save count', 'Save', 'Adjustments', /^Count, /, 'Cancel', /^Count, /);
+    await fill({ 'Counted: Shade 1': '5' });
+    await systemBack();
+    await tap('Discard', /^Count, /);
+    expect(field('Counted: Shade 1')).toHaveDisplayValue('6');
+  });
+
   test('is not saved for a day still to come, or with a row that is no number', async () => {
     await fill({ 'Counted: Shade 1': '8', Date: 'Mar 16, 2026' });
     await tap('Save count');
@@ -85,6 +130,30 @@ test('a new product brings its opening stock, and the form is ready for the next
   expect((await storedBooks()).counts).toMatchObject([
     { lines: [{ counted: 12, unitCost: 1000, opening: true }] },
   ]);
+});
+
+test('opening stock with no cost asks first, and can be valued later', async () => {
+  await openApp();
+  await tap('Add product');
+  await fill({ Name: 'Blue', 'On hand now': '12' });
+  await tap('Save product');
+  expectShown('Save it with no cost?');
+  await tap('Save anyway', 'Inventory', /^Blue, /, 'Edit');
+  await fill({ Cost: '10' });
+  await tap('Save product', /^Opening stock, /);
+  expectShown('The gain is valued at $0.00 each.');
+  await tap('Value Blue at $10.00', 'Save count', 'Save');
+  expect((await storedBooks()).counts).toMatchObject([
+    { lines: [{ counted: 12, unitCost: 1000 }] },
+  ]);
+});
+
+test('the cost of a saved adjustment in can be corrected', async () => {
+  await openApp({ products: [red], adjustments: stockOf([red], 4) });
+  await tap('Inventory', 'Adjustments', /^Red, /);
+  await fill({ 'Unit cost': '7.50' });
+  await tap('Save adjustment');
+  expect((await storedBooks()).adjustments).toMatchObject([{ qty: 4, unitCost: 750 }]);
 });
 
 test('a short delivery leaves the rest on order, where the product’s page finds it', async () => {

@@ -17,12 +17,12 @@ const TAKING_REASONS = ['damaged', 'personal_use', 'sample'];
 // The other reasons can go either way.
 export const directionFor = (reason) => (TAKING_REASONS.includes(reason) ? 'out' : undefined);
 
-// Its cost is the product's when it is entered, so a later price leaves past values alone.
+// Its cost is the product's when it is entered, and after that only she changes it.
 export function withCostCopied(books, adjustment, saved) {
   const { productId } = adjustment;
   const unitCost =
     saved?.productId === productId
-      ? saved?.unitCost
+      ? adjustment.unitCost
       : byId(books.products).get(productId)?.defaultCost;
   return { ...adjustment, unitCost: unitCost ?? 0 };
 }

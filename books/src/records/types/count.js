@@ -12,6 +12,11 @@ function repeatProblem(lines) {
 
 const TOO_MANY = `A count holds at most ${formatNumber(MAX_COUNT_LINES)} products. Put the rest in another`;
 
+export const isUnvalued = ({ opening, counted, unitCost }) =>
+  opening && counted > 0 && unitCost === 0;
+
+export const UNVALUED = 'Opening stock with no cost will read as pure profit when it sells';
+
 export const countType = {
   label: 'Count',
   schema: once(() =>
@@ -39,6 +44,13 @@ export const countType = {
   entryProblems: ({ date }, { saved, today }) => ({
     date: date > today && date !== saved?.date && 'A count cannot be dated after today',
   }),
+  doubtOf: ({ lines }, { saved }) =>
+    !saved &&
+    lines.some(isUnvalued) && {
+      title: 'Save it with no cost?',
+      message: `${UNVALUED}.`,
+      confirmLabel: 'Save anyway',
+    },
   dateOf: (count) => count.date,
   productLinesOf: (count) => count.lines,
   // What a count moves depends on the balance before it, so the product's timeline works that out.

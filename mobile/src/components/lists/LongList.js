@@ -17,6 +17,8 @@ export default function LongList({ data, view, screenful = 8, ...props }) {
       initialNumToRender={screenful}
       maxToRenderPerBatch={6}
       windowSize={5}
+      // Android cannot move the keypad to a row that it has clipped.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...props}

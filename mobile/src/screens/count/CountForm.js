@@ -5,7 +5,7 @@ import { expectedAt } from '@mlm/books/stock/counts';
 import { formatCount } from '@mlm/books/text/format';
 import { sortedByName } from '@mlm/books/text/search';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 import ButtonRow from '../../components/ButtonRow';
 import DateField from '../../components/form/DateField';
@@ -17,7 +17,7 @@ import SearchField from '../../components/lists/SearchField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { useFeedback } from '../../context/FeedbackContext';
-import { DISCARD_PROMPT } from '../../forms/DiscardGuard';
+import { DISCARD_PROMPT, DiscardGuard, useLeaving } from '../../forms/DiscardGuard';
 import Form from '../../forms/Form';
 import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
@@ -40,25 +40,38 @@ function Progress({ typed }) {
   );
 }
 
-// Back keeps what she has typed for later, and only Discard drops it.
-export default function CountForm({ id, productId, draft: kept, keeper }) {
+const resumedMessage = (outdated) =>
+  outdated.length > 0
+    ? `This is where you left off. Count these again, as they have moved since: ${outdated.join(', ')}.`
+    : 'This is where you left off. It is not saved yet.';
+
+// Back keeps a new count for later, and only Cancel drops it.
+export default function CountForm({ id, productId, draft, keeper }) {
   const books = useBooks();
   const navigation = useNavigation();
   const today = useToday();
-  const { ask, attempt } = useFeedback();
+  const { ask, attempt, notify } = useFeedback();
   const { remove } = useRecordActions();
-  const [{ saved, draft }] = useState(() => ({
-    saved: byId(books.counts).get(id),
-    // The app may have closed between saving a new count and dropping its draft.
-    draft: !id && byId(books.counts).has(kept?.id) ? null : kept,
-  }));
+  const { finish, finished } = useLeaving();
+  const [saved] = useState(() => byId(books.counts).get(id));
+  const [savedCosts] = useState(
+    () => new Map(saved?.lines.map((line) => [line.productId, line.unitCost])),
+  );
 
-  async function finish() {
-    await attempt('What you typed could not be cleared', () => keeper.write(null));
-    navigation.goBack();
+  async function dropDraft() {
+    await attempt('What you typed could not be cleared', () => keeper?.write(null));
+    finish();
   }
-  const editor = useCountForm({ saved, draft, keeper, onDone: finish });
-  const { typed, momentOn } = editor;
+  const editor = useCountForm({ saved, draft, keeper, onDone: dropDraft });
+  const { typed, outdated, momentOn, isBlank, keepFailed } = editor;
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (keeper && !keepFailed && !finished.current && !isBlank())
+          notify('Count kept for later, not saved');
+      }),
+    [navigation, keeper, keepFailed, finished, isBlank, notify],
+  );
   const date = usePreview(editor, (values) => values.date) ?? today;
   const expectedOf = useMemo(
     () => cached((product) => expectedAt(books, product.id, momentOn(date))),
@@ -89,11 +102,14 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
     [inputs, products],
   );
 
-  const discard = async () =>
-    ((!saved && typed.size() === 0) || (await ask(DISCARD_PROMPT))) && finish();
+  async function cancel() {
+    if (saved) navigation.goBack();
+    else if (isBlank() || (await ask(DISCARD_PROMPT))) await dropDraft();
+  }
 
   return (
     <Form editor={editor}>
+      {saved && <DiscardGuard editor={{ ...editor, finished }} />}
       <Screen
         title={saved ? 'Edit count' : 'Count'}
         actions={[
@@ -109,14 +125,13 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
             <Notice
               tone="warn"
               message={
-                editor.keepFailed &&
-                'Storage is full, so this will be lost if you leave before saving.'
+                keepFailed && 'Storage is full, so this will be lost if you leave before saving.'
               }
             />
             <Progress typed={typed} />
             <ButtonRow
               buttons={[
-                { label: 'Cancel', onPress: discard },
+                { label: 'Cancel', onPress: cancel },
                 { label: 'Save count', kind: 'primary', onPress: editor.submit },
               ]}
             />
@@ -133,6 +148,7 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
             <CountRow
               product={product}
               expected={expectedOf(product)}
+              savedCost={savedCosts.get(product.id)}
               typed={typed}
               inputs={inputs}
               onNext={focusNext}
@@ -141,8 +157,8 @@ export default function CountForm({ id, productId, draft: kept, keeper }) {
           header={
             <>
               <Notice
-                tone="accent"
-                message={draft && 'This is where you left off. It is not saved yet.'}
+                tone={outdated.length > 0 ? 'warn' : 'accent'}
+                message={draft && resumedMessage(outdated)}
               />
               <DateField hint="Count what is on your shelf, without what you have lent." />
               <NoteField />

@@ -2,18 +2,40 @@ import * as parts from '@mlm/books/records/schemaParts';
 import { formatNumber } from '@mlm/books/text/format';
 import { memo, useSyncExternalStore } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Tappable from '../../components/Tappable';
 import { whole } from '../../forms/formValues';
-import { SELECT_ON_FOCUS, NEXT_KEY } from '../../services/keyboard';
+import { useAmountFormat } from '../../hooks/useBooks';
+import { NEXT_KEY, SELECT_ON_FOCUS } from '../../services/keyboard';
 import { paint } from '../../theme/paint';
 import { radius, space, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 
+// A gain keeps the cost that it was saved with, unless she corrects it here.
+function GainCost({ product, savedCost, typed }) {
+  const format = useAmountFormat();
+  const { id, name, defaultCost } = product;
+  const cost = useSyncExternalStore(typed.subscribe, () =>
+    typed.isRecosted(id) ? defaultCost : savedCost,
+  );
+  return (
+    <>
+      <Hint variant="caption">{`The gain is valued at ${format(cost)} each.`}</Hint>
+      {cost !== defaultCost && (
+        <ActionButton
+          label={`Value ${name} at ${format(defaultCost)}`}
+          onPress={() => typed.recost(id)}
+        />
+      )}
+    </>
+  );
+}
+
 // One product: what the books expect, which a tap accepts, the number counted and the difference.
-function CountRow({ product, expected, typed, inputs, onNext }) {
+function CountRow({ product, expected, savedCost, typed, inputs, onNext }) {
   const palette = usePalette();
   const { id, name, sku } = product;
   const text = useSyncExternalStore(typed.subscribe, () => typed.get(id));
@@ -80,6 +102,9 @@ function CountRow({ product, expected, typed, inputs, onNext }) {
         />
       </View>
       <Notice message={error} />
+      {difference > 0 && savedCost !== undefined && (
+        <GainCost product={product} savedCost={savedCost} typed={typed} />
+      )}
     </View>
   );
 }

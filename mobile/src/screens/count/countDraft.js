@@ -1,5 +1,6 @@
 import { productName } from '@mlm/books/records/names';
-import { differencesIn } from '@mlm/books/stock/counts';
+import { isUnvalued, UNVALUED } from '@mlm/books/records/types/count';
+import { differencesIn, hasMovedSince } from '@mlm/books/stock/counts';
 import { formatDay } from '@mlm/books/text/days';
 import { formatCount, formatNumber } from '@mlm/books/text/format';
 import { MOST_DETAILS } from '../../hooks/stockPrompts';
@@ -8,13 +9,20 @@ import { MOST_DETAILS } from '../../hooks/stockPrompts';
 // text. Each row listens for its own.
 export function createTypedCounts(initial) {
   const texts = new Map(Object.entries(initial));
+  const recosted = new Set();
   const listeners = new Set();
+  const changed = () => listeners.forEach((listener) => listener());
   return {
     get: (productId) => texts.get(productId) ?? '',
     set(productId, text) {
       if (text.trim() === '') texts.delete(productId);
       else texts.set(productId, text);
-      for (const listener of listeners) listener();
+      changed();
+    },
+    isRecosted: (productId) => recosted.has(productId),
+    recost(productId) {
+      recosted.add(productId);
+      changed();
     },
     size: () => texts.size,
     toJSON: () => Object.fromEntries(texts),
@@ -28,6 +36,20 @@ export function createTypedCounts(initial) {
 export const textsOfCount = (count) =>
   Object.fromEntries((count?.lines ?? []).map((line) => [line.productId, String(line.counted)]));
 
+// A count takes its place in its day when it is saved. A number typed before a sale of that day
+// would cancel the sale, so such rows are left out of the `texts` and given as `outdated`.
+export function resumed(books, { date, keptOn, keptAt, counts }) {
+  const isOutdated = ([productId]) =>
+    date === keptOn && hasMovedSince(books, productId, date, keptAt);
+  const rows = Object.entries(counts);
+  return {
+    texts: Object.fromEntries(rows.filter((row) => !isOutdated(row))),
+    outdated: rows
+      .filter(isOutdated)
+      .map(([productId, text]) => `${productName(books, productId)} (${text})`),
+  };
+}
+
 // What differs, for her to look over before it is saved.
 export function reviewPrompt(books, count) {
   const differences = differencesIn(books, count);
@@ -37,6 +59,7 @@ export function reviewPrompt(books, count) {
       ({ productId, expected, counted }) =>
         `${productName(books, productId)}: ${formatNumber(expected)} → ${formatNumber(counted)} (${formatNumber(counted - expected, { signed: true })})`,
     );
+  const unvalued = count.lines.filter(isUnvalued).slice(0, MOST_DETAILS);
   const verdict =
     differences.length === 0
       ? 'All match your books.'
@@ -48,6 +71,10 @@ export function reviewPrompt(books, count) {
       differences.length > MOST_DETAILS
         ? [...details, `and ${formatNumber(differences.length - MOST_DETAILS)} more`]
         : details,
+    warning: unvalued.length > 0 && {
+      title: UNVALUED,
+      details: unvalued.map(({ productId }) => productName(books, productId)),
+    },
     confirmLabel: 'Save',
   };
 }

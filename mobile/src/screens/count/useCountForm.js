@@ -7,21 +7,30 @@ import { countLines } from '@mlm/books/stock/counts';
 import { useCallback, useEffect, useState } from 'react';
 import { day, text, whole } from '../../forms/formValues';
 import { useActionForm } from '../../forms/useActionForm';
+import { useSnapshotGetter } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
+import { currentDay } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { createTypedCounts, reviewPrompt, textsOfCount } from './countDraft';
+import { createTypedCounts, resumed, reviewPrompt, textsOfCount } from './countDraft';
 
 const FIELDS = { date: day, note: text };
 
-// The form of a count: the `saved` one, or a new one. All that she types goes to the `keeper` too,
-// and the form starts from its `draft` if there is one.
+// The form of a count: the `saved` one, or a new one. All that she types into a new one goes to the
+// `keeper` too, and the form starts from its `draft` if there is one.
 export function useCountForm({ saved, draft, keeper, onDone }) {
   const today = useToday();
-  const [{ id, typed, lineIdOf }] = useState(() => ({
-    id: saved?.id ?? draft?.id ?? newId(),
-    typed: createTypedCounts(draft?.counts ?? textsOfCount(saved)),
-    lineIdOf: cached(newId),
-  }));
+  const latest = useSnapshotGetter();
+  const [{ id, typed, outdated, lineIdOf }] = useState(() => {
+    const { texts = textsOfCount(saved), outdated = [] } = draft
+      ? resumed(latest().books, draft)
+      : {};
+    return {
+      id: saved?.id ?? draft?.id ?? newId(),
+      typed: createTypedCounts(texts),
+      outdated,
+      lineIdOf: cached(newId),
+    };
+  });
   const [keepFailed, setKeepFailed] = useState(false);
 
   // A new count takes its place in its day when it is saved.
@@ -37,6 +46,7 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
         id: lineIdOf(productId),
         productId,
         counted: whole.fromText(typedText),
+        recost: typed.isRecosted(productId),
       }));
     return { ...momentOn(date), note, lines: countLines(books, id, entered) };
   }
@@ -58,18 +68,29 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     onDone,
   });
 
-  const { preview, subscribe, changed } = editor;
+  const { form, preview, subscribe, changed } = editor;
+  // The rows are no fields of the form, so this one stands for them.
+  useEffect(
+    () =>
+      typed.subscribe(() => {
+        form.setValue('rowsChanged', true, { shouldDirty: true });
+        changed();
+      }),
+    [typed, form, changed],
+  );
+
+  const isBlank = useCallback(() => typed.size() === 0 && !preview().note, [typed, preview]);
   useEffect(() => {
     function keep() {
       const { date, note } = preview();
-      keeper.write({ id, date, note, counts: typed }).then(
+      const kept = { keptOn: currentDay(), keptAt: new Date().toISOString() };
+      keeper.write(isBlank() ? null : { id, date, note, counts: typed, ...kept }).then(
         () => setKeepFailed(false),
         () => setKeepFailed(true),
       );
     }
-    const stops = [typed.subscribe(changed), subscribe(keep)];
-    return () => stops.forEach((stop) => stop());
-  }, [id, typed, keeper, preview, subscribe, changed]);
+    return keeper && subscribe(keep);
+  }, [id, typed, keeper, preview, subscribe, isBlank]);
 
-  return { ...editor, typed, momentOn, keepFailed };
+  return { ...editor, typed, outdated, momentOn, isBlank, keepFailed };
 }

@@ -6,6 +6,7 @@ import {
 } from '@mlm/books/records/types/adjustment';
 import { StackActions } from '@react-navigation/native';
 import AppText from '../../components/AppText';
+import AmountField from '../../components/form/AmountField';
 import ChoiceField from '../../components/form/ChoiceField';
 import DateField from '../../components/form/DateField';
 import FormScreen from '../../components/form/FormScreen';
@@ -17,14 +18,14 @@ import RemovedProducts from '../../components/lines/RemovedProducts';
 import StockChange from '../../components/lines/StockChange';
 import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
-import { day, text, whole } from '../../forms/formValues';
+import { day, optionalAmount, text, whole } from '../../forms/formValues';
 import { useFormScreen } from '../../forms/useFormScreen';
 import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 
 const FORM = {
-  fields: { date: day, qty: whole, note: text },
-  blank: ({ today, productId }) => ({ productId, date: today, qty: 1 }),
+  fields: { date: day, qty: whole, unitCost: optionalAmount, note: text },
+  blank: ({ today, productId }) => ({ productId, date: today, qty: 1, unitCost: 0 }),
   prepare: (draft) => ({ ...draft, direction: draft.direction ?? directionFor(draft.reason) }),
   toRecord: (draft, { books, saved }) => withCostCopied(books, draft, saved),
 };
@@ -69,6 +70,15 @@ export default function AdjustmentFormScreen() {
           <AppText>Quantity</AppText>
           {record.productId && <StockChange productId={record.productId} />}
         </StepperRow>
+        {record.direction === 'in' &&
+          editor.saved &&
+          editor.saved.productId === record.productId && (
+            <AmountField
+              name="unitCost"
+              label="Unit cost"
+              hint="What each is worth in your stock."
+            />
+          )}
       </Panel>
       <RemovedProducts />
       <Panel>

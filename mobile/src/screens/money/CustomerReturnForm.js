@@ -1,5 +1,5 @@
 import { byId } from '@mlm/books/cache/indexes';
-import { refundOffered } from '@mlm/books/money/refunds';
+import { refundOffered, taxOffered } from '@mlm/books/money/refunds';
 import { productName } from '@mlm/books/records/names';
 import { saleType } from '@mlm/books/records/types/sale';
 import { formatDay } from '@mlm/books/text/days';
@@ -58,10 +58,11 @@ function GoodsAndRefund({ editor, returnable }) {
   const format = useAmountFormat();
   const draft = usePreview(editor);
   const offer = refundOffered(returnable, editor.recordOf(draft).lines);
-  const take = (name) =>
-    editor.form.setValue(name, optionalAmount.toText(offer[name], currency), { shouldDirty: true });
+  const tax = taxOffered(offer, draft.amount);
+  const take = (name, value = offer[name]) =>
+    editor.form.setValue(name, optionalAmount.toText(value, currency), { shouldDirty: true });
   useFollowedOffer(draft.amount, offer.amount, () => take('amount'));
-  useFollowedOffer(draft.tax, offer.tax, () => take('tax'));
+  useFollowedOffer(draft.tax, tax, () => take('tax', tax));
   const unreturned = new Map(returnable.items.map((item) => [item.productId, item.unreturned]));
 
   return (
@@ -90,7 +91,7 @@ function GoodsAndRefund({ editor, returnable }) {
         {offer.amount > 0 && (offer.amount !== draft.amount || offer.tax !== draft.tax) && (
           <ActionButton
             label={`Refund the price, ${format(offer.amount)}`}
-            onPress={() => ['amount', 'tax'].forEach(take)}
+            onPress={() => ['amount', 'tax'].forEach((name) => take(name))}
           />
         )}
         <Fact
