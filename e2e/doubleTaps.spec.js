@@ -151,6 +151,7 @@ const JOURNEYS = {
     'Add product',
     typing({ Name: 'Coral', 'On hand now': 2 }),
     'Save and add another',
+    'Save anyway',
     'Cancel',
     choice('Orders'),
     'Return to company',

@@ -3,7 +3,7 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { checkFileSize, readBooksFile } from '../books/src/files/backup.js';
 import { ALL_TIME, profitOf } from '../books/src/money/profit.js';
-import { statementFigures, statementOf } from '../books/src/money/statement.js';
+
 import { day } from '../books/src/records/schemaParts.js';
 import { stockLookup } from '../books/src/stock/onHand.js';
 
@@ -29,7 +29,12 @@ function readArguments() {
   return { path: positionals[0], period, statement };
 }
 
-function report({ path, period, statement }) {
+async function statementFor(books, period) {
+  const statement = await import('../books/src/money/statement.js');
+  return statement.statementFigures(statement.statementOf(books, period));
+}
+
+async function report({ path, period, statement }) {
   checkFileSize(statSync(path).size);
   const books = readBooksFile(readFileSync(path).toString());
   const stockOf = stockLookup(books);
@@ -39,12 +44,12 @@ function report({ path, period, statement }) {
   return {
     ...profitOf(books, period).totals,
     stock,
-    statement: statement && statementFigures(statementOf(books, period)),
+    statement: statement && (await statementFor(books, period)),
   };
 }
 
 try {
-  console.log(JSON.stringify(report(readArguments()), null, 2));
+  console.log(JSON.stringify(await report(readArguments()), null, 2));
 } catch (error) {
   console.error(error.message);
   process.exitCode = 1;

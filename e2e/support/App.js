@@ -179,7 +179,9 @@ export class App extends Controls {
       ];
       const start = startingWith(`${name}, ${beside.filter(Boolean).join(' · ')}, `).source;
       await expect(this.button(startingWith(`${name}, `))).toHaveAccessibleName(
-        new RegExp(`${start}(Low stock, )?${String(onHand).replace('-', '−')} on hand$`),
+        new RegExp(
+          `${start}(Below zero on .*, )?(Low stock, )?${String(onHand).replace('-', '−')} on hand$`,
+        ),
       );
     }
   }

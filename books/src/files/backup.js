@@ -24,15 +24,19 @@ export function checkFileSize(bytes) {
 const LEAST_VALUE_LENGTH = 12;
 const SPARE_VALUES = 10_000;
 
+const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = [...'"\\,{['].map((mark) => mark.charCodeAt(0));
+
 // JSON of little but brackets and commas takes many times its size in memory once it is parsed.
 function isTooDense(json) {
   let values = 0;
   for (let at = 0; at < json.length; at += 1) {
-    const character = json[at];
-    if (character === '"') {
-      do at += json[at] === '\\' ? 2 : 1;
-      while (at < json.length && json[at] !== '"');
-    } else if (character === ',' || character === '{' || character === '[') {
+    let code = json.charCodeAt(at);
+    if (code === QUOTE) {
+      do {
+        at += code === BACKSLASH ? 2 : 1;
+        code = json.charCodeAt(at);
+      } while (code !== QUOTE && at < json.length);
+    } else if (code === COMMA || code === BRACE || code === BRACKET) {
       values += 1;
       if (values > SPARE_VALUES + at / LEAST_VALUE_LENGTH) return true;
     }

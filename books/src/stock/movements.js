@@ -61,13 +61,17 @@ export function firstUseOf(outlook, productId) {
 export const recordsOfProduct = (books, productId) =>
   recordsNaming.map(({ type, index }) => index(books[type], productId));
 
-// A count may hold every product, so it is not walked again for each.
-const countLinesOf = cached((count) => groupBy(count.lines, (line) => line.productId));
+const FEW_LINES = 16;
 
-const linesFor = (type, record, productId) =>
-  type === 'counts'
-    ? countLinesOf(record).get(productId)
-    : RECORD_TYPES[type].productLinesOf(record).filter((line) => line.productId === productId);
+const linesByProduct = cached((lines) => groupBy(lines, (line) => line.productId));
+
+// A long record is not walked again for each of its products.
+function linesFor(type, record, productId) {
+  const lines = RECORD_TYPES[type].productLinesOf(record);
+  return lines.length > FEW_LINES
+    ? linesByProduct(lines).get(productId)
+    : lines.filter((line) => line.productId === productId);
+}
 
 // One product's movements, from its recordsOfProduct. A loan is among them if any of the product
 // came back on it.

@@ -1,8 +1,8 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../context/FeedbackContext';
 import { guardUnload } from '../services/windowGuards';
+import { useIsChanged } from './useTypedForm';
 
 export const DISCARD_PROMPT = {
   title: 'Discard your changes?',
@@ -25,14 +25,14 @@ export function useLeaving() {
 }
 
 // Asks before a changed form is left, by any way out but its editor's `finish`.
-export function DiscardGuard({ editor: { form, finished } }) {
+export function DiscardGuard({ editor }) {
   const navigation = useNavigation();
   const { ask } = useFeedback();
-  const { isDirty } = useFormState({ control: form.control });
+  const isChanged = useIsChanged(editor);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (finished.current || (await ask(DISCARD_PROMPT))) navigation.dispatch(data.action);
+  usePreventRemove(isChanged, async ({ data }) => {
+    if (editor.finished.current || (await ask(DISCARD_PROMPT))) navigation.dispatch(data.action);
   });
-  useEffect(() => (isDirty ? guardUnload() : undefined), [isDirty]);
+  useEffect(() => (isChanged ? guardUnload() : undefined), [isChanged]);
   return null;
 }

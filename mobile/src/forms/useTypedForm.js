@@ -13,8 +13,10 @@ function createEditor(latest) {
     return prepare(convert(fields, texts, currency));
   };
   const { fields = {}, initial, currency } = latest.current;
+  const defaultValues = textsOf(fields, initial, currency);
+  const untouched = JSON.stringify(defaultValues);
   const form = createFormControl({
-    defaultValues: textsOf(fields, initial, currency),
+    defaultValues,
     resolver: (...args) =>
       zodResolver(z.preprocess((texts) => read(draftOf, texts), latest.current.schemaOf()))(
         ...args,
@@ -27,6 +29,8 @@ function createEditor(latest) {
     form,
     // The form's values as they stand, read once for each change. Mistyped numbers count as zero.
     preview: () => (preview ??= read(previewOf, form.getValues())),
+    // The library's own isDirty takes a choice that is still unmade for a change.
+    isChanged: () => JSON.stringify(form.getValues()) !== untouched,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -82,6 +86,9 @@ export function useTypedForm({ schema, schemaOf = () => schema, ...description }
 
   return { ...editor, submit: () => alone(submit), reset, failure };
 }
+
+export const useIsChanged = ({ subscribe, isChanged }) =>
+  useSyncExternalStore(subscribe, isChanged);
 
 // What `select` makes of the form's values as they stand, or else all of them. The caller is drawn
 // again only when that changes.

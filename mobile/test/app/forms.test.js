@@ -192,3 +192,9 @@ test('a long sale shows its first lines and the rest on request, and saves them 
   const [sale] = (await storedBooks()).sales;
   expect(sale.lines.map(({ qty }) => qty)).toEqual([2, ...Array(21).fill(1), 3]);
 });
+
+test('a form with a choice still unmade is left without a question', async () => {
+  await openApp();
+  await tap('Inventory', 'Adjust', 'Save adjustment', 'Cancel');
+  expect(title()).toBe('Inventory');
+});

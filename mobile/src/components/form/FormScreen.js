@@ -15,10 +15,9 @@ export default function FormScreen({ editor, title, saveLabel, summary, otherSav
   const actions = useRecordActions();
   const { type, saved } = editor;
   const noun = editor.label?.toLowerCase();
-  const isChanged = () =>
-    Object.keys(editor.form.getValues()).some((name) => editor.form.getFieldState(name).isDirty);
+
   const remove = async () =>
-    (await actions.remove(type, saved, { unsaved: isChanged() })) && editor.finish();
+    (await actions.remove(type, saved, { unsaved: editor.isChanged() })) && editor.finish();
   return (
     <Form editor={editor}>
       <DiscardGuard editor={editor} />

@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useFormState } from 'react-hook-form';
 import { useFeedback } from '../../context/FeedbackContext';
 import { DISCARD_PROMPT } from '../../forms/DiscardGuard';
 import Form from '../../forms/Form';
+import { useIsChanged } from '../../forms/useTypedForm';
 import ButtonRow from '../ButtonRow';
 import Notice from '../Notice';
 import Scroll from '../Scroll';
@@ -20,10 +20,10 @@ export default function FormSheet({
   children,
 }) {
   const { ask } = useFeedback();
-  const isDirty = useFormState({ control: editor.form.control }).isDirty && !chooses;
-  const close = async () => (!isDirty || (await ask(DISCARD_PROMPT))) && onClose();
+  const isChanged = useIsChanged(editor) && !chooses;
+  const close = async () => (!isChanged || (await ask(DISCARD_PROMPT))) && onClose();
   // iOS's swipe back would take the screen, and this sheet with it.
-  usePreventRemove(isDirty, close);
+  usePreventRemove(isChanged, close);
   return (
     <Form editor={editor}>
       <Sheet

@@ -73,7 +73,7 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
   useEffect(
     () =>
       typed.subscribe(() => {
-        form.setValue('rowsChanged', true, { shouldDirty: true });
+        form.setValue('rowsChanged', true);
         changed();
       }),
     [typed, form, changed],
