@@ -11,9 +11,9 @@ import { GestureRoot } from './src/services/gestureRoot';
 export default function App() {
   return (
     <GestureRoot style={styles.root}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <SessionProvider>
-          <AppearanceProvider>
+      <SessionProvider>
+        <AppearanceProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <FeedbackProvider>
               <TapShield>
                 <AppFrame>
@@ -21,9 +21,9 @@ export default function App() {
                 </AppFrame>
               </TapShield>
             </FeedbackProvider>
-          </AppearanceProvider>
-        </SessionProvider>
-      </SafeAreaProvider>
+          </SafeAreaProvider>
+        </AppearanceProvider>
+      </SessionProvider>
     </GestureRoot>
   );
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/AppearanceContext';
 import { useFontsReady } from '../services/fonts';
@@ -27,9 +27,12 @@ export default function AppFrame({ children }) {
       <View role="main" style={[styles.column, { backgroundColor: theme.palette.background }]}>
         {fontsReady && (
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-            <ModalHost above={<FeedbackHost />}>
-              <CrashBoundary>{children}</CrashBoundary>
-            </ModalHost>
+            {/* PaperProvider puts its own animation scale into the theme. */}
+            <ThemeProvider theme={theme}>
+              <ModalHost above={<FeedbackHost />}>
+                <CrashBoundary>{children}</CrashBoundary>
+              </ModalHost>
+            </ThemeProvider>
           </PaperProvider>
         )}
       </View>

@@ -1,17 +1,16 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { paint } from '../theme/paint';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
 
 // `tone` is good, warn, bad, info or neutral.
 export default function Badge({ label, tone }) {
-  const palette = usePalette();
+  const fill = paint('backgroundColor', usePalette()[`${tone}Fill`]);
   return (
-    <View style={[styles.badge, { backgroundColor: palette[`${tone}Fill`] }]}>
-      <AppText variant="badge" tone="onFill">
-        {label}
-      </AppText>
-    </View>
+    <AppText variant="badge" tone="onFill" style={[styles.badge, fill]}>
+      {label}
+    </AppText>
   );
 }
 

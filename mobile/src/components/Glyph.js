@@ -1,9 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { iconSize } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
 // An icon is decoration: the control that holds it carries the label.
-export default function Glyph({ name, size = iconSize.normal, tone = 'muted', color }) {
+function Glyph({ name, size = iconSize.normal, tone = 'muted', color }) {
   const palette = usePalette();
   // The web build keeps only the icons whose names are written out whole. This fails a browser test.
   if (!(name in MaterialCommunityIcons.glyphMap)) console.error(`There is no icon "${name}".`);
@@ -11,3 +12,5 @@ export default function Glyph({ name, size = iconSize.normal, tone = 'muted', co
     <MaterialCommunityIcons aria-hidden name={name} size={size} color={color ?? palette[tone]} />
   );
 }
+
+export default memo(Glyph);

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
@@ -6,15 +6,13 @@ import Tappable from './Tappable';
 export default function Option({ text, chosen, onChoose, style, frameStyle }) {
   return (
     <Tappable role="radio" aria-checked={chosen} label={text} onPress={onChoose} style={style}>
-      <View style={frameStyle}>
-        <AppText
-          variant={chosen ? 'control' : 'caption'}
-          tone={chosen ? 'onBand' : 'text'}
-          style={styles.text}
-        >
-          {text}
-        </AppText>
-      </View>
+      <AppText
+        variant={chosen ? 'control' : 'caption'}
+        tone={chosen ? 'onBand' : 'text'}
+        style={[styles.text, frameStyle]}
+      >
+        {text}
+      </AppText>
     </Tappable>
   );
 }

@@ -58,16 +58,19 @@ export function useActionForm({
     ...typed,
     schemaOf: () => parts.withRules(z.any(), messagesFor),
     currency: useCurrency(),
-    onSubmit: async (draft) => {
+    direct: true,
+    onSubmit: (draft) => {
       const other = instead?.(draft);
       if (other) return other();
-      const stored = await commit(
+      return commit(
         (books) => toAction(draft, books),
         asDoubt(promptOf?.(draft, latest().books)),
+        () => {
+          if (!isOpen.current) return undefined;
+          notify(done);
+          return onDone(draft);
+        },
       );
-      if (!stored || !isOpen.current) return undefined;
-      notify(done);
-      return onDone(draft);
     },
   });
   return { ...editor, toAction };

@@ -15,18 +15,17 @@ function createEditor(latest) {
   const { fields = {}, initial, currency } = latest.current;
   const defaultValues = textsOf(fields, initial, currency);
   const untouched = JSON.stringify(defaultValues);
+  const schemaOf = () => z.preprocess((texts) => read(draftOf, texts), latest.current.schemaOf());
   const form = createFormControl({
     defaultValues,
-    resolver: (...args) =>
-      zodResolver(z.preprocess((texts) => read(draftOf, texts), latest.current.schemaOf()))(
-        ...args,
-      ),
+    resolver: (...args) => zodResolver(schemaOf())(...args),
   }).formControl;
 
   const listeners = new Set();
   let preview;
   return {
     form,
+    check: () => schemaOf().safeParse(form.getValues()),
     // The form's values as they stand, read once for each change. Mistyped numbers count as zero.
     preview: () => (preview ??= read(previewOf, form.getValues())),
     // The library's own isDirty takes a choice that is still unmade for a change.
@@ -45,7 +44,8 @@ function createEditor(latest) {
 // A form over `schema`, to be drawn inside a Form. Its text is read through `fields`, then by
 // `prepare`, then checked, and `onSubmit` gets the clean result. Whatever `onSubmit` throws becomes
 // `failure`, and what was typed stays. Typing does not redraw the caller: each part of the form
-// listens for what it shows.
+// listens for what it shows. The library's own submit redraws every field, so a `direct` form, which
+// shows no wait, uses it only to show errors.
 export function useTypedForm({ schema, schemaOf = () => schema, ...description }) {
   const latest = useRef(null);
   latest.current = { ...description, schemaOf };
@@ -73,7 +73,9 @@ export function useTypedForm({ schema, schemaOf = () => schema, ...description }
     dismissToast();
     setFailure(null);
     try {
-      await form.handleSubmit(description.onSubmit)();
+      const checked = description.direct && editor.check();
+      if (checked?.success) await description.onSubmit(checked.data);
+      else await form.handleSubmit(description.onSubmit)();
     } catch (error) {
       setFailure(error.message);
     }

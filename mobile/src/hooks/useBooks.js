@@ -35,13 +35,15 @@ export function useAmountFormat() {
   return useCallback((amount, options) => formatAmount(amount, currency, options), [currency]);
 }
 
-// Gives a function that runs one of the store's writes and shows its result.
+// Gives a function that runs one of the store's writes and shows its result. What `onWritten`
+// changes is drawn together with it.
 export function useStoreWrite() {
   const store = useStore();
   const queryClient = useQueryClient();
   return useCallback(
-    async (write) => {
+    async (write, onWritten) => {
       queryClient.setQueryData(BOOKS_KEY, await write(store));
+      await onWritten?.();
     },
     [store, queryClient],
   );

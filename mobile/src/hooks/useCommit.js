@@ -9,6 +9,7 @@ import { useUpgradePrompt } from './useUpgradePrompt';
 
 // The one way that a screen changes the books. `makeAction` is given the latest books. Resolves
 // to true once the action is stored, or false if she backed out; throws if it cannot be saved.
+// A form that `onStored` closes is not drawn again with the new books.
 export function useCommit() {
   const latest = useSnapshotGetter();
   const write = useStoreWrite();
@@ -17,7 +18,7 @@ export function useCommit() {
   const offerUpgrade = useUpgradePrompt();
 
   return useCallback(
-    async (makeAction, prompt) => {
+    async (makeAction, prompt, onStored) => {
       try {
         // A refusal comes before any question. The store checks again inside its queue.
         const { books } = latest();
@@ -25,7 +26,7 @@ export function useCommit() {
         const changes = checkAction(books, makeAction(books), circumstances);
         const question = promptFor(books, changes, prompt || asDoubt(doubtAbout(books, changes)));
         if (question && !(await ask(question))) return false;
-        await write((store) => store.change(makeAction, circumstances));
+        await write((store) => store.change(makeAction, circumstances), onStored);
         return true;
       } catch (error) {
         if (error.reason !== 'cap') throw error;
@@ -44,11 +45,8 @@ export function useAction() {
   const commit = useCommit();
   const { attempt, notify } = useFeedback();
   return useCallback(
-    async (makeAction, { prompt, done, failed = 'Not saved' }) => {
-      const saved = await attempt(failed, () => commit(makeAction, prompt));
-      if (saved) notify(done);
-      return saved;
-    },
+    (makeAction, { prompt, done, failed = 'Not saved' }) =>
+      attempt(failed, () => commit(makeAction, prompt, () => notify(done))),
     [commit, attempt, notify],
   );
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 
 // Android selects the text again when a focused field is next laid out, so the next digit would
@@ -9,7 +10,7 @@ export const GROWING_INPUT = undefined;
 
 // iOS brings a one-line input above the keyboard, but not a note. `view` is the ScrollView's
 // { offset, height }.
-export function revealFocusedInput(scrollView, view, margin) {
+function revealFocusedInput(scrollView, view, margin) {
   const scrollTo = (left, top, width, height) => {
     const offset = top + height + margin - view.height;
     if (offset > view.offset && offset < top) scrollView.scrollTo({ y: offset });
@@ -22,7 +23,25 @@ export function revealFocusedInput(scrollView, view, margin) {
   );
 }
 
+// Gives the props with which a ScrollView keeps the focused input `margin` points from its end.
+export function useInputKeptInView(margin) {
+  const scrollView = useRef(null);
+  const view = useRef({ offset: 0, height: 0 });
+  // The keyboard makes the view shorter, and a growing note makes its content longer.
+  const reveal = () => revealFocusedInput(scrollView.current, view.current, margin);
+  return {
+    ref: scrollView,
+    onLayout({ nativeEvent }) {
+      view.current.height = nativeEvent.layout.height;
+      reveal();
+    },
+    onContentSizeChange: reveal,
+    onScroll({ nativeEvent }) {
+      view.current.offset = nativeEvent.contentOffset.y;
+    },
+    scrollEventThrottle: 100,
+  };
+}
+
 // The return key reads Next, and leaves the keyboard up. iOS puts it above a number pad.
 export const NEXT_KEY = { returnKeyType: 'next', submitBehavior: 'submit' };
-
-export const INPUT_THEME = undefined;

@@ -4,9 +4,6 @@ export const SELECT_ON_FOCUS = { onFocus: (event) => event.target.select() };
 export const GROWING_INPUT = { fieldSizing: 'content' };
 
 // A browser keeps the caret in view by itself.
-export function revealFocusedInput() {}
+export function useInputKeptInView() {}
 
 export const NEXT_KEY = { enterKeyHint: 'next', blurOnSubmit: false };
-
-// A browser would redraw each field at every frame of its label's animation, also as a form opens.
-export const INPUT_THEME = { animation: { scale: 0 } };

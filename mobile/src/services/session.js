@@ -42,9 +42,11 @@ export const eraseOwner = async (user) =>
 
 // Who is signed in, or else the email last used, after finishing any wipe that was cut short.
 export async function resumeSession() {
-  const wipes = await unfinishedWipes(deviceStorage).catch(() => []);
+  const [wipes, user] = await Promise.all([
+    unfinishedWipes(deviceStorage).catch(() => []),
+    signedInUser.read(),
+  ]);
   await Promise.allSettled(wipes.map((userId) => eraseUsers([userId])));
-  const user = await signedInUser.read();
   if (user?.id && !wipes.includes(user.id)) return { user };
   return { user: null, lastEmail: (await lastUser.read())?.email };
 }

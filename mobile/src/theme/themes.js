@@ -1,6 +1,7 @@
 import { useTheme } from 'react-native-paper';
 // Paper's Babel plugin has no path for these, and would load every component at start-up.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
+import { ANIMATION } from './motion';
 import { darkPalette, lightPalette } from './palette';
 import { fonts, radius } from './sizes';
 
@@ -18,6 +19,7 @@ function paperTheme(base, palette) {
   return {
     ...base,
     palette,
+    animation: ANIMATION,
     roundness: radius.control,
     fonts: withOurFonts(base.fonts),
     colors: {

@@ -2,7 +2,7 @@ import { cached } from '@mlm/books/cache/cached';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { GROWING_INPUT, INPUT_THEME, NEXT_KEY } from '../../services/keyboard';
+import { GROWING_INPUT, NEXT_KEY } from '../../services/keyboard';
 import { space, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -34,7 +34,7 @@ export default function TextField({ name, label, spoken, hint, action, next, sty
             ref(node);
           }}
           mode="outlined"
-          theme={INPUT_THEME}
+
           label={label}
           aria-label={spoken ?? label}
           aria-invalid={Boolean(error)}

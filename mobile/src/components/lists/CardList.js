@@ -18,6 +18,12 @@ const NO_MATCH = {
 
 const idOf = (item) => item.record?.id ?? item.id ?? item.code;
 
+const SpacedCell = ({ onLayout, onFocusCapture, children }) => (
+  <View onLayout={onLayout} onFocusCapture={onFocusCapture} style={styles.cell}>
+    {children}
+  </View>
+);
+
 // A LongList of cards, with an optional floating `add` button. `empty` describes the list with
 // nothing in it.
 export default function CardList({
@@ -38,7 +44,8 @@ export default function CardList({
         view={view}
         data={items}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.item}>{renderRow(item)}</View>}
+        renderRow={renderRow}
+        CellRendererComponent={SpacedCell}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<EmptyState compact={cramped} {...(searching ? NO_MATCH : empty)} />}
         contentContainerStyle={[styles.content, add && styles.aboveFab]}
@@ -61,6 +68,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.page, paddingTop: space.gap },
   aboveFab: { paddingBottom: FAB_CLEARANCE },
   header: { gap: space.small, marginBottom: space.gap },
-  item: { marginBottom: space.small + 2 },
+  cell: { paddingBottom: space.small + 2 },
   fab: { position: 'absolute', right: space.page, bottom: space.page, borderRadius: radius.chip },
 });

@@ -21,7 +21,7 @@ export default function HistoryList({
       data={items}
       keyExtractor={keyOf}
       screenful={12}
-      renderItem={({ item }) => renderRow(item)}
+      renderRow={renderRow}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.stack}>

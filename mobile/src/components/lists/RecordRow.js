@@ -6,9 +6,10 @@ import SwipeActions from './SwipeActions';
 // A record in a list: a tap opens it, and a swipe offers Edit and Delete.
 function RecordRow({ type, record, actions, ...row }) {
   const offered = recordActionsOf(actions, type, record);
-  const renderRow = (wrapTap) => (
+  const renderRow = (style, wrapTap) => (
     <ListRow
       {...row}
+      style={style}
       onPress={wrapTap(() => actions.open(type, record))}
       accessibilityActions={offered.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) =>

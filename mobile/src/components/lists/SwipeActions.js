@@ -15,7 +15,7 @@ let closeOpenRow = null;
 
 // The swipe of one row, which uncovers `width` points. `show` is told whether any of them are in view.
 function createSwipe(width, show) {
-  const shift = new Animated.Value(0);
+  const uncovered = new Animated.Value(0);
   let rest = 0;
   let moving = false;
   function settle(toValue) {
@@ -41,22 +41,23 @@ function createSwipe(width, show) {
       show(true);
     })
     .onUpdate(({ translationX }) =>
-      shift.setValue(Math.min(Math.max(rest + translationX, -width), 0)),
+      uncovered.setValue(Math.max(Math.min(rest - translationX, width), 0)),
     )
     .onEnd(({ translationX }) =>
-      settle(rest + translationX < -width / 3 && translationX < 0 ? -width : 0),
+      settle(rest - translationX > width / 3 && translationX < 0 ? width : 0),
     );
   const unlessSwiped = (onPress) => () => moving || (rest === 0 ? onPress() : close());
-  return { shift, gesture, close, unlessSwiped };
+  return { uncovered, gesture, close, unlessSwiped };
 }
 
-// `renderRow` is given a wrapper for its tap, since lifting a finger from a swipe is no tap, and
-// neither is the touch that closes an open row. The actions are drawn only once a swipe begins.
+// `renderRow` is given its style and a wrapper for its tap, since lifting a finger from a swipe is
+// no tap, and neither is the touch that closes an open row. The actions push the row aside as they
+// widen, so nothing is animated or drawn for them until a swipe begins.
 export default function SwipeActions({ actions, renderRow }) {
   const palette = usePalette();
   const [shown, setShown] = useState(false);
   const width = actions.length * (ACTION_WIDTH + space.tiny);
-  const { shift, gesture, close, unlessSwiped } = useMemo(
+  const { uncovered, gesture, close, unlessSwiped } = useMemo(
     () => createSwipe(width, setShown),
     [width],
   );
@@ -64,9 +65,10 @@ export default function SwipeActions({ actions, renderRow }) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.row}>
+        {renderRow(styles.front, unlessSwiped)}
         {shown && (
           // Screen readers reach the same actions through the row itself.
-          <View aria-hidden style={styles.actions}>
+          <Animated.View aria-hidden style={[styles.row, { width: uncovered }]}>
             {actions.map(({ label, icon, destructive, onPress }) => (
               <Tappable
                 key={label}
@@ -87,27 +89,18 @@ export default function SwipeActions({ actions, renderRow }) {
                 </AppText>
               </Tappable>
             ))}
-          </View>
+          </Animated.View>
         )}
-        <Animated.View style={{ transform: [{ translateX: shift }] }}>
-          {renderRow(unlessSwiped)}
-        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { overflow: 'hidden' },
-  actions: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    gap: space.tiny,
-  },
+  row: { flexDirection: 'row', justifyContent: 'flex-end', overflow: 'hidden' },
+  front: { width: '100%' },
   action: {
+    marginLeft: space.tiny,
     width: ACTION_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',

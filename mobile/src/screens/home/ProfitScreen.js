@@ -24,6 +24,8 @@ const PERIOD_LABELS = {
   custom: 'Custom',
 };
 
+const ChartAfterTotals = (props) => useDrawn() && <NetChart {...props} />;
+
 export default function ProfitScreen({ navigation }) {
   const { books, needRoom } = useSnapshot();
   const today = useToday();
@@ -35,8 +37,6 @@ export default function ProfitScreen({ navigation }) {
     () => (name === 'custom' ? custom : NAMED_PERIODS[name].on(today)),
     [name, custom, today],
   );
-  // The totals are drawn first, and the chart follows.
-  const chartReady = useDrawn();
   const overdue = overdueLoans(books, today).length;
   const isEmpty = recordCount(books) === 0;
 
@@ -88,7 +88,7 @@ export default function ProfitScreen({ navigation }) {
         )}
         {premium ? (
           <>
-            {chartReady && <NetChart period={period} />}
+            <ChartAfterTotals period={period} />
             <LinkRow
               icon="compare-horizontal"
               title="Compare periods"

@@ -1,0 +1,1 @@
+export const ANIMATION = { scale: 1 };
