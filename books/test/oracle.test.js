@@ -51,8 +51,8 @@ test('a preview gives the balances of today and of its own day, and names a late
     play(moves, ({ before, change, after }) => {
       for (const [id, effect] of stockEffects(before, change)) {
         const on = (day) => ({
-          before: oracle.onHand(before, id, day),
-          after: oracle.onHand(after, id, day),
+          before: oracle.onShelf(before, id, day),
+          after: oracle.onShelf(after, id, day),
         });
         const { date } = effect.onDay;
         expect(effect).toMatchObject({ ...on(), onDay: on(date) });

@@ -56,5 +56,19 @@ export function refundOffered({ sale, others, items }, lines) {
 export const taxOffered = (offer, amount) =>
   amount < offer.amount ? roundedSum([[[offer.tax, amount], [offer.amount]]]) : offer.tax;
 
+// How the new sale of an exchange starts: on its return's day, and paid as the first sale is.
+export function exchangeFor(books, returnId) {
+  const given = byId(books.returns).get(returnId);
+  const sale = byId(books.sales).get(given?.saleId);
+  return (
+    sale && {
+      customerId: byId(books.customers).get(sale.customerId)?.id,
+      date: given.date,
+      paymentMethod: sale.paymentMethod,
+      paid: sale.paid,
+    }
+  );
+}
+
 export const costOfLines = (books, lines) =>
   sumOf(lines, ({ productId, qty }) => qty * byId(books.products).get(productId).defaultCost);

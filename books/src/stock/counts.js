@@ -1,21 +1,27 @@
 import { byId } from '../cache/indexes.js';
 import { groupBy } from '../collections.js';
 import { compareMoments, isCount, productMovements } from './movements.js';
-import { timelineOf, wholeTimeline } from './timeline.js';
+import { openingStockIn, timelineOf, wholeTimeline } from './timeline.js';
 
 const movementsWithout = (books, productId, countId) =>
   productMovements(books, productId).filter(({ record }) => record.id !== countId);
 
+const momentOf = (count) => ({ date: count.date, time: count.createdAt, record: count });
+
 // What the books expect a `count` ({ id, date, createdAt }) to find of a product.
 export function expectedAt(books, productId, count) {
-  const moment = { date: count.date, time: count.createdAt, record: count };
   const timeline = wholeTimeline(movementsWithout(books, productId, count.id));
-  return timeline.findLast((movement) => compareMoments(movement, moment) < 0)?.balance ?? 0;
+  return (
+    timeline.findLast((movement) => compareMoments(movement, momentOf(count)) < 0)?.balance ??
+    openingStockIn(timeline)
+  );
 }
 
-// Whether something of the product was entered for `date` after the moment `since`.
-export const hasMovedSince = (books, productId, date, since) =>
-  timelineOf(books, productId).some((movement) => movement.date === date && movement.time > since);
+// Whether the product moves after the moment of a `count`, and by the day `until` if there is one.
+export const hasMovedSince = (books, productId, count, until) =>
+  timelineOf(books, productId).some(
+    (movement) => compareMoments(momentOf(count), movement) < 0 && !(movement.date > until),
+  );
 
 // The lines of the count with `countId`, from { id, productId, counted, recost }. A line that is
 // saved keeps its mark, and its cost unless `recost` is set. A new one takes the product's cost, and

@@ -3,10 +3,10 @@ import { byId } from '../cache/indexes.js';
 import { groupBy } from '../collections.js';
 import { changesOf, outlookOf } from '../records/actions.js';
 import { compareMoments, isCount, movementsOf, STOCK_TYPES, tradeFinder } from './movements.js';
-import { runBalances, timelineOf, wholeTimeline } from './timeline.js';
+import { openingStockIn, runBalances, timelineOf, wholeTimeline } from './timeline.js';
 
 const closingBalance = (timeline, day, start) =>
-  timeline.findLast(({ date }) => date <= day)?.balance ?? start;
+  timeline.findLast(({ date }) => date <= day)?.balance ?? start + openingStockIn(timeline);
 
 // The first day that ends below zero, and lower than it would without the action.
 function firstShortfall(before, after, start) {
@@ -61,13 +61,23 @@ function effectOn(timeline, added, removed) {
     },
     countedOn: after.findLast((movement) => isCount(movement) && compareMoments(own, movement) < 0)
       ?.date,
+    followsCount:
+      !isCount(own) &&
+      after.some(
+        (movement) =>
+          isCount(movement) &&
+          !movement.isOpening &&
+          movement.date === own.date &&
+          compareMoments(movement, own) < 0,
+      ),
     shortfall: firstShortfall(before, after, start),
   };
 }
 
-// What an action would do to on hand: product id → { before, after, onDay, countedOn, shortfall }.
-// `onDay` is the balance of the record's own day, and `countedOn` the day of a later count. It
-// serves the form's preview, the delete prompt and the negative-stock warning alike.
+// What an action would do to on hand: product id → { before, after, onDay, countedOn, followsCount,
+// shortfall }. `onDay` is the balance of the record's own day, `countedOn` the day of a later count,
+// and `followsCount` says that its own day has an earlier one. It serves the form's preview, the
+// delete prompt and the negative-stock warning alike.
 export function stockEffects(books, action) {
   const outlook = outlookOf(books, action);
   const changes = changesOf(action).filter(({ type }) => STOCK_TYPES.includes(type));

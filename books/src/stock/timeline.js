@@ -36,6 +36,9 @@ export function wholeTimeline(movements) {
   return [opening, ...runBalances(movements, qty)];
 }
 
+// What was there before a whole timeline's first day.
+export const openingStockIn = ([first]) => (first?.isOpening ? first.qty : 0);
+
 // A timeline holds while the product's own records do, so a save costs only the products on it.
 const keptTimeline = cached((product, groups) =>
   wholeTimeline(movementsOfProduct(product.id, groups)),

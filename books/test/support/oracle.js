@@ -3,5 +3,13 @@
 export { allows, applied } from './oracle/changes.js';
 export { profit, returnsOf, saleTotal, stillToPay } from './oracle/money.js';
 export { statement } from './oracle/statement.js';
-export { expectedAt, hasComeIn, movesOf, onHand, shortages, stock } from './oracle/stock.js';
+export {
+  expectedAt,
+  hasComeIn,
+  movesOf,
+  onHand,
+  onShelf,
+  shortages,
+  stock,
+} from './oracle/stock.js';
 export { valueAt } from './oracle/value.js';

@@ -20,7 +20,14 @@ const Tab = memo(function Tab({ name, focused, navigation }) {
   }
   const tone = focused ? 'accent' : 'muted';
   return (
-    <Tappable role={ROLE} aria-selected={focused} label={name} onPress={press} style={styles.tab}>
+    <Tappable
+      repeats
+      role={ROLE}
+      aria-selected={focused}
+      label={name}
+      onPress={press}
+      style={styles.tab}
+    >
       <Glyph name={TABS[name].icon} tone={tone} />
       <AppText variant={focused ? 'tabOn' : 'tab'} tone={tone} maxFontSizeMultiplier={1.2}>
         {name}

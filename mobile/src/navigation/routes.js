@@ -178,7 +178,12 @@ export const COVER_ROUTES = {
     (books, { loanId }) => Boolean(loanOf(books, loanId)?.open),
   ),
   SettleUpForm: form('settle-up', 'trades', () => SettleUpFormScreen, isDistributor),
-  SaleForm: form('sale', 'sales', () => SaleFormScreen),
+  SaleForm: form(
+    'sale',
+    'sales',
+    () => SaleFormScreen,
+    (books, { returnId }) => has(books, 'returns', returnId),
+  ),
   CommissionForm: form('commission', 'commissions', () => CommissionFormScreen),
   ExpenseForm: form('expense', 'expenses', () => ExpenseFormScreen),
   TripForm: form('trip', 'trips', () => TripFormScreen),

@@ -1,4 +1,4 @@
-import { expectShown, field, fill, openApp, shown, tap, title } from '../support/driver';
+import { addLine, expectShown, field, fill, openApp, shown, tap, title } from '../support/driver';
 import { make, storedBooks } from '../support/sellers';
 
 const { red } = make;
@@ -52,11 +52,31 @@ test('the tax falls with a lowered refund, until she types her own', async () =>
   expectShown('Comes off what is owed: $51.00');
 });
 
-test('an exchange goes on to a new sale for the same customer', async () => {
-  await tap('Money', /^Sale to/, 'Return', 'Increase returned: Red', 'Exchange');
+test('an exchange goes on to a sale for the same customer and day, still unpaid', async () => {
+  await tap('Money', /^Sale to/, 'Return', 'Increase returned: Red');
+  await fill({ 'Return date': 'Feb 22, 2026' });
+  await tap('Exchange');
   expect(title()).toBe('New sale');
   expectShown('Customer: Customer A');
-  expect((await storedBooks()).returns).toHaveLength(1);
+  await addLine('Red', 1);
+  await tap('Save sale');
+  const { returns, sales } = await storedBooks();
+  expect(returns).toHaveLength(1);
+  expect(sales[1]).toMatchObject({ customerId: customer.id, date: '2026-02-22', paid: false });
+});
+
+test('a refund of her own is asked about when its quantity changes', async () => {
+  await tap('Money', /^Sale to/, 'Return', 'Increase returned: Red');
+  await fill({ Refund: '40' });
+  await tap('Save return', /^Return from/, 'Increase returned: Red', 'Save return');
+  expect(title()).toBe('Keep the same refund?');
+});
+
+test('a credit taken at cost follows the quantity', async () => {
+  await tap('Inventory', 'Orders', 'Return to company');
+  await addLine('Red', 2);
+  await tap('Credit $20.00 at cost', 'Increase quantity of Red');
+  expect(field('Credit')).toHaveDisplayValue('30.00');
 });
 
 test('more than was sold, or paid, cannot come back', async () => {

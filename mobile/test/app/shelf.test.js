@@ -60,13 +60,40 @@ describe('a count of 150 products', () => {
     await tap('Money', 'Add sale');
     await addLine('Shade 2', 2);
     await tap('Save sale', 'Inventory', 'Count');
+    await fill({ 'Counted: Shade 4': '7' });
+    await relaunch();
+    await tap('Inventory', 'Count', 'Save count');
     expectShown(
-      'This is where you left off. Count these again, as they have moved since: Shade 2 (10).',
+      'It has moved since you typed this. Count it again.',
+      'Not saved yet. Count Shade 2 again, as it has moved since',
     );
+    await fill({ 'Counted: Shade 2': '8' });
     await tap('Save count', 'Save');
     expect((await storedBooks()).counts).toMatchObject([
-      { lines: [{ productId: products[2].id, counted: 9 }] },
+      { lines: [{ counted: 8 }, { productId: products[2].id, counted: 9 }, { counted: 7 }] },
     ]);
+  });
+
+  test('asks again only once its date is moved past a later sale', async () => {
+    await fill({ 'Counted: Shade 2': '9' });
+    await relaunch(() => jest.setSystemTime(new Date(2026, 2, 17, 12)));
+    await tap('Money', 'Add sale');
+    await addLine('Shade 2', 2);
+    await tap('Save sale', 'Inventory', 'Count', 'Continue it');
+    expect(shown()).not.toContain('It is still 9: Shade 2');
+    await fill({ Date: 'Mar 17, 2026' });
+    await tap('Save count');
+    expectShown('Not saved yet. Count Shade 2 again, as it has moved since');
+    await tap('It is still 9: Shade 2', 'Save count');
+    expectShown('Shade 2: 8 → 9 (+1)');
+  });
+
+  test('says what a row added later does to today’s on hand', async () => {
+    await fill({ 'Counted: Shade 2': '10', Date: 'Mar 5, 2026' });
+    await tap('Save count', 'Save', 'Adjustments', /^Count, /);
+    await fill({ 'Counted: Shade 1': '7' });
+    await tap('Save count');
+    expectShown('Shade 1: on hand now 7 → 4');
   });
 
   test.each([
@@ -132,6 +159,30 @@ test('a new product brings its opening stock, and the form is ready for the next
   ]);
 });
 
+test('a count of an earlier day expects the opening stock, of an archived product too', async () => {
+  await openApp();
+  await tap('Add product');
+  await fill({ Name: 'Red', Cost: '10', 'On hand now': '5' });
+  await tap('Save product', 'Inventory', /^Red, /, 'Archive product', 'Archive', 'Back', 'Count');
+  await fill({ Date: 'Dec 31, 2025' });
+  await tap('Expected 5 Red: accept', 'Save count', 'Save', 'Home', 'This year', /^Statement/);
+  expectShown('Opening stock, $50.00', 'Profit after stock, $0.00');
+});
+
+test('a sale dated before the opening count moves nothing, and one on a count’s day follows it', async () => {
+  await openApp();
+  await tap('Add product');
+  await fill({ Name: 'Red', Cost: '10', 'On hand now': '10' });
+  await tap('Save product');
+  await relaunch(() => jest.setSystemTime(new Date(2026, 2, 17, 12)));
+  await tap('Money', 'Add sale');
+  await addLine('Red', 2);
+  await fill({ Date: 'Mar 1, 2026' });
+  expect(shown().filter((text) => text.includes('→'))).toEqual(['On hand 10 → 10']);
+  await fill({ Date: 'Mar 15, 2026' });
+  expectShown('On hand 10 → 8', 'This is taken as after your count of that day');
+});
+
 test('opening stock with no cost asks first, and can be valued later', async () => {
   await openApp();
   await tap('Add product');
@@ -166,7 +217,7 @@ test('a short delivery leaves the rest on order, where the product’s page find
   await tap('Confirm receipt');
   expectShown('The order has only 9. If more came, edit the order first');
   await fill({ 'Arrived: Red': '6' });
-  expectShown('3 Red will stay on order, as an order of its own.');
+  expectShown('On hand 0 → 6', '3 Red will stay on order, as an order of its own.');
   await tap('Confirm receipt', 'Back');
   expectShown('On hand: 6', 'On order: 3', 'Order 1001, 3 ordered · Mar 1, 2026');
 });

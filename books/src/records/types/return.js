@@ -1,11 +1,12 @@
 import { once } from '../../cache/cached.js';
 import { byId } from '../../cache/indexes.js';
+import { sumOf } from '../../collections.js';
 import { returnConflicts } from '../../money/returnRules.js';
 import { joinParts } from '../../text/format.js';
 import { customerName, describeLines } from '../names.js';
 import * as parts from '../schemaParts.js';
 
-export const RETURN_KINDS = { customer: 'Customer return', company: 'Return to company' };
+const RETURN_KINDS = { customer: 'Customer return', company: 'Return to company' };
 
 const isCustomers = ({ kind }) => kind === 'customer';
 
@@ -25,6 +26,27 @@ function titleOf(books, given) {
   return customerId ? `Return from ${customerName(books, customerId)}` : 'Return';
 }
 
+const unitsIn = ({ lines }) => sumOf(lines, (line) => line.qty);
+
+function doubtOf(given, { saved }) {
+  if (given.amount > 0 && given.amount === saved?.amount && unitsIn(given) !== unitsIn(saved)) {
+    return {
+      title: `Keep the same ${isCustomers(given) ? 'refund' : 'credit'}?`,
+      message: 'You have changed the quantity, but not the amount.',
+      confirmLabel: 'Save anyway',
+    };
+  }
+  return (
+    !isCustomers(given) &&
+    given.amount === 0 &&
+    saved?.amount !== 0 && {
+      title: 'Save with no credit?',
+      message: 'The products leave your stock, and your cost of goods stays as it is.',
+      confirmLabel: 'Save anyway',
+    }
+  );
+}
+
 export const returnType = {
   label: 'Return',
   schema: once(() =>
@@ -42,14 +64,7 @@ export const returnType = {
     ),
   ),
   conflictsOf: returnConflicts,
-  doubtOf: (given, { saved }) =>
-    !isCustomers(given) &&
-    given.amount === 0 &&
-    saved?.amount !== 0 && {
-      title: 'Save with no credit?',
-      message: 'The products leave your stock, and your cost of goods stays as it is.',
-      confirmLabel: 'Save anyway',
-    },
+  doubtOf,
   dateOf: (given) => given.date,
   productLinesOf: (given) => given.lines,
   stockChange: (given, line) =>

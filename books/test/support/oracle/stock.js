@@ -83,11 +83,19 @@ const balanceOn = (moves, day) => sum(moves, (move) => (move.date <= day ? move.
 export const onHand = (books, productId, day = LAST_DAY) =>
   balanceOn(movesOf(books, productId), day);
 
+/** As onHand, but with Opening stock on the shelf before its own day too. */
+export const onShelf = (books, productId, day = LAST_DAY) =>
+  sum(movesOf(books, productId), (move) =>
+    move.isOpeningStock || move.date <= day ? move.shelf : 0,
+  );
+
 /** The balance at a count's moment, had it not been entered. */
 export function expectedAt(books, productId, count) {
   const counts = books.counts.filter(({ id }) => id !== count.id);
   const moves = movesOf({ ...books, counts }, productId);
-  return sum(moves, (move) => (move.moment < momentOf(count) ? move.shelf : 0));
+  return sum(moves, (move) =>
+    move.isOpeningStock || move.moment < momentOf(count) ? move.shelf : 0,
+  );
 }
 
 /** Whether a product has a count, or a movement in. */

@@ -1,6 +1,6 @@
 import { formatDay, yearOf } from '@mlm/books/text/days';
 import { useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { get, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { day as dayKind } from '../../forms/formValues';
 import { useToday } from '../../hooks/useToday';
@@ -23,6 +23,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, long
   const { setValue } = useFormContext();
   const today = useToday();
   const text = useWatch({ name });
+  const error = get(useFormState({ name }).errors, name);
   const [picking, setPicking] = useState(false);
   const read = dayKind.fromText(text);
   const typed = typeof read === 'string' ? read : undefined;
@@ -47,7 +48,7 @@ export default function DateField({ name = 'date', label = 'Date', anyYear, long
         {...props}
         hint={typed && text !== formatDay(typed) ? `Read as ${formatDay(typed)}` : props.hint}
       />
-      <Notice tone="warn" message={!anyYear && typed && doubtAbout(typed, today)} />
+      <Notice tone="warn" message={!anyYear && !error && typed && doubtAbout(typed, today)} />
       {picking && (
         <Portal>
           <CalendarSheet

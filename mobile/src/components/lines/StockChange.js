@@ -4,6 +4,7 @@ import { formatNumber } from '@mlm/books/text/format';
 import { useStockPreview } from '../../forms/useStockPreview';
 import { describeShortfall } from '../../hooks/stockPrompts';
 import { useBooks } from '../../hooks/useBooks';
+import { currentDay } from '../../services/clock';
 import AppText from '../AppText';
 import Hint from '../Hint';
 import Notice from '../Notice';
@@ -16,7 +17,7 @@ export default function StockChange({ productId, always }) {
   if (!moved && !always) return null;
   const onHand = moved?.before ?? stockLookup(books)(productId).onHand;
   const effect = moved ?? { before: onHand, after: onHand };
-  const { before, after, onDay, countedOn, shortfall } = effect;
+  const { before, after, onDay, countedOn, followsCount, shortfall } = effect;
   const dayDiffers = onDay && (onDay.before !== before || onDay.after !== after);
   const tone =
     (after < 0 && 'bad') || (after < before && 'warn') || (after > before ? 'good' : 'text');
@@ -33,6 +34,9 @@ export default function StockChange({ productId, always }) {
       )}
       {countedOn && (
         <Hint variant="caption">{`Your count of ${formatDay(countedOn)} came later, so on hand stays`}</Hint>
+      )}
+      {followsCount && !countedOn && onDay && onDay.date < currentDay() && (
+        <Hint variant="caption">This is taken as after your count of that day</Hint>
       )}
       <Notice message={shortfall && `Goes negative: ${describeShortfall(shortfall)}`} />
     </>

@@ -20,7 +20,7 @@ function createSwipe(width, show) {
   let moving = false;
   function settle(toValue) {
     rest = toValue;
-    Animated.timing(shift, { toValue, duration: 150, useNativeDriver: false }).start(
+    Animated.timing(uncovered, { toValue, duration: 150, useNativeDriver: false }).start(
       ({ finished }) => {
         if (!finished) return;
         moving = false;

@@ -17,7 +17,7 @@ import SearchField from '../../components/lists/SearchField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { useFeedback } from '../../context/FeedbackContext';
-import { DISCARD_PROMPT, DiscardGuard, useLeaving } from '../../forms/DiscardGuard';
+import { DiscardGuard, useLeaving } from '../../forms/DiscardGuard';
 import Form from '../../forms/Form';
 import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
@@ -40,10 +40,14 @@ function Progress({ typed }) {
   );
 }
 
-const resumedMessage = (outdated) =>
-  outdated.length > 0
-    ? `This is where you left off. Count these again, as they have moved since: ${outdated.join(', ')}.`
-    : 'This is where you left off. It is not saved yet.';
+const DISCARD_PROMPT = {
+  title: 'Discard this count?',
+  message:
+    'All that you have typed into it goes. To keep it for later, use the Back arrow instead.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep counting',
+  destructive: true,
+};
 
 // Back keeps a new count for later, and only Cancel drops it.
 export default function CountForm({ id, productId, draft, keeper }) {
@@ -63,7 +67,7 @@ export default function CountForm({ id, productId, draft, keeper }) {
     finish();
   }
   const editor = useCountForm({ saved, draft, keeper, onDone: dropDraft });
-  const { typed, outdated, momentOn, isBlank, keepFailed } = editor;
+  const { typed, momentOn, isBlank, keepFailed } = editor;
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
@@ -78,7 +82,7 @@ export default function CountForm({ id, productId, draft, keeper }) {
     [books, date, momentOn],
   );
 
-  // An archived product is found by a search, and stays listed once it is counted.
+  // An archived product with no stock is found by a search, and stays listed once it is counted.
   const { query, setQuery, matches, searching } = useSearch(
     sortedByName(books.products),
     productSearchFields,
@@ -86,8 +90,12 @@ export default function CountForm({ id, productId, draft, keeper }) {
   );
   const products = useMemo(
     () =>
-      searching ? matches : matches.filter((product) => !product.archived || typed.get(product.id)),
-    [matches, searching, typed],
+      searching
+        ? matches
+        : matches.filter(
+            (product) => !product.archived || typed.get(product.id) || expectedOf(product) !== 0,
+          ),
+    [matches, searching, typed, expectedOf],
   );
 
   const [inputs] = useState(() => new Map());
@@ -147,6 +155,7 @@ export default function CountForm({ id, productId, draft, keeper }) {
           renderRow={(product) => (
             <CountRow
               product={product}
+              date={date}
               expected={expectedOf(product)}
               savedCost={savedCosts.get(product.id)}
               typed={typed}
@@ -157,8 +166,8 @@ export default function CountForm({ id, productId, draft, keeper }) {
           header={
             <>
               <Notice
-                tone={outdated.length > 0 ? 'warn' : 'accent'}
-                message={draft && resumedMessage(outdated)}
+                tone="accent"
+                message={draft && 'This is where you left off. It is not saved yet.'}
               />
               <DateField hint="Count what is on your shelf, without what you have lent." />
               <NoteField />

@@ -8,11 +8,12 @@ import Hint from '../../components/Hint';
 import Notice from '../../components/Notice';
 import Tappable from '../../components/Tappable';
 import { whole } from '../../forms/formValues';
-import { useAmountFormat } from '../../hooks/useBooks';
+import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { NEXT_KEY, SELECT_ON_FOCUS } from '../../services/keyboard';
 import { paint } from '../../theme/paint';
 import { radius, space, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
+import { isOutdated } from './countDraft';
 
 // A gain keeps the cost that it was saved with, unless she corrects it here.
 function GainCost({ product, savedCost, typed }) {
@@ -34,8 +35,25 @@ function GainCost({ product, savedCost, typed }) {
   );
 }
 
+function Recount({ product: { id, name }, date, typed }) {
+  const books = useBooks();
+  const typedAt = useSyncExternalStore(typed.subscribe, () => typed.typedAt[id]);
+  if (!isOutdated(books, id, typedAt, date)) return null;
+  const text = typed.get(id);
+  return (
+    <>
+      <Notice tone="warn" message="It has moved since you typed this. Count it again." />
+      <ActionButton
+        label={`It is still ${text}`}
+        spoken={`It is still ${text}: ${name}`}
+        onPress={() => typed.set(id, text)}
+      />
+    </>
+  );
+}
+
 // One product: what the books expect, which a tap accepts, the number counted and the difference.
-function CountRow({ product, expected, savedCost, typed, inputs, onNext }) {
+function CountRow({ product, date, expected, savedCost, typed, inputs, onNext }) {
   const palette = usePalette();
   const { id, name, sku } = product;
   const text = useSyncExternalStore(typed.subscribe, () => typed.get(id));
@@ -102,6 +120,7 @@ function CountRow({ product, expected, savedCost, typed, inputs, onNext }) {
         />
       </View>
       <Notice message={error} />
+      <Recount product={product} date={date} typed={typed} />
       {difference > 0 && savedCost !== undefined && (
         <GainCost product={product} savedCost={savedCost} typed={typed} />
       )}

@@ -1,13 +1,16 @@
+import { byId } from '@mlm/books/cache/indexes';
+import { saving } from '@mlm/books/records/actions';
 import { productName } from '@mlm/books/records/names';
 import { isUnvalued, UNVALUED } from '@mlm/books/records/types/count';
 import { differencesIn, hasMovedSince } from '@mlm/books/stock/counts';
-import { formatDay } from '@mlm/books/text/days';
+import { stockEffects } from '@mlm/books/stock/effects';
+import { dayOf, formatDay } from '@mlm/books/text/days';
 import { formatCount, formatNumber } from '@mlm/books/text/format';
 import { MOST_DETAILS } from '../../hooks/stockPrompts';
 
 // A count's rows are too many for the form library, so what she types is kept here: product id →
-// text. Each row listens for its own.
-export function createTypedCounts(initial) {
+// text. Each row listens for its own. `typedAt` has the times of rows that she typed before leaving.
+export function createTypedCounts(initial, typedAt = {}) {
   const texts = new Map(Object.entries(initial));
   const recosted = new Set();
   const listeners = new Set();
@@ -17,8 +20,10 @@ export function createTypedCounts(initial) {
     set(productId, text) {
       if (text.trim() === '') texts.delete(productId);
       else texts.set(productId, text);
+      delete typedAt[productId];
       changed();
     },
+    typedAt,
     isRecosted: (productId) => recosted.has(productId),
     recost(productId) {
       recosted.add(productId);
@@ -36,18 +41,39 @@ export function createTypedCounts(initial) {
 export const textsOfCount = (count) =>
   Object.fromEntries((count?.lines ?? []).map((line) => [line.productId, String(line.counted)]));
 
-// A count takes its place in its day when it is saved. A number typed before a sale of that day
-// would cancel the sale, so such rows are left out of the `texts` and given as `outdated`.
-export function resumed(books, { date, keptOn, keptAt, counts }) {
-  const isOutdated = ([productId]) =>
-    date === keptOn && hasMovedSince(books, productId, date, keptAt);
-  const rows = Object.entries(counts);
-  return {
-    texts: Object.fromEntries(rows.filter((row) => !isOutdated(row))),
-    outdated: rows
-      .filter(isOutdated)
-      .map(([productId, text]) => `${productName(books, productId)} (${text})`),
-  };
+export const timesOfDraft = ({ counts, typedAt, keptAt }) =>
+  Object.fromEntries(Object.keys(counts).map((id) => [id, typedAt[id] ?? keptAt]));
+
+// A count takes its place in its day when it is saved, so a number that was typed before a sale
+// would cancel the sale.
+export const isOutdated = (books, productId, typedAt, date) =>
+  Boolean(typedAt) &&
+  hasMovedSince(
+    books,
+    productId,
+    { id: '', date: dayOf(new Date(typedAt)), createdAt: typedAt },
+    date,
+  );
+
+// A saved count keeps its moment, but she may be typing what is on the shelf now.
+function movedSinceWarning(books, count) {
+  const saved = byId(books.counts).get(count.id);
+  if (!saved) return false;
+  const effects = stockEffects(books, saving('counts', count));
+  const details = count.lines
+    .map(({ productId, counted }) => ({ counted, ...effects.get(productId) }))
+    .filter(({ counted, before, after }) => after !== before && after !== counted)
+    .slice(0, MOST_DETAILS)
+    .map(
+      ({ productId, before, after }) =>
+        `${productName(books, productId)}: on hand now ${formatNumber(before)} → ${formatNumber(after)}`,
+    );
+  return (
+    details.length > 0 && {
+      title: 'These have moved since this count. For what is on the shelf now, make a new count',
+      details,
+    }
+  );
 }
 
 // What differs, for her to look over before it is saved.
@@ -71,10 +97,12 @@ export function reviewPrompt(books, count) {
       differences.length > MOST_DETAILS
         ? [...details, `and ${formatNumber(differences.length - MOST_DETAILS)} more`]
         : details,
-    warning: unvalued.length > 0 && {
-      title: UNVALUED,
-      details: unvalued.map(({ productId }) => productName(books, productId)),
-    },
+    warning:
+      movedSinceWarning(books, count) ||
+      (unvalued.length > 0 && {
+        title: UNVALUED,
+        details: unvalued.map(({ productId }) => productName(books, productId)),
+      }),
     confirmLabel: 'Save',
   };
 }

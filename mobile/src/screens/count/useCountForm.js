@@ -7,11 +7,16 @@ import { countLines } from '@mlm/books/stock/counts';
 import { useCallback, useEffect, useState } from 'react';
 import { day, text, whole } from '../../forms/formValues';
 import { useActionForm } from '../../forms/useActionForm';
-import { useSnapshotGetter } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
 import { currentDay } from '../../services/clock';
 import { newId } from '../../services/ids';
-import { createTypedCounts, resumed, reviewPrompt, textsOfCount } from './countDraft';
+import {
+  createTypedCounts,
+  isOutdated,
+  reviewPrompt,
+  textsOfCount,
+  timesOfDraft,
+} from './countDraft';
 
 const FIELDS = { date: day, note: text };
 
@@ -19,18 +24,13 @@ const FIELDS = { date: day, note: text };
 // `keeper` too, and the form starts from its `draft` if there is one.
 export function useCountForm({ saved, draft, keeper, onDone }) {
   const today = useToday();
-  const latest = useSnapshotGetter();
-  const [{ id, typed, outdated, lineIdOf }] = useState(() => {
-    const { texts = textsOfCount(saved), outdated = [] } = draft
-      ? resumed(latest().books, draft)
-      : {};
-    return {
-      id: saved?.id ?? draft?.id ?? newId(),
-      typed: createTypedCounts(texts),
-      outdated,
-      lineIdOf: cached(newId),
-    };
-  });
+  const [{ id, typed, lineIdOf }] = useState(() => ({
+    id: saved?.id ?? draft?.id ?? newId(),
+    typed: draft
+      ? createTypedCounts(draft.counts, timesOfDraft(draft))
+      : createTypedCounts(textsOfCount(saved)),
+    lineIdOf: cached(newId),
+  }));
   const [keepFailed, setKeepFailed] = useState(false);
 
   // A new count takes its place in its day when it is saved.
@@ -58,10 +58,15 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     // A row may be far out of view, so its message names it.
     fieldOf: ({ field = '' }) => (field.startsWith('lines.') ? null : field),
     problemsOf(values, books) {
-      const wrong = countOf(values, books).lines.find(
-        ({ counted }) => !parts.count.safeParse(counted).success,
+      const { date, lines } = countOf(values, books);
+      const wrong = lines.find(({ counted }) => !parts.count.safeParse(counted).success);
+      if (wrong) return { rows: `Check the number for ${productName(books, wrong.productId)}` };
+      const old = lines.find(({ productId }) =>
+        isOutdated(books, productId, typed.typedAt[productId], date),
       );
-      return { rows: wrong && `Check the number for ${productName(books, wrong.productId)}` };
+      return {
+        rows: old && `Count ${productName(books, old.productId)} again, as it has moved since`,
+      };
     },
     promptOf: (values, books) => reviewPrompt(books, countOf(values, books)),
     done: 'Count saved',
@@ -83,7 +88,11 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
   useEffect(() => {
     function keep() {
       const { date, note } = preview();
-      const kept = { keptOn: currentDay(), keptAt: new Date().toISOString() };
+      const kept = {
+        typedAt: typed.typedAt,
+        keptOn: currentDay(),
+        keptAt: new Date().toISOString(),
+      };
       keeper.write(isBlank() ? null : { id, date, note, counts: typed, ...kept }).then(
         () => setKeepFailed(false),
         () => setKeepFailed(true),
@@ -92,5 +101,5 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     return keeper && subscribe(keep);
   }, [id, typed, keeper, preview, subscribe, isBlank]);
 
-  return { ...editor, typed, outdated, momentOn, isBlank, keepFailed };
+  return { ...editor, typed, momentOn, isBlank, keepFailed };
 }

@@ -9,6 +9,7 @@ import FieldError from '../../components/form/FieldError';
 import FormSheet from '../../components/form/FormSheet';
 import StepperRow from '../../components/form/StepperRow';
 import Hint from '../../components/Hint';
+import StockChange from '../../components/lines/StockChange';
 import Notice from '../../components/Notice';
 import { day, optionalWhole } from '../../forms/formValues';
 import { useActionForm } from '../../forms/useActionForm';
@@ -43,7 +44,7 @@ export default function ArrivalSheet({ order: current, onClose }) {
     order: current,
     stampOf: cached(newRecordStamp),
   }));
-  const editor = useActionForm({
+  const form = useActionForm({
     fields: FIELDS,
     initial: { receivedDate: today, lines: order.lines },
     toAction: (draft) =>
@@ -63,6 +64,7 @@ export default function ArrivalSheet({ order: current, onClose }) {
     done: 'Order received',
     onDone: onClose,
   });
+  const editor = { ...form, type: 'orders', recordOf: (draft) => form.toAction(draft)[0].record };
 
   return (
     <FormSheet
@@ -87,6 +89,7 @@ export default function ArrivalSheet({ order: current, onClose }) {
         >
           <AppText>{productName(books, productId)}</AppText>
           <Hint variant="caption">{`${formatNumber(qty)} ordered`}</Hint>
+          <StockChange productId={productId} />
         </StepperRow>
       ))}
       <FieldError name="lines" />

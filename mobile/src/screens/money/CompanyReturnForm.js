@@ -8,6 +8,7 @@ import LineEditor from '../../components/lines/LineEditor';
 import RemovedProducts from '../../components/lines/RemovedProducts';
 import Panel from '../../components/Panel';
 import { amount, day, optionalAmount, text, whole } from '../../forms/formValues';
+import { useFollowedOffer } from '../../forms/useFollowedOffer';
 import { useFormScreen } from '../../forms/useFormScreen';
 import { usePreview } from '../../forms/useTypedForm';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
@@ -25,7 +26,7 @@ const FORM = {
 
 const NO_PRICES = [];
 
-// What the products cost her, as one tap for the credit.
+// What the products cost her, as one tap for the credit. Once taken, it follows them.
 function CreditOffer({ editor }) {
   const books = useBooks();
   const format = useAmountFormat();
@@ -35,6 +36,7 @@ function CreditOffer({ editor }) {
     editor.form.setValue('amount', amount.toText(cost, books.settings.currency), {
       shouldDirty: true,
     });
+  useFollowedOffer(draft.amount, cost, take, draft.amount > 0);
   return (
     cost > 0 &&
     cost !== draft.amount && (

@@ -1,4 +1,3 @@
-import { byId } from '@mlm/books/cache/indexes';
 import { refundOffered, taxOffered } from '@mlm/books/money/refunds';
 import { productName } from '@mlm/books/records/names';
 import { saleType } from '@mlm/books/records/types/sale';
@@ -94,13 +93,20 @@ function GoodsAndRefund({ editor, returnable }) {
             onPress={() => ['amount', 'tax'].forEach((name) => take(name))}
           />
         )}
-        <Fact
-          strong
-          label={returnable.sale.paid ? 'To give back' : 'Comes off what is owed'}
-          value={format(draft.amount + draft.tax)}
-        />
       </Panel>
     </>
+  );
+}
+
+function RefundTotal({ editor, sale }) {
+  const format = useAmountFormat();
+  const total = usePreview(editor, ({ amount, tax }) => amount + tax);
+  return (
+    <Fact
+      strong
+      label={sale.paid ? 'To give back' : 'Comes off what is owed'}
+      value={format(total)}
+    />
   );
 }
 
@@ -110,14 +116,15 @@ export default function CustomerReturnForm({ returnable }) {
   const [form] = useState(() => customerReturnForm(returnable));
   const editor = useFormScreen('returns', form);
 
-  function exchange() {
-    const customerId = byId(books.customers).get(sale.customerId)?.id;
-    editor.submitAnd(() => editor.finish(StackActions.replace('SaleForm', { customerId })));
-  }
+  const exchange = () =>
+    editor.submitAnd(() =>
+      editor.finish(StackActions.replace('SaleForm', { returnId: editor.preview().id })),
+    );
 
   return (
     <FormScreen
       editor={editor}
+      summary={<RefundTotal editor={editor} sale={sale} />}
       otherSave={!editor.saved && { label: 'Exchange', onPress: exchange }}
     >
       <Panel title={saleType.titleOf(books, sale)} subtitle={formatDay(sale.date)}>

@@ -1,3 +1,4 @@
+import { exchangeFor } from '@mlm/books/money/refunds';
 import { saleTotal, saleTotalWithTax } from '@mlm/books/money/sales';
 import { customerName } from '@mlm/books/records/names';
 import { PAYMENT_METHODS } from '@mlm/books/records/types/sale';
@@ -26,11 +27,12 @@ const FORM = {
     shippingCharged: optionalAmount,
     lines: [{ qty: whole, unitPrice: amount }],
   },
-  blank: ({ today, customerId }) => ({
+  blank: ({ books, today, customerId, returnId }) => ({
     customerId,
     date: today,
     paymentMethod: 'cash',
     paid: true,
+    ...exchangeFor(books, returnId),
   }),
 };
 

@@ -47,12 +47,18 @@ export default function LoanPage({ trade }) {
     const stock =
       moved === 0 ? 'no stock moved' : `${formatNumber(moved, { signed: true })} on hand`;
     const summary = event === trade ? tradeSummary(books, trade) : describeSettlement(books, event);
-    const cash = cashOfAll(groupOf(books, 'trades', event));
+    const group = groupOf(books, 'trades', event);
+    const cash = cashOfAll(group);
     return (
       <ListRow
         joined
         title={event === trade ? `${lent ? 'Lent' : 'Borrowed'} ${summary}` : summary}
         subtitle={joinParts(formatDay(event.date), event.settleUpId && 'Settled up')}
+        detail={
+          cash !== 0 &&
+          group.length > 1 &&
+          `The cash is for ${formatNumber(group.length)} loans together`
+        }
         figure={cash !== 0 && format(cash, { signed: true })}
         note={stock}
         onPress={() => (event === trade ? edit : open)('trades', event)}
