@@ -304,3 +304,18 @@ test('a stepper and the picker’s plus take every rapid tap', async ({ app }) =
   await take(app, 'Decrease quantity of Red', 2);
   await app.expectValues({ 'Quantity of Red': 4 });
 });
+
+test('a sheet that is slow to draw is not closed by the second tap', async ({ browser }) => {
+  // Without the test clock, which makes up for lost time.
+  const app = new App(await browser.newPage());
+  await app.page.goto('/');
+  await app.signUp();
+  await app.go('Money');
+  await app.tap('Add sale');
+  const devTools = await app.page.context().newCDPSession(app.page);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+  await take(app, 'Calendar for date', 2);
+  await devTools.send('Emulation.setCPUThrottlingRate', { rate: 1 });
+  expect(await viewOf(app)).toContain('dialog "Date"');
+  await app.page.close();
+});

@@ -2,6 +2,7 @@
 // backdrop, the Save button behind a sheet, the next row's bin. So the spot that was tapped is
 // shielded for a moment. The rest of the screen answers as usual.
 const DOUBLE_TAP_MS = 350;
+const TICK_MS = 35;
 export const SHIELD_REACH = 32;
 
 let lastTouch = null;
@@ -14,13 +15,19 @@ function moveShield(spot) {
   redraw?.(spot);
 }
 
+// The time runs out in ticks, so that a screen that is slow to draw cannot use it all up.
+function lowerShieldIn(ms) {
+  clearTimeout(timer);
+  if (ms > 0) timer = setTimeout(lowerShieldIn, TICK_MS, ms - TICK_MS);
+  else moveShield(null);
+}
+
 // For a control that has just been pressed. A key leaves no spot to shield.
 export function shieldLastTap() {
   if (!lastTouch) return;
   moveShield(lastTouch);
   lastTouch = null;
-  clearTimeout(timer);
-  timer = setTimeout(moveShield, DOUBLE_TAP_MS, null);
+  lowerShieldIn(DOUBLE_TAP_MS);
 }
 
 // Gives a press handler that takes only the first half of a double tap.
