@@ -191,7 +191,7 @@ export class App extends Controls {
   async swipe(name) {
     const row = this.button(name);
     const actions = row
-      .locator('xpath=../preceding-sibling::*[1]')
+      .locator('xpath=following-sibling::*[1]')
       .getByRole('button', { includeHidden: true });
     await row.hover();
     const { x, y, width, height } = await row.boundingBox();

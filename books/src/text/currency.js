@@ -12,7 +12,7 @@ const NEWER = [
 ];
 
 // ISO 4217 also lists metals and test codes, under made-up countries that start with "Zz".
-export const CURRENCIES = [...isoCurrencies, ...NEWER]
+const CURRENCIES = [...isoCurrencies, ...NEWER]
   .filter(({ countries }) => !/^zz/i.test(countries[0]))
   .map(({ code, currency, digits, countries }) => ({
     code,

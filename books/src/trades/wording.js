@@ -38,7 +38,7 @@ export function describeSettlement(books, settlement, most) {
 }
 
 // What the parts of a settling up cleared on the loans of one kind.
-export const clearedOn = (books, settlements, kind) =>
+const clearedOn = (books, settlements, kind) =>
   clearedLines(settlements.filter(({ loanId }) => byId(books.trades).get(loanId).kind === kind));
 
 function describeSettleUp(books, settlements) {

@@ -36,7 +36,7 @@ const WAY_LABELS = {
   setOff: 'Set off',
 };
 
-export const distributorSchema = once(() => parts.requiredText(80, 'Enter the distributor’s name'));
+const distributorSchema = once(() => parts.requiredText(80, 'Enter the distributor’s name'));
 
 const dueDateProblem = ({ date, dueDate }) =>
   dueDate < date && `The due date cannot be before the trade, ${formatDay(date)}`;

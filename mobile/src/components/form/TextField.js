@@ -3,6 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { GROWING_INPUT, NEXT_KEY } from '../../services/keyboard';
+import { paint } from '../../theme/paint';
 import { space, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -28,14 +29,23 @@ export default function TextField({ name, label, spoken, hint, action, next, sty
   return (
     <View style={[styles.field, style]}>
       <View>
+        {/* Paper's own label measures itself, and so draws each field three times. */}
+        <AppText
+          aria-hidden
+          variant="tiny"
+          tone={error ? 'bad' : 'muted'}
+          style={[styles.label, paint('backgroundColor', palette.field)]}
+        >
+          {label}
+        </AppText>
         <TextInput
           ref={(node) => {
             inputs.set(name, node);
             ref(node);
           }}
           mode="outlined"
+          dense
 
-          label={label}
           aria-label={spoken ?? label}
           aria-invalid={Boolean(error)}
           error={Boolean(error)}
@@ -70,7 +80,16 @@ export default function TextField({ name, label, spoken, hint, action, next, sty
 
 const styles = StyleSheet.create({
   field: { gap: space.tiny },
-  input: { width: '100%' },
+  label: {
+    zIndex: 1,
+    alignSelf: 'flex-start',
+    marginHorizontal: space.gap,
+    marginBottom: -space.small,
+    paddingHorizontal: space.tiny,
+    borderRadius: space.tiny,
+    pointerEvents: 'none',
+  },
+  input: { width: '100%', minHeight: TOUCH + 4 },
   besideAction: { paddingRight: TOUCH + space.tiny },
   action: { position: 'absolute', right: space.tiny, bottom: 2 },
 });
