@@ -3,9 +3,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { checkFileSize, readBooksFile } from '../books/src/files/backup.js';
 import { ALL_TIME, profitOf } from '../books/src/money/profit.js';
-
 import { day } from '../books/src/records/schemaParts.js';
-import { stockLookup } from '../books/src/stock/onHand.js';
+import { stockNow } from '../books/src/stock/onHand.js';
 
 const USAGE =
   'Usage: node tools/report.js FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD] [--statement]';
@@ -37,7 +36,7 @@ async function statementFor(books, period) {
 async function report({ path, period, statement }) {
   checkFileSize(statSync(path).size);
   const books = readBooksFile(readFileSync(path).toString());
-  const stockOf = stockLookup(books);
+  const stockOf = stockNow(books);
   const stock = Object.fromEntries(
     books.products.map(({ id, name }) => [id, { name, ...stockOf(id) }]),
   );

@@ -1,11 +1,11 @@
 import { cached } from '../cache/cached.js';
 import { sortedByName } from '../text/search.js';
-import { isLowStock, stockLookup } from './onHand.js';
+import { isLowStock, stockNow } from './onHand.js';
 import { daysBelowZero, timelineOf } from './timeline.js';
 
 // The products as the Inventory tab lists them, by name, and the totals over those in use.
 export const inventoryOf = cached((books) => {
-  const stockOf = stockLookup(books);
+  const stockOf = stockNow(books);
   const inventory = { active: [], low: [], archived: [], onHand: 0, onOrder: 0 };
   for (const product of sortedByName(books.products)) {
     inventory[product.archived ? 'archived' : 'active'].push(product);
@@ -27,7 +27,7 @@ export const everBelowZero = cached((books) =>
 );
 
 export function sortedByOnHand(books, products) {
-  const stockOf = stockLookup(books);
+  const stockOf = stockNow(books);
   return products
     .map((product) => ({ product, onHand: stockOf(product.id).onHand }))
     .sort((a, b) => a.onHand - b.onHand)

@@ -40,27 +40,27 @@ const movedSince = STOCK_TYPES.filter((type) => type !== 'counts').map((type) =>
       : quantityIndex((record, counted) => since(counted, movementsOf(type, record))),
 }));
 
-function onHandOf(books, productId) {
-  const counted = latestCounts(books.counts);
-  const moved = sumOf(
-    movedSince,
-    ({ type, index }) => index(books[type], counted).get(productId) ?? 0,
-  );
-  return (counted.get(productId)?.line.counted ?? 0) + moved;
-}
-
 const onOrder = quantityIndex((order) => (order.status === 'ordered' ? order.lines : []));
 
-// Gives a function from a product id to its four counts.
-export const stockLookup = (books) => (productId) => {
+// As stockLookup, for a pass over many products. It holds indexes that the next save patches, so
+// it must not be kept.
+export function stockNow(books) {
+  const counted = latestCounts(books.counts);
+  const moved = movedSince.map(({ type, index }) => index(books[type], counted));
+  const ordered = onOrder(books.orders);
   const { lent, borrowed } = quantitiesOnLoan(books.trades);
-  return {
-    onHand: onHandOf(books, productId),
-    onOrder: onOrder(books.orders).get(productId) ?? 0,
+  return (productId) => ({
+    onHand:
+      (counted.get(productId)?.line.counted ?? 0) +
+      sumOf(moved, (totals) => totals.get(productId) ?? 0),
+    onOrder: ordered.get(productId) ?? 0,
     lent: lent.get(productId) ?? 0,
     borrowed: borrowed.get(productId) ?? 0,
-  };
-};
+  });
+}
+
+// Gives a function from a product id to its four counts.
+export const stockLookup = (books) => (productId) => stockNow(books)(productId);
 
 export const isLowStock = (product, onHand) => onHand <= product.lowStockAt;
 

@@ -1,3 +1,4 @@
+import { cached } from '../cache/cached.js';
 import { byId } from '../cache/indexes.js';
 import { describeLines, productName } from '../records/names.js';
 import { formatDay } from '../text/days.js';
@@ -10,8 +11,10 @@ import { linesGoing } from './value.js';
 
 const TITLES = { swap: 'Swap with', lend: 'Lent to', borrow: 'Borrowed from' };
 
-const isPlainReturn = ({ clears, lines }) =>
-  lines.length === 0 && clears.every((ways) => ways.returned === settledQuantity(ways));
+const isPlainReturn = cached(
+  ({ clears, lines }) =>
+    lines.length === 0 && clears.every((ways) => ways.returned === settledQuantity(ways)),
+);
 
 export function tradeTitle(books, trade) {
   const { name } = distributorOf(books, trade);

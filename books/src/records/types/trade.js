@@ -1,4 +1,4 @@
-import { once } from '../../cache/cached.js';
+import { cached, once } from '../../cache/cached.js';
 import { sumOf } from '../../collections.js';
 import { formatDay } from '../../text/days.js';
 import { distributorOf } from '../../trades/distributors.js';
@@ -94,6 +94,8 @@ function stockChange(trade, line, findTrade) {
   return direction === 'in' ? qty : 0 - qty;
 }
 
+const clearsAndLines = cached(({ clears, lines }) => [...clears, ...lines]);
+
 export const tradeType = {
   label: 'Trade',
   labelOf: ({ kind, settleUpId }) =>
@@ -131,7 +133,7 @@ export const tradeType = {
   deleteNote: describeCashUndone,
   groupOf: settleUpOf,
   dateOf: (trade) => trade.date,
-  productLinesOf: ({ clears, lines }) => (clears ? [...clears, ...lines] : lines),
+  productLinesOf: (trade) => (trade.clears ? clearsAndLines(trade) : trade.lines),
   stockChange,
   amountOf: (trade) => trade.cash,
   otherAmountsOf: (trade) =>

@@ -2,7 +2,6 @@ import { byId } from '@mlm/books/cache/indexes';
 import { MAX_LINES } from '@mlm/books/records/limits';
 import { productName } from '@mlm/books/records/names';
 import { TOO_MANY_LINES } from '@mlm/books/records/schemaParts';
-import { formatCount } from '@mlm/books/text/format';
 import { useState } from 'react';
 import { get, useFieldArray, useFormContext, useFormState } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
@@ -10,15 +9,12 @@ import { useFeedback } from '../../context/FeedbackContext';
 import { amount, textsOf, whole } from '../../forms/formValues';
 import { useBooks } from '../../hooks/useBooks';
 import { newId } from '../../services/ids';
-import ActionButton from '../ActionButton';
 import ButtonRow from '../ButtonRow';
 import FieldError from '../form/FieldError';
+import FoldedRows from '../form/FoldedRows';
 import Panel from '../Panel';
 import LineRow from './LineRow';
 import ProductPicker from './ProductPicker';
-
-const FIRST_LINES = 20;
-const MORE_LINES = 50;
 
 // A new line for a product. A price in view is left blank if the product has none, so that nothing
 // sells for 0 unseen.
@@ -37,7 +33,7 @@ export const startingLines = (books, productId, prices, pricesFolded) =>
 
 // The lines of an order, a sale or one side of a trade. Each of `prices` is { name, label, from },
 // where `from` is the product's field that fills it in. With `pricesFolded` they wait behind a
-// button. A long record opens with its first lines, and those that she adds.
+// button.
 export default function LineEditor({ name = 'lines', title = 'Products', prices, pricesFolded }) {
   const books = useBooks();
   const { tell } = useFeedback();
@@ -45,13 +41,8 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
   const { fields, append, remove } = useFieldArray({ name, keyName: 'key' });
   const [picking, setPicking] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
-  const [waiting, setWaiting] = useState(
-    () => new Set(fields.slice(FIRST_LINES).map((line) => line.id)),
-  );
-  const show = (ids) => setWaiting(new Set([...waiting].filter((id) => !ids.includes(id))));
+  const [raisedId, setRaisedId] = useState(null);
   const errors = get(useFormState({ name }).errors, name);
-  const isShown = (line, index) => !waiting.has(line.id) || errors?.[index];
-  const hidden = fields.filter((line, index) => !isShown(line, index));
 
   function addLine(product) {
     if (getValues(name).length >= MAX_LINES) {
@@ -73,33 +64,29 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
     const qty = index >= 0 && whole.fromText(getValues(`${name}.${index}.qty`));
     if (typeof qty !== 'number') return addLine(product);
     setValue(`${name}.${index}.qty`, String(qty + 1), { shouldDirty: true });
-    show([fields[index]?.id]);
+    setRaisedId(fields[index]?.id);
     return true;
   }
 
   return (
     <Panel title={title} role="group" aria-label={title}>
-      {fields.map(
-        (line, index) =>
-          isShown(line, index) && (
-            <LineRow
-              key={line.key}
-              list={name}
-              index={index}
-              productName={productName(books, line.productId)}
-              productId={line.productId}
-              prices={prices}
-              pricesShown={!pricesFolded || unfolded}
-              onRemove={remove}
-            />
-          ),
-      )}
-      {hidden.length > 0 && (
-        <ActionButton
-          label={`Show more of ${formatCount(hidden.length, 'other line')}`}
-          onPress={() => show(hidden.slice(0, MORE_LINES).map((line) => line.id))}
-        />
-      )}
+      <FoldedRows
+        rows={fields}
+        noun="line"
+        mustSee={(line, index) => line.id === raisedId || errors?.[index]}
+        renderRow={(line, index) => (
+          <LineRow
+            key={line.key}
+            list={name}
+            index={index}
+            productName={productName(books, line.productId)}
+            productId={line.productId}
+            prices={prices}
+            pricesShown={!pricesFolded || unfolded}
+            onRemove={remove}
+          />
+        )}
+      />
       <FieldError name={name} />
       <ButtonRow
         buttons={[

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import AppText from '../../components/AppText';
 import DateField from '../../components/form/DateField';
 import FieldError from '../../components/form/FieldError';
+import FoldedRows from '../../components/form/FoldedRows';
 import FormSheet from '../../components/form/FormSheet';
 import StepperRow from '../../components/form/StepperRow';
 import Hint from '../../components/Hint';
@@ -79,19 +80,23 @@ export default function ArrivalSheet({ order: current, onClose }) {
         label="Received date"
         hint="Its products and its cost count from this day."
       />
-      {order.lines.map(({ id, productId, qty }, index) => (
-        <StepperRow
-          key={id}
-          name={`lines.${index}.qty`}
-          label={`arrived: ${productName(books, productId)}`}
-          least={0}
-          most={qty}
-        >
-          <AppText>{productName(books, productId)}</AppText>
-          <Hint variant="caption">{`${formatNumber(qty)} ordered`}</Hint>
-          <StockChange productId={productId} />
-        </StepperRow>
-      ))}
+      <FoldedRows
+        rows={order.lines}
+        noun="line"
+        renderRow={({ id, productId, qty }, index) => (
+          <StepperRow
+            key={id}
+            name={`lines.${index}.qty`}
+            label={`arrived: ${productName(books, productId)}`}
+            least={0}
+            most={qty}
+          >
+            <AppText>{productName(books, productId)}</AppText>
+            <Hint variant="caption">{`${formatNumber(qty)} ordered`}</Hint>
+            <StockChange productId={productId} />
+          </StepperRow>
+        )}
+      />
       <FieldError name="lines" />
     </FormSheet>
   );

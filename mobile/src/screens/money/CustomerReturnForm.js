@@ -11,6 +11,7 @@ import Fact from '../../components/Fact';
 import AmountField from '../../components/form/AmountField';
 import DateField from '../../components/form/DateField';
 import FieldError from '../../components/form/FieldError';
+import FoldedRows from '../../components/form/FoldedRows';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import StepperRow from '../../components/form/StepperRow';
@@ -74,14 +75,19 @@ function GoodsAndRefund({ editor, returnable }) {
             : 'Everything already has. You can still refund money.'
         }
       >
-        {draft.rows.map((row, index) => (
-          <ReturnedRow
-            key={row.id}
-            index={index}
-            row={row}
-            unreturned={unreturned.get(row.productId)}
-          />
-        ))}
+        <FoldedRows
+          rows={draft.rows}
+          noun="product"
+          mustSee={(row) => row.qty > 0}
+          renderRow={(row, index) => (
+            <ReturnedRow
+              key={row.id}
+              index={index}
+              row={row}
+              unreturned={unreturned.get(row.productId)}
+            />
+          )}
+        />
         <FieldError name="lines" />
       </Panel>
       <Panel tinted>

@@ -17,6 +17,7 @@ import {
 import { useState } from 'react';
 import DateField from '../../components/form/DateField';
 import FieldError from '../../components/form/FieldError';
+import FoldedRows from '../../components/form/FoldedRows';
 import FormScreen from '../../components/form/FormScreen';
 import NoteField from '../../components/form/NoteField';
 import ToggleField from '../../components/form/ToggleField';
@@ -95,14 +96,18 @@ export default function SettleUpFormScreen({ route }) {
       saveLabel="Save"
     >
       <Panel title="Loans" subtitle="No stock moves: each of you keeps the goods in hand.">
-        {choices.map(({ loan, lines, cost }, index) => (
-          <ToggleField
-            key={loan.trade.id}
-            name={`ticks.${index}`}
-            label={`${loan.trade.kind === 'lend' ? 'They owe' : 'You owe'} ${describeLines(books, lines)}`}
-            hint={joinParts(`Loan of ${formatDay(loan.trade.date)}`, `${format(cost)} at cost`)}
-          />
-        ))}
+        <FoldedRows
+          rows={choices.map((choice) => ({ ...choice, id: choice.loan.trade.id }))}
+          noun="loan"
+          renderRow={({ id, loan, lines, cost }, index) => (
+            <ToggleField
+              key={id}
+              name={`ticks.${index}`}
+              label={`${loan.trade.kind === 'lend' ? 'They owe' : 'You owe'} ${describeLines(books, lines)}`}
+              hint={joinParts(`Loan of ${formatDay(loan.trade.date)}`, `${format(cost)} at cost`)}
+            />
+          )}
+        />
         <FieldError name="loans" />
       </Panel>
       <Panel tinted title="Cash">
