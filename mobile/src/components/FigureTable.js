@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFits } from '../hooks/useFits';
 import { space } from '../theme/sizes';
 import AppText from './AppText';
@@ -7,13 +7,14 @@ import Fact from './Fact';
 // Rows of { label, cells } under `columns`, inside a Panel. Where the figures are too wide for a
 // table, each row becomes a short list.
 export default function FigureTable({ columns, rows, labelWidth }) {
+  const width = labelWidth * useWindowDimensions().fontScale;
   const cells = rows.flatMap((row) => row.cells);
-  const inset = 4 * space.page + columns.length * space.tiny + labelWidth;
+  const inset = 4 * space.page + columns.length * space.tiny + width;
   const fits = useFits(cells, { variant: 'control', columns: columns.length, inset });
 
   const line = (label, texts, variant, tone) => (
     <View style={styles.line}>
-      <AppText variant="caption" style={{ width: labelWidth }}>
+      <AppText variant="caption" style={{ width }}>
         {label}
       </AppText>
       {texts.map((text, index) => (

@@ -3,13 +3,13 @@ import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import Option from './Option';
 
-// As Pills, for a few short choices that fill one line.
+// As Pills, for a few short choices that fill one line, or more with large text.
 export default function Segments({ label, options, value, onChange }) {
   const palette = usePalette();
   const edge = { borderColor: palette.outline };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, edge]}>
-      {Object.entries(options).map(([option, text], index) => {
+      {Object.entries(options).map(([option, text]) => {
         const chosen = option === value;
         return (
           <Option
@@ -19,7 +19,7 @@ export default function Segments({ label, options, value, onChange }) {
             onChoose={() => onChange(option)}
             style={[
               styles.segment,
-              index > 0 && [styles.divided, edge],
+              edge,
               { backgroundColor: chosen ? palette.band : palette.field },
             ]}
           />
@@ -32,10 +32,20 @@ export default function Segments({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   segments: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderWidth: 1,
     borderRadius: radius.sheet + 4,
     overflow: 'hidden',
   },
-  segment: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.tiny },
-  divided: { borderLeftWidth: 1 },
+  // Its lines are clipped where it meets the frame.
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderLeftWidth: 1,
+    borderTopWidth: 1,
+    marginLeft: -1,
+    marginTop: -1,
+  },
 });

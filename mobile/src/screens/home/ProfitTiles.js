@@ -24,10 +24,16 @@ export default function ProfitTiles({ period, onOpen }) {
   const { totals, hasTradeCash } = useMemo(() => profitOf(books, period), [books, period]);
   const tiles = TILES.filter(({ figure }) => figure !== 'tradeCash' || hasTradeCash);
   const textOf = (figure) => format(totals[figure], { signed: figure === 'tradeCash' });
-  const paired = useFits(
+  const inset = 2 * space.page + 5 * space.gap;
+  const figuresFit = useFits(
     tiles.map(({ figure }) => textOf(figure)),
-    { variant: 'figure', columns: 2, inset: 2 * space.page + 5 * space.gap },
+    { variant: 'figure', columns: 2, inset },
   );
+  const wordsFit = useFits(
+    tiles.flatMap(({ figure }) => FIGURES[figure].label.split(' ')),
+    { variant: 'caption', columns: 2, inset: inset + 2 * (iconSize.disc + space.small) },
+  );
+  const paired = figuresFit && wordsFit;
   const netIsShort = useFits([textOf('net')], {
     variant: 'headline',
     columns: 1,
