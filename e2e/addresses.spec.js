@@ -75,3 +75,14 @@ test('an address that names nothing says so', async ({ app, page }) => {
     await expect(app.heading('Not found')).toBeHidden();
   }
 });
+
+test('a tab keeps its page, until it is tapped while she is in it', async ({ app }) => {
+  await app.restore(workedYear());
+  await app.go('Inventory');
+  await app.tap(/^Red, /);
+  await app.role('tab', 'Money').click();
+  await app.role('tab', 'Inventory').click();
+  await expect(app.heading('Movements')).toBeVisible();
+  await app.role('tab', 'Inventory').click();
+  await expect(app.heading('Inventory')).toBeVisible();
+});
