@@ -101,3 +101,6 @@ export const pink = product({ name: 'Pink' });
 export const plum = product({ name: 'Plum', defaultCost: 1100, retailPrice: 2200 });
 
 export const many = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+export const stocked = (products, qty) =>
+  products.map((one) => adjustment({ ...units(qty, one), date: '2026-01-01' }));

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../theme/sizes';
+import { radius } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import Option from './Option';
 
