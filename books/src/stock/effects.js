@@ -10,6 +10,7 @@ const closingBalance = (timeline, day, start) =>
 
 // The first day that ends below zero, and lower than it would without the action.
 function firstShortfall(before, after, start) {
+  if (start >= 0 && after.every(({ balance }) => balance >= 0)) return null;
   const days = [...new Set([...before, ...after].map(({ date }) => date))].sort();
   const walk = (timeline) => {
     let next = 0;

@@ -9,8 +9,6 @@ import { timelineOf } from './timeline.js';
 // Stock at cost, first in, first out: the units that she owns are the latest that she acquired.
 // A unit's cost is a fraction, [factors above the line, factors below], so nothing is rounded early.
 
-const plainCost = (unitCost) => [[unitCost], []];
-
 const orderSums = cached((order) => ({
   cost: orderTotal(order),
   lineSum: orderLineSum(order),
@@ -23,16 +21,17 @@ function orderedCost({ record, line }) {
   return lineSum === 0 ? [[cost], [units]] : [[line.unitCost, cost], [lineSum]];
 }
 
-// What a movement does to the units owned, with their `cost` if it acquires them.
-function ownershipOf(movement) {
-  const { type, record, line, qty } = movement;
-  // Goods on loan stay their owner's, going out and coming back.
-  if (type === 'trades' && (isLoan(record) || !line.direction)) return undefined;
-  if (qty <= 0 || type === 'returns') return movement;
-  return {
-    ...movement,
-    cost: type === 'orders' ? orderedCost(movement) : plainCost(line.unitCost),
-  };
+// Goods on loan stay their owner's, going out and coming back.
+const changesOwner = ({ type, record, line }) =>
+  type !== 'trades' || (!isLoan(record) && Boolean(line.direction));
+
+// A customer's return gives her back units that she had already acquired.
+const acquires = ({ type, qty }) => qty > 0 && type !== 'returns';
+
+function unitCostOf(event) {
+  const { type, line, borrowed } = event;
+  if (borrowed) return [[borrowed.cost], [borrowed.qty]];
+  return type === 'orders' ? orderedCost(event) : [[line.unitCost], []];
 }
 
 // Units on loan change owner, without moving, when they are settled in any way but returning.
@@ -51,8 +50,7 @@ function settledUnits(books, productId, trades) {
           line: ways,
         };
         if (trade.kind === 'lend') return { ...event, qty: 0 - qty };
-        const item = items.find((borrowed) => borrowed.productId === productId);
-        return { ...event, qty, cost: [[item.cost], [item.qty]] };
+        return { ...event, qty, borrowed: items.find((item) => item.productId === productId) };
       }),
   );
 }
@@ -60,10 +58,8 @@ function settledUnits(books, productId, trades) {
 function valueOf(layers, owned) {
   const taken = [];
   for (let index = layers.length - 1, left = owned; index >= 0 && left > 0; index -= 1) {
-    const {
-      qty,
-      cost: [above, below],
-    } = layers[index];
+    const { qty } = layers[index];
+    const [above, below] = unitCostOf(layers[index]);
     taken.push([[Math.min(qty, left), ...above], below]);
     left -= qty;
   }
@@ -81,10 +77,9 @@ const GAINS = ['counts', 'adjustments'];
 export function valuationOf(books, productId, { from, to }) {
   const timeline = timelineOf(books, productId);
   const trades = recordsOfProduct(books, productId)[STOCK_TYPES.indexOf('trades')];
-  const events = [
-    ...settledUnits(books, productId, trades),
-    ...timeline.map(ownershipOf).filter(Boolean),
-  ].sort(compareMoments);
+  const events = [...settledUnits(books, productId, trades), ...timeline.filter(changesOwner)].sort(
+    compareMoments,
+  );
 
   const layers = [];
   let owned = 0;
@@ -100,7 +95,7 @@ export function valuationOf(books, productId, { from, to }) {
       });
     }
     owned += event.qty;
-    if (event.cost) layers.push(event);
+    if (acquires(event)) layers.push(event);
   }
   valuation.closing = position();
   valuation.opening ??= valuation.closing;

@@ -45,7 +45,6 @@ export default function TextField({ name, label, spoken, hint, action, next, sty
           }}
           mode="outlined"
           dense
-
           aria-label={spoken ?? label}
           aria-invalid={Boolean(error)}
           error={Boolean(error)}
