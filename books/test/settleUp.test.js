@@ -10,8 +10,8 @@ import {
   evenSettleUpCash,
   listedTrades,
   settleUpChoices,
-  settleUpOf,
   settlingUp,
+  tradeGroupOf,
 } from '../src/trades/settleUp.js';
 import { tradeSummary } from '../src/trades/wording.js';
 import { allStock, booksWith, commit, refusalOf, save, stockOf } from './support/books.js';
@@ -40,7 +40,7 @@ function settled(books, cash, choose = (choices) => choices, saved = []) {
 }
 
 const books = settled(open, 1300);
-const saved = settleUpOf(books, books.trades.at(-1));
+const saved = tradeGroupOf(books, books.trades.at(-1));
 
 test('the difference at cost closes every loan, and no stock moves', () => {
   expect(evenSettleUpCash(settleUpChoices(open, distributorIn(open)))).toBe(1300);

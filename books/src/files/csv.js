@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { byId } from '../cache/indexes.js';
 import { compareDated } from '../collections.js';
-import { cautionOn, isTakenOff, sectionsOf } from '../money/statementWording.js';
+import { cautionOn, sectionsOf, signedTotalOf } from '../money/statementWording.js';
 import { productName } from '../records/names.js';
 import { newestEntries, RECORD_TYPES } from '../records/recordTypes.js';
 import { TRADE_KINDS } from '../records/types/trade.js';
@@ -105,9 +105,7 @@ export const writeStatementCsv = (books, statement) =>
       Section: (section) => section.title,
       Row: (section, row) => (row === section.total ? `Total: ${row.label}` : text(row.label)),
       Amount: (section, row) =>
-        row.key === 'miles'
-          ? decimal(row.total, MILE_DECIMALS)
-          : amount(isTakenOff(row) ? -row.total : row.total),
+        row.key === 'miles' ? decimal(row.total, MILE_DECIMALS) : amount(signedTotalOf(row)),
       Note: (section, row) => cautionOn(row) || '',
     }),
   });

@@ -9,7 +9,9 @@ export const COSTING =
 // The rows that are taken off within their section.
 const TAKEN_OFF = ['refunds', 'personalUse', 'closingStock', 'tradeCashPaid'];
 
-export const isTakenOff = (row) => TAKEN_OFF.includes(row.key);
+const isTakenOff = (row) => TAKEN_OFF.includes(row.key);
+
+export const signedTotalOf = (row) => (isTakenOff(row) ? 0 - row.total : row.total);
 
 // The statement as { title, rows, total? }, in the order in which it is shown and shared.
 export function sectionsOf({ rowOf, categories }) {

@@ -61,6 +61,8 @@ export function firstUseOf(outlook, productId) {
 export const recordsOfProduct = (books, productId) =>
   recordsNaming.map(({ type, index }) => index(books[type], productId));
 
+export const tradesAmong = (groups) => groups[STOCK_TYPES.indexOf('trades')];
+
 const FEW_LINES = 16;
 
 const linesByProduct = cached((lines) => groupBy(lines, (line) => line.productId));
@@ -76,7 +78,7 @@ function linesFor(type, record, productId) {
 // One product's movements, from its recordsOfProduct. A loan is among them if any of the product
 // came back on it.
 export function movementsOfProduct(productId, groups) {
-  const findTrade = (id) => byId(groups[STOCK_TYPES.indexOf('trades')]).get(id);
+  const findTrade = (id) => byId(tradesAmong(groups)).get(id);
   const movements = [];
   STOCK_TYPES.forEach((type, index) => {
     for (const record of groups[index]) {

@@ -3,7 +3,7 @@ import { sumOf } from '../collections.js';
 import { roundedSum } from '../money/fractions.js';
 import { orderLineSum, orderTotal } from '../records/types/order.js';
 import { isLoan, loanOf, settledQuantity } from '../trades/loans.js';
-import { compareMoments, recordsOfProduct, STOCK_TYPES } from './movements.js';
+import { compareMoments, recordsOfProduct, tradesAmong } from './movements.js';
 import { timelineOf } from './timeline.js';
 
 // Stock at cost, first in, first out: the units that she owns are the latest that she acquired.
@@ -76,7 +76,7 @@ const GAINS = ['counts', 'adjustments'];
 // that are `broughtIn`, `personalUse` or `found` later, each with its `amount`.
 export function valuationOf(books, productId, { from, to }) {
   const timeline = timelineOf(books, productId);
-  const trades = recordsOfProduct(books, productId)[STOCK_TYPES.indexOf('trades')];
+  const trades = tradesAmong(recordsOfProduct(books, productId));
   const events = [...settledUnits(books, productId, trades), ...timeline.filter(changesOwner)].sort(
     compareMoments,
   );

@@ -11,6 +11,8 @@ export const dayOf = (date) =>
 
 export const yearOf = (day) => Number(day.slice(0, 4));
 
+export const laterDay = (a, b) => (a > b ? a : b);
+
 export const dateOfDay = (day) =>
   new Date(yearOf(day), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
 

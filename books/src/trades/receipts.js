@@ -6,7 +6,7 @@ import { cashOfAll } from './cash.js';
 import { distributorOf, standingWith } from './distributors.js';
 import { loanOf, owedLines } from './loans.js';
 import { balanceAfter } from './settlements.js';
-import { settleUpOf } from './settleUp.js';
+import { tradeGroupOf } from './settleUp.js';
 import { linesGoing, movedLines } from './value.js';
 import { describeLead, describeSettlement, tradeTitle } from './wording.js';
 
@@ -38,10 +38,10 @@ const movedSections = (books, lines) => [
 ];
 
 function historyLine(books, settlement) {
-  const together = settleUpOf(books, settlement);
-  const cash = cashLine(books, cashOfAll(together || [settlement]));
+  const together = tradeGroupOf(books, settlement);
+  const cash = cashLine(books, cashOfAll(together));
   const ending =
-    together?.length > 1
+    together.length > 1
       ? `in settling up ${together.length} loans${cash ? `, ${cash}` : ''}`
       : cash;
   return `${formatDay(settlement.date)}: ${joinParts(describeSettlement(books, settlement, Infinity), ending)}`;
@@ -62,7 +62,7 @@ function loanLines(books, trade, name) {
 
 // What is owed is as it stood just afterwards, since that is the day the receipt bears.
 function settlementLines(books, trade, name) {
-  const settlements = settleUpOf(books, trade) || [trade];
+  const settlements = tradeGroupOf(books, trade);
   const loanOfPart = ({ loanId }) => loanOf(books, loanId);
   return [
     ...[...settlements]

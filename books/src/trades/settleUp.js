@@ -16,12 +16,13 @@ const inOrder = cached((settlements) =>
   [...settlements].sort((a, b) => Math.abs(b.cash) - Math.abs(a.cash) || compareEntered(a, b)),
 );
 
-export const settleUpOf = (books, { settleUpId }) =>
-  settleUpId && inOrder(partsOfSettleUp(books.trades, settleUpId));
+// All the parts of a trade's settling up, or else the trade alone.
+export const tradeGroupOf = (books, trade) =>
+  trade.settleUpId ? inOrder(partsOfSettleUp(books.trades, trade.settleUpId)) : [trade];
 
 // The trades as lists show them, with each settling up once.
 export const listedTrades = (books, trades) =>
-  trades.filter((trade) => !trade.settleUpId || settleUpOf(books, trade)[0] === trade);
+  trades.filter((trade) => tradeGroupOf(books, trade)[0] === trade);
 
 // The loans that can be settled up, oldest first, as { loan, lines, cost, part }. `lines` is what
 // would be cleared: all that is owed, or what its `part` of the `saved` settling up cleared.

@@ -1,6 +1,7 @@
 import { byId } from '../cache/indexes.js';
 import { compareDated, groupBy, sumOf } from '../collections.js';
 import { quantitiesOf } from '../stock/quantities.js';
+import { laterDay } from '../text/days.js';
 import { formatAmount } from '../text/format.js';
 import { asCashFor, confirmingCash } from './cash.js';
 import { balanceOf, clearedLines, loanOf, owingLines, shareOf, WAYS } from './loans.js';
@@ -10,7 +11,7 @@ export const NO_WAYS = Object.fromEntries(WAYS.map((way) => [way, 0]));
 export const usesWay = (clears, way) => clears.some((ways) => ways[way] > 0);
 
 // A settlement cannot precede its loan, even one dated ahead.
-export const settlingDay = (loanTrade, today) => (loanTrade.date > today ? loanTrade.date : today);
+export const settlingDay = (loanTrade, today) => laterDay(loanTrade.date, today);
 
 // The loan as it stands apart from one settlement: what that settlement may clear.
 export const balanceWithout = (loan, settlementId) =>

@@ -6,7 +6,7 @@ import { formatAmount, joinParts } from '../text/format.js';
 import { cashOfAll, describeCash } from './cash.js';
 import { distributorOf } from './distributors.js';
 import { clearedLines, owingLines, settledQuantity, WAYS } from './loans.js';
-import { settleUpOf } from './settleUp.js';
+import { tradeGroupOf } from './settleUp.js';
 import { linesGoing } from './value.js';
 
 const TITLES = { swap: 'Swap with', lend: 'Lent to', borrow: 'Borrowed from' };
@@ -53,7 +53,7 @@ function describeSettleUp(books, settlements) {
 
 // What happened, in one line.
 export function tradeSummary(books, trade) {
-  if (trade.settleUpId) return describeSettleUp(books, settleUpOf(books, trade));
+  if (trade.settleUpId) return describeSettleUp(books, tradeGroupOf(books, trade));
   if (trade.kind === 'settlement') return describeSettlement(books, trade);
   if (trade.kind !== 'swap') return describeLines(books, trade.lines);
   const side = (verb, direction) => {
@@ -78,7 +78,7 @@ export function describeLead(books, name, lead, voice = { one: 'You are', both: 
 
 // What deleting a trade does to profit.
 export function describeCashUndone(books, trade) {
-  const cash = cashOfAll(settleUpOf(books, trade) || [trade]);
+  const cash = cashOfAll(tradeGroupOf(books, trade));
   return (
     cash !== 0 &&
     `Without the ${describeCash(books, cash)}, your profit goes ${cash > 0 ? 'down' : 'up'} by that much.`
@@ -86,7 +86,7 @@ export function describeCashUndone(books, trade) {
 }
 
 export function tradeSearchFields(books, trade) {
-  const products = (settleUpOf(books, trade) || [trade])
+  const products = tradeGroupOf(books, trade)
     .flatMap((part) => [...part.lines, ...(part.clears ?? [])])
     .map((line) => productName(books, line.productId));
   return [distributorOf(books, trade).name, ...products, trade.note];

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/sizes';
+import { layouts } from '../theme/layouts';
 import AppText from './AppText';
 
 // A label and its value on one line. It shows nothing without a value.
 export default function Fact({ label, value, strong, tone }) {
   if (!value) return null;
   return (
-    <View style={styles.fact} accessible aria-label={`${label}: ${value}`} role="group">
+    <View style={layouts.labelAndValue} accessible aria-label={`${label}: ${value}`} role="group">
       <AppText
         variant={strong ? 'title' : 'small'}
         tone={strong ? 'text' : 'muted'}
@@ -21,13 +21,4 @@ export default function Fact({ label, value, strong, tone }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.gap,
-  },
-  part: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ part: { flexShrink: 1 } });

@@ -1,7 +1,6 @@
-import { byId } from '@mlm/books/cache/indexes';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useBooks } from '../hooks/useBooks';
+import { useRecord } from '../hooks/useBooks';
 
 // Stands in for a page whose subject has been deleted, and steps back once it is in view.
 export function Gone() {
@@ -16,9 +15,7 @@ export function Gone() {
 // Makes a screen of a component that shows the record named by the route.
 export function recordPage(type, Page) {
   return function RecordPage() {
-    const books = useBooks();
-    const { id } = useRoute().params;
-    const record = byId(books[type]).get(id);
+    const record = useRecord(type, useRoute().params.id);
     return record ? <Page record={record} /> : <Gone />;
   };
 }

@@ -6,9 +6,8 @@ import { useFeedback } from '../context/FeedbackContext';
 import { useCurrency, useSnapshotGetter } from '../hooks/useBooks';
 import { asDoubt, useCommit } from '../hooks/useCommit';
 import { currentDay } from '../services/clock';
+import { sameField } from './problemFields';
 import { useTypedForm } from './useTypedForm';
-
-const sameField = ({ field }) => field;
 
 // A form whose draft `toAction` turns into an action on the books. The books' own rules check it:
 // `fieldOf` says under which field a problem of theirs stands, or gives null to leave it out.

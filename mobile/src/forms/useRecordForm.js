@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useSnapshotGetter } from '../hooks/useBooks';
 import { currentDay } from '../services/clock';
 import { newRecordStamp } from '../services/ids';
+import { sameField } from './problemFields';
 import { useActionForm } from './useActionForm';
 import { useTwinOffer } from './useTwinOffer';
 
@@ -16,14 +17,7 @@ const same = (value) => value;
 export function useRecordForm(
   type,
   { id, params = {}, onSaved, onExisting = onSaved },
-  {
-    blank,
-    toDraft = same,
-    toRecord = same,
-    twinOf,
-    fieldOf = ({ field }) => field,
-    ...description
-  },
+  { blank, toDraft = same, toRecord = same, twinOf, fieldOf = sameField, ...description },
 ) {
   const latest = useSnapshotGetter();
   const offerTwin = useTwinOffer();

@@ -1,5 +1,4 @@
-import { byId } from '@mlm/books/cache/indexes';
-import { productName } from '@mlm/books/records/names';
+import { outlookOf } from '@mlm/books/records/actions';
 import { stockEffects } from '@mlm/books/stock/effects';
 import { formatDay } from '@mlm/books/text/days';
 import { formatNumber } from '@mlm/books/text/format';
@@ -17,11 +16,8 @@ export const describeShortfall = ({ date, balance }) =>
 export function promptFor(books, action, prompt) {
   const effects = [...stockEffects(books, action).values()];
   // The action may be what adds the product.
-  const nameOf = (productId) =>
-    byId(books.products).has(productId)
-      ? productName(books, productId)
-      : action.find(({ id }) => id === productId).record.name;
-  const named = (effect, text) => `${nameOf(effect.productId)}: ${text}`;
+  const outlook = outlookOf(books, action);
+  const named = (effect, text) => `${outlook.find('products', effect.productId).name}: ${text}`;
   const shortfalls = effects
     .filter((effect) => effect.shortfall)
     .map((effect) => named(effect, describeShortfall(effect.shortfall)));

@@ -15,7 +15,7 @@ import {
   WAYS,
 } from '../../trades/loans.js';
 import { cashDoubt, usesWay } from '../../trades/settlements.js';
-import { settleUpOf } from '../../trades/settleUp.js';
+import { tradeGroupOf } from '../../trades/settleUp.js';
 import { movedLines, tradeValue } from '../../trades/value.js';
 import { describeCashUndone, tradeSummary, tradeTitle } from '../../trades/wording.js';
 import { describeLines } from '../names.js';
@@ -131,7 +131,7 @@ export const tradeType = {
   doubtOf: cashDoubt,
   deleteProblem: loanDeleteProblem,
   deleteNote: describeCashUndone,
-  groupOf: settleUpOf,
+  groupOf: tradeGroupOf,
   dateOf: (trade) => trade.date,
   productLinesOf: (trade) => (trade.clears ? clearsAndLines(trade) : trade.lines),
   stockChange,

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { layouts } from '../../theme/layouts';
 import { space } from '../../theme/sizes';
 import FieldError from './FieldError';
 import NumberReading from './NumberReading';
@@ -9,7 +10,7 @@ import Stepper from './Stepper';
 export default function StepperRow({ long, children, ...stepper }) {
   return (
     <View style={styles.field}>
-      <View style={styles.row}>
+      <View style={layouts.subjectAndControls}>
         <View style={[styles.subject, long && styles.long]}>{children}</View>
         <Stepper {...stepper} />
       </View>
@@ -21,13 +22,6 @@ export default function StepperRow({ long, children, ...stepper }) {
 
 const styles = StyleSheet.create({
   field: { gap: space.tiny },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.small,
-  },
   subject: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
   long: { flexBasis: 220 },
 });

@@ -10,6 +10,7 @@ import Tappable from '../../components/Tappable';
 import { whole } from '../../forms/formValues';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { NEXT_KEY, SELECT_ON_FOCUS } from '../../services/keyboard';
+import { layouts } from '../../theme/layouts';
 import { paint } from '../../theme/paint';
 import { radius, space, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
@@ -71,7 +72,7 @@ function CountRow({ product, date, expected, savedCost, typed, inputs, onNext })
         paint('borderColor', palette.border),
       ]}
     >
-      <View style={styles.row}>
+      <View style={layouts.subjectAndControls}>
         <View style={styles.names}>
           <AppText variant="title">{name}</AppText>
           {sku ? <Hint variant="caption">{sku}</Hint> : null}
@@ -132,13 +133,6 @@ export default memo(CountRow);
 
 const styles = StyleSheet.create({
   card: { gap: space.tiny, padding: space.gap, borderRadius: radius.card, borderWidth: 1 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.small,
-  },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   expected: {
     alignItems: 'center',

@@ -13,6 +13,7 @@ import Hint from '../../components/Hint';
 import StockChange from '../../components/lines/StockChange';
 import Notice from '../../components/Notice';
 import { day, optionalWhole } from '../../forms/formValues';
+import { rowOfLine } from '../../forms/problemFields';
 import { useActionForm } from '../../forms/useActionForm';
 import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
@@ -57,9 +58,7 @@ export default function ArrivalSheet({ order: current, onClose }) {
     fieldOf({ field = '' }, { lines }) {
       const [name, index] = field.split('.');
       if (name !== 'lines') return field;
-      return index
-        ? `lines.${lines.indexOf(lines.filter(({ qty }) => qty !== 0)[index])}.qty`
-        : null;
+      return index ? `lines.${rowOfLine(lines, index, ({ qty }) => qty !== 0)}.qty` : null;
     },
     problemsOf: (draft) => arrivalProblems(order, arrivedIn(draft)),
     done: 'Order received',

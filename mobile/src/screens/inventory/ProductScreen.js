@@ -19,11 +19,9 @@ import { recordPage } from '../../components/RecordPage';
 import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { recordActionsOf, useRecordActions } from '../../hooks/useRecordActions';
-import { productBadge } from './badges';
+import { BELOW_ZERO, productBadge } from './badges';
 import StockButtons from './StockButtons';
 import StockCounts from './StockCounts';
-
-const BELOW_ZERO = { label: 'Below zero', tone: 'bad' };
 
 function ProductPage({ record: product }) {
   const books = useBooks();

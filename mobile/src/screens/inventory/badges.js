@@ -8,6 +8,8 @@ export const orderBadge = ({ status }) => ({
   tone: ORDER_TONES[status],
 });
 
+export const BELOW_ZERO = { label: 'Below zero', tone: 'bad' };
+
 export function productBadge(product, onHand) {
   if (product.archived) return { label: 'Archived', tone: 'neutral' };
   return isLowStock(product, onHand) && { label: 'Low stock', tone: onHand < 0 ? 'bad' : 'warn' };

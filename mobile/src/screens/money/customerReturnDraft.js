@@ -1,5 +1,7 @@
 import { groupBy } from '@mlm/books/collections';
+import { laterDay } from '@mlm/books/text/days';
 import { day, optionalAmount, optionalWhole, text } from '../../forms/formValues';
+import { rowOfLine } from '../../forms/problemFields';
 import { newId } from '../../services/ids';
 
 const isUsed = (row) => row.qty !== 0;
@@ -28,16 +30,14 @@ export function customerReturnForm({ sale, items }) {
     blank: ({ today }) => ({
       kind: 'customer',
       saleId: sale.id,
-      date: sale.date > today ? sale.date : today,
+      date: laterDay(sale.date, today),
       lines: [],
     }),
     toDraft: ({ lines, ...given }) => ({ ...given, rows: rowsOf(lines) }),
     toRecord: (draft) => ({ ...draft, lines: draft.rows.filter(isUsed) }),
     fieldOf({ field = '' }, { rows }) {
       const [name, index, part] = field.split('.');
-      return name === 'lines' && part
-        ? `rows.${rows.indexOf(rows.filter(isUsed)[index])}.${part}`
-        : field;
+      return name === 'lines' && part ? `rows.${rowOfLine(rows, index, isUsed)}.${part}` : field;
     },
   };
 }

@@ -1,20 +1,16 @@
-import { cautionOn, formatRowAmount, isTakenOff } from '@mlm/books/money/statementWording';
+import { cautionOn, formatRowAmount, signedTotalOf } from '@mlm/books/money/statementWording';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Glyph from '../../components/Glyph';
 import Tappable from '../../components/Tappable';
 import { useBooks } from '../../hooks/useBooks';
+import { layouts } from '../../theme/layouts';
 import { iconSize, space } from '../../theme/sizes';
 
 // One row of the statement, which opens what is behind it. `amount` is how it enters the sum
 // that it is shown in.
-export default function StatementLine({
-  row,
-  period,
-  amount = isTakenOff(row) ? 0 - row.total : row.total,
-  strong,
-}) {
+export default function StatementLine({ row, period, amount = signedTotalOf(row), strong }) {
   const books = useBooks();
   const navigation = useNavigation();
   const [figure, caution] = [formatRowAmount(books, row, amount), cautionOn(row)];
@@ -27,7 +23,7 @@ export default function StatementLine({
       style={styles.line}
     >
       <View style={styles.texts}>
-        <View style={styles.pair}>
+        <View style={layouts.labelAndValue}>
           <AppText variant={strong ? 'title' : 'body'} style={styles.part}>
             {row.label}
           </AppText>
@@ -52,12 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tiny,
   },
   texts: { flex: 1 },
-  pair: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.gap,
-  },
   part: { flexShrink: 1 },
 });

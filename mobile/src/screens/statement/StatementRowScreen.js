@@ -19,6 +19,7 @@ import Screen from '../../components/Screen';
 import { useBooks } from '../../hooks/useBooks';
 import { useCsvExport } from '../../hooks/useCsvExport';
 import { useRecordActions } from '../../hooks/useRecordActions';
+import { BELOW_ZERO } from '../inventory/badges';
 import StatementLine from './StatementLine';
 
 const EMPTY = {
@@ -65,7 +66,7 @@ export default function StatementRowScreen({ route }) {
         <ListRow
           title={productName(books, productId)}
           subtitle={`${formatNumber(owned)} owned`}
-          badge={owned < 0 && { label: 'Below zero', tone: 'bad' }}
+          badge={owned < 0 && BELOW_ZERO}
           figure={figure}
           onPress={() => open('products', { id: productId })}
         />

@@ -10,9 +10,9 @@ import {
   evenSettleUpCash,
   settleUpChoices,
   settleUpDoubt,
-  settleUpOf,
   settleUpProblems,
   settlingUp,
+  tradeGroupOf,
 } from '@mlm/books/trades/settleUp';
 import { useState } from 'react';
 import DateField from '../../components/form/DateField';
@@ -29,7 +29,7 @@ import { usePreview } from '../../forms/useTypedForm';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
 import { newId, newRecordStamp } from '../../services/ids';
-import { cashOf, cashProblems, cashToDraft } from './cashDraft';
+import { cashFieldFor, cashOf, cashProblems, cashToDraft } from './cashDraft';
 import CashFields from './CashFields';
 
 const FIELDS = { date: day, note: text, amount };
@@ -38,7 +38,7 @@ const FIELDS = { date: day, note: text, amount };
 // of a saved settling up (`id`).
 function subjectOf(books, { id, person }, today) {
   const part = byId(books.trades).get(id);
-  const saved = part ? settleUpOf(books, part) : [];
+  const saved = part ? tradeGroupOf(books, part) : [];
   const distributor = part ? distributorOf(books, part) : distributorByKey(books, person);
   const choices = settleUpChoices(books, distributor, saved);
   const initial = {
@@ -78,7 +78,7 @@ export default function SettleUpFormScreen({ route }) {
     initial,
     prepare: (draft) => ({ ...draft, cash: cashOf(draft) }),
     toAction: (draft) => settlingUp(draft, chosenIn(draft), saved, stampOf),
-    fieldOf: ({ field }) => (field === 'cash' ? 'amount' : field),
+    fieldOf: ({ field }) => cashFieldFor(field),
     problemsOf: (draft) => ({
       ...cashProblems(draft),
       ...settleUpProblems(draft, chosenIn(draft)),

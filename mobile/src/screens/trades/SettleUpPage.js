@@ -1,7 +1,7 @@
 import { formatDay } from '@mlm/books/text/days';
 import { cashOfAll, describeCash } from '@mlm/books/trades/cash';
 import { loanOf } from '@mlm/books/trades/loans';
-import { settleUpOf } from '@mlm/books/trades/settleUp';
+import { tradeGroupOf } from '@mlm/books/trades/settleUp';
 import { describeSettlement, tradeSummary, tradeTitle } from '@mlm/books/trades/wording';
 import AppText from '../../components/AppText';
 import Fact from '../../components/Fact';
@@ -19,7 +19,7 @@ import TradeLinks from './TradeLinks';
 export default function SettleUpPage({ trade }) {
   const books = useBooks();
   const { open } = useRecordActions();
-  const settlements = settleUpOf(books, trade);
+  const settlements = tradeGroupOf(books, trade);
 
   function renderRow(part) {
     const loan = loanOf(books, part.loanId).trade;

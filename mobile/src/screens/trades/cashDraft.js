@@ -13,6 +13,8 @@ export function cashOf({ cashWay, amount }) {
   return cashWay === 'paid' && typeof amount === 'number' ? 0 - amount : amount;
 }
 
+export const cashFieldFor = (field) => (field === 'cash' ? 'amount' : field);
+
 export const cashProblems = ({ cashWay, amount }) => ({
   amount: cashWay !== 'none' && amount === 0 && 'Enter an amount above zero, or choose No cash',
 });

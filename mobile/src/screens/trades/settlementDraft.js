@@ -1,7 +1,8 @@
 import { returnDirection, WAYS } from '@mlm/books/trades/loans';
 import { settlingDay, usesWay, waysOf } from '@mlm/books/trades/settlements';
 import { amount, day, optionalWhole, text } from '../../forms/formValues';
-import { cashOf, cashProblems, cashToDraft } from './cashDraft';
+import { rowOfLine } from '../../forms/problemFields';
+import { cashFieldFor, cashOf, cashProblems, cashToDraft } from './cashDraft';
 import { going, TRADE_LINES } from './tradeDraft';
 
 // The form for a settlement of `balance`: the loan as it stands apart from `saved`, if any. It has
@@ -14,9 +15,8 @@ export function settlementForm(balance, saved) {
 
   function fieldOf({ field = '' }, draft) {
     const [name, index, way] = field.split('.');
-    if (name === 'clears' && way)
-      return `ways.${draft.ways.indexOf(draft.ways.filter(isUsed)[index])}.${way}`;
-    return name === 'cash' ? 'amount' : field;
+    if (name === 'clears' && way) return `ways.${rowOfLine(draft.ways, index, isUsed)}.${way}`;
+    return cashFieldFor(field);
   }
 
   return {

@@ -3,7 +3,7 @@ import { describeCash } from '@mlm/books/trades/cash';
 import { linesGoing } from '@mlm/books/trades/value';
 import { startingLines } from '../../components/lines/LineEditor';
 import { amount, day, text, whole } from '../../forms/formValues';
-import { cashOf, cashProblems, cashToDraft } from './cashDraft';
+import { cashFieldFor, cashOf, cashProblems, cashToDraft } from './cashDraft';
 
 export const TRADE_LINES = [{ qty: whole, unitCost: amount, unitRetail: amount }];
 
@@ -38,7 +38,7 @@ export function describeLeftOut(books, draft) {
 // The record has one list of lines, and the form two.
 function fieldOf({ field = '' }, draft) {
   const [name, index, ...rest] = field.split('.');
-  if (name !== 'lines') return name === 'cash' ? 'amount' : field;
+  if (name !== 'lines') return cashFieldFor(field);
   if (index === undefined) return draft.kind === 'borrow' ? 'get' : 'give';
   const given = giving(draft).length;
   return [...(index < given ? ['give', index] : ['get', index - given]), ...rest].join('.');
