@@ -3,14 +3,18 @@ import { groupBy } from '../collections.js';
 import { compareMoments, isCount, productMovements } from './movements.js';
 import { openingStockIn, timelineOf, wholeTimeline } from './timeline.js';
 
-const movementsWithout = (books, productId, countId) =>
-  productMovements(books, productId).filter(({ record }) => record.id !== countId);
+const timelineWithout = (books, productId, countId) =>
+  byId(books.counts).has(countId)
+    ? wholeTimeline(
+        productMovements(books, productId).filter(({ record }) => record.id !== countId),
+      )
+    : timelineOf(books, productId);
 
 const momentOf = (count) => ({ date: count.date, time: count.createdAt, record: count });
 
 // What the books expect a `count` ({ id, date, createdAt }) to find of a product.
 export function expectedAt(books, productId, count) {
-  const timeline = wholeTimeline(movementsWithout(books, productId, count.id));
+  const timeline = timelineWithout(books, productId, count.id);
   return (
     timeline.findLast((movement) => compareMoments(movement, momentOf(count)) < 0)?.balance ??
     openingStockIn(timeline)

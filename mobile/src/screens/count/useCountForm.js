@@ -39,8 +39,8 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     [id, saved],
   );
 
-  function countOf({ date, note }, books) {
-    const entered = Object.entries(typed.toJSON())
+  const rowsIn = (books) =>
+    Object.entries(typed.toJSON())
       .filter(([productId]) => byId(books.products).has(productId))
       .map(([productId, typedText]) => ({
         id: lineIdOf(productId),
@@ -48,8 +48,12 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
         counted: whole.fromText(typedText),
         recost: typed.isRecosted(productId),
       }));
-    return { ...momentOn(date), note, lines: countLines(books, id, entered) };
-  }
+
+  const countOf = ({ date, note }, books) => ({
+    ...momentOn(date),
+    note,
+    lines: countLines(books, id, rowsIn(books)),
+  });
 
   const editor = useActionForm({
     fields: FIELDS,
@@ -57,11 +61,11 @@ export function useCountForm({ saved, draft, keeper, onDone }) {
     toAction: (values, books) => saving('counts', countOf(values, books)),
     // A row may be far out of view, so its message names it.
     fieldOf: ({ field = '' }) => (field.startsWith('lines.') ? null : field),
-    problemsOf(values, books) {
-      const { date, lines } = countOf(values, books);
-      const wrong = lines.find(({ counted }) => !parts.count.safeParse(counted).success);
+    problemsOf({ date }, books) {
+      const rows = rowsIn(books);
+      const wrong = rows.find(({ counted }) => !parts.count.safeParse(counted).success);
       if (wrong) return { rows: `Check the number for ${productName(books, wrong.productId)}` };
-      const old = lines.find(({ productId }) =>
+      const old = rows.find(({ productId }) =>
         isOutdated(books, productId, typed.typedAt[productId], date),
       );
       return {
