@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from '
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { SHELF_YEAR_FIGURES } from '../books/test/support/fixtures.js';
 
 const pathOf = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 const YEAR = pathOf('../fixtures/trade-year.json');
@@ -96,22 +97,7 @@ describe('--statement', () => {
   ];
 
   test('gives the statement of the period', () => {
-    expect(report(...shelfYear, '--statement').statement).toEqual({
-      sales: 26000,
-      refunds: 6300,
-      commissions: 7500,
-      expensesByCategory: { Supplies: 2500, Postage: 800 },
-      tradeCashReceived: 2300,
-      tradeCashPaid: 0,
-      taxCollected: 1256,
-      taxPrepaid: 3200,
-      openingStock: 0,
-      stockBroughtIn: 19000,
-      personalUse: 2000,
-      closingStock: 22980,
-      costOfGoodsSold: 17420,
-      profitAfterStock: 8780,
-    });
+    expect(report(...shelfYear, '--statement').statement).toEqual(SHELF_YEAR_FIGURES);
   });
 
   test('adds that one key, and changes nothing else', () => {

@@ -32,11 +32,10 @@ const entered = (cash) => ({
   date: '2026-04-01',
   cash,
 });
-const stamp = () => make.expense();
 
 function settled(books, cash, choose = (choices) => choices, saved = []) {
   const chosen = choose(settleUpChoices(books, distributorIn(books), saved));
-  return commit(books, settlingUp(entered(cash), chosen, saved, stamp));
+  return commit(books, settlingUp(entered(cash), chosen, saved, make.stamp));
 }
 
 const books = settled(open, 1300);

@@ -56,7 +56,7 @@ test('units paid for are offered at the loan’s cost, and paid out on a borrow'
 
 test('returned units take the loan’s values as they stand, whatever the prices do', () => {
   const repriced = save(lent, 'products', { ...red, defaultCost: 9999, retailPrice: 9999 });
-  const returned = save(repriced, 'trades', returningAll(balance, make.expense(), '2026-03-01'));
+  const returned = save(repriced, 'trades', returningAll(balance, make.stamp(), '2026-03-01'));
   const valueIn = (books) => standingWith(books, recentDistributors(books)[0]).value;
   const even = (value) => ({ given: value, received: value, difference: 0 });
   expect(valueIn(returned)).toEqual({ cost: even(6800), retail: even(14000) });

@@ -10,7 +10,7 @@ import { countLines } from '../src/stock/counts.js';
 import { historyOf } from '../src/stock/timeline.js';
 import { evenSettleUpCash, settleUpChoices } from '../src/trades/settleUp.js';
 import { booksWith, commit, stockOf, warningsOf } from './support/books.js';
-import { fixtureBooks, named } from './support/fixtures.js';
+import { fixtureBooks, named, SHELF_YEAR_FIGURES } from './support/fixtures.js';
 import * as oracle from './support/oracle.js';
 
 const year = fixtureBooks('shelf-year');
@@ -142,29 +142,12 @@ test('21.60 is owed after the last return', () => {
   expect(owedOn(year, year.sales[2])).toBe(2160);
 });
 
-const FIGURES = {
-  sales: 26000,
-  refunds: 6300,
-  commissions: 7500,
-  expensesByCategory: { Supplies: 2500, Postage: 800 },
-  tradeCashReceived: 2300,
-  tradeCashPaid: 0,
-  taxCollected: 1256,
-  taxPrepaid: 3200,
-  openingStock: 0,
-  stockBroughtIn: 19000,
-  personalUse: 2000,
-  closingStock: 22980,
-  costOfGoodsSold: 17420,
-  profitAfterStock: 8780,
-};
-
 test.each([
   ['before', before('a return next year')],
   ['after', year],
 ])('2026 has the stated figures %s the return of 2027', (_, books) => {
   const period = wholeYear(2026);
-  expect(statementFigures(statementOf(books, period))).toEqual(FIGURES);
+  expect(statementFigures(statementOf(books, period))).toEqual(SHELF_YEAR_FIGURES);
   expect(amountsOf(books, 'closingStock', period)).toEqual([15480, 6600, 900]);
   expect(profitOf(books, period).totals).toEqual({
     income: 27200,
@@ -176,5 +159,5 @@ test.each([
 });
 
 test('the naive reading reaches the stated figures too', () => {
-  expect(oracle.statement(year, wholeYear(2026))).toEqual(FIGURES);
+  expect(oracle.statement(year, wholeYear(2026))).toEqual(SHELF_YEAR_FIGURES);
 });

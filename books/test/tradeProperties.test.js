@@ -58,7 +58,7 @@ test('a loan followed by its full return leaves every figure as it was and nothi
     fc.pre(loan.kind !== 'swap');
     const lent = save(books, 'trades', loan);
     const balance = loanOf(lent, loan.id);
-    const returned = save(lent, 'trades', returningAll(balance, make.expense(), loan.date));
+    const returned = save(lent, 'trades', returningAll(balance, make.stamp(), loan.date));
     expect(figuresOf(returned)).toEqual(figuresOf(books));
     expect(loanOf(returned, loan.id)).toMatchObject({ open: false, owing: [], owedCost: 0 });
   });

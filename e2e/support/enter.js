@@ -107,14 +107,10 @@ export async function fillTrip(app, fields) {
   await app.fill({ Purpose: 'Delivery', ...fields });
 }
 
-export async function fillCustomer(app, fields) {
+export async function addCustomer(app, fields) {
   await app.go('Customers');
   await app.tap('Add customer');
   await app.fill(fields);
-}
-
-export async function addCustomer(app, fields) {
-  await fillCustomer(app, fields);
   await app.save('customer');
 }
 

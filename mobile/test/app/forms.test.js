@@ -179,9 +179,7 @@ describe('keypads', () => {
 test('a long sale shows its first lines and the rest on request, and saves them all', async () => {
   const products = make.many(23, (index) => make.product({ name: `Shade ${index + 1}` }));
   const lines = products.map((product) => make.sold(1, product));
-  const adjustments = products.map((product) =>
-    make.adjustment({ ...make.units(5, product), date: '2026-01-01' }),
-  );
+  const adjustments = make.stocked(products, 5);
   await openApp({ products, adjustments, sales: [make.sale({ lines })] });
   await tap('Money', /^Sale, /);
   expect(screen.queryByLabelText('Quantity of Shade 23')).toBeNull();

@@ -12,7 +12,7 @@ const sale = make.sale({
 });
 const records = {
   products: [red],
-  adjustments: [make.adjustment({ ...make.units(5, red), date: '2026-01-01' })],
+  adjustments: make.stocked([red], 5),
   customers: [customer],
   sales: [sale],
 };

@@ -1,17 +1,16 @@
 // Sellers have books and backups in these two forms. The fixtures are frozen: a later version
 // must be made to open them, and they must never be edited or made again to suit it.
-import { readBooksFile } from '@mlm/books/files/backup';
 import { mileageOf } from '@mlm/books/money/mileage';
 import { profitOf } from '@mlm/books/money/profit';
 import { stockLookup } from '@mlm/books/stock/onHand';
 import { describeSettlement } from '@mlm/books/trades/wording';
 import backup from '../../../fixtures/backup-v1.json';
 import stored from '../../../fixtures/stored-books-v1.json';
-import { findEarlierBooks } from '../../src/storage/earlierBooks';
 import { headKey } from '../../src/storage/keys';
+import { deviceHolding, testOpening } from './support/frozenFormat';
 import * as stores from './support/stores';
 
-const { booksOnDisk, createFakeAsyncStorage, make, openStore, restore, save } = stores;
+const { booksOnDisk, make, openStore, restore, save } = stores;
 const { format, version, ...records } = backup;
 
 function expectFrozenBooks(books) {
@@ -43,15 +42,9 @@ function expectFrozenBooks(books) {
 }
 
 describe.each(stores.PLATFORM_NAMES)('on %s', (platform) => {
-  function device() {
-    const storage = createFakeAsyncStorage(platform);
-    storage.load(stored);
-    return storage;
-  }
+  const device = () => deviceHolding(platform, stored);
 
-  test('stored books of format 1 open with every field and figure', async () => {
-    expectFrozenBooks(await booksOnDisk(device()));
-  });
+  testOpening(platform, { stored, backup }, expectFrozenBooks);
 
   const headOn = (storage) => JSON.parse(storage.dump()[headKey(stores.SELLER_A.id)]);
 
@@ -107,14 +100,6 @@ describe.each(stores.PLATFORM_NAMES)('on %s', (platform) => {
     expectFrozenBooks(await booksOnDisk(storage));
   });
 
-  test('an earlier account’s books are read with the same figures', async () => {
-    const [{ books }] = await findEarlierBooks(device(), {
-      ...stores.SELLER_A,
-      id: stores.SELLER_B.id,
-    });
-    expectFrozenBooks(books);
-  });
-
   test('they take a new record', async () => {
     const [storage, expense] = [device(), make.expense()];
     await save(await openStore(storage), 'expenses', expense);
@@ -124,11 +109,5 @@ describe.each(stores.PLATFORM_NAMES)('on %s', (platform) => {
   test('their last restore can still be undone', async () => {
     const { books } = await (await openStore(device())).undoRestore();
     expect(profitOf(books).totals).toMatchObject({ income: 0, expenses: 999 });
-  });
-
-  test('a backup of format 1 restores into a new account with the same figures', async () => {
-    const storage = createFakeAsyncStorage(platform);
-    await restore(await openStore(storage, stores.SELLER_B), readBooksFile(JSON.stringify(backup)));
-    expectFrozenBooks(await booksOnDisk(storage, stores.SELLER_B));
   });
 });

@@ -1,6 +1,5 @@
 // The fixtures of format 2 are frozen, like those of format 1: a later version must be made to open
 // them, and they must never be edited or made again to suit it.
-import { readBooksFile } from '@mlm/books/files/backup';
 import { mileageOf } from '@mlm/books/money/mileage';
 import { wholeYear } from '@mlm/books/money/periods';
 import { profitOf } from '@mlm/books/money/profit';
@@ -9,10 +8,10 @@ import { statementFigures, statementOf } from '@mlm/books/money/statement';
 import { stockLookup } from '@mlm/books/stock/onHand';
 import backup from '../../../fixtures/backup-v2.json';
 import stored from '../../../fixtures/stored-books-v2.json';
-import { findEarlierBooks } from '../../src/storage/earlierBooks';
+import { deviceHolding, testOpening } from './support/frozenFormat';
 import * as stores from './support/stores';
 
-const { booksOnDisk, createFakeAsyncStorage, make, openStore, restore, save } = stores;
+const { booksOnDisk, make, openStore, save } = stores;
 const { format, version, ...records } = backup;
 
 function expectFrozenBooks(books) {
@@ -50,23 +49,9 @@ function expectFrozenBooks(books) {
 }
 
 describe.each(stores.PLATFORM_NAMES)('on %s', (platform) => {
-  function device() {
-    const storage = createFakeAsyncStorage(platform);
-    storage.load(stored);
-    return storage;
-  }
+  const device = () => deviceHolding(platform, stored);
 
-  test('stored books of format 2 open with every field and figure', async () => {
-    expectFrozenBooks(await booksOnDisk(device()));
-  });
-
-  test('an earlier account’s books are read with the same figures', async () => {
-    const [{ books }] = await findEarlierBooks(device(), {
-      ...stores.SELLER_A,
-      id: stores.SELLER_B.id,
-    });
-    expectFrozenBooks(books);
-  });
+  testOpening(platform, { stored, backup }, expectFrozenBooks);
 
   test('they take a new record on a page that is in its spare place', async () => {
     const [storage, expense] = [device(), make.expense()];
@@ -80,11 +65,5 @@ describe.each(stores.PLATFORM_NAMES)('on %s', (platform) => {
     expect(profitOf(books).totals).toMatchObject({ income: 111, expenses: 999 });
     await (await openStore(storage)).undoRestore();
     expectFrozenBooks(await booksOnDisk(storage));
-  });
-
-  test('a backup of format 2 restores into a new account with the same figures', async () => {
-    const storage = createFakeAsyncStorage(platform);
-    await restore(await openStore(storage, stores.SELLER_B), readBooksFile(JSON.stringify(backup)));
-    expectFrozenBooks(await booksOnDisk(storage, stores.SELLER_B));
   });
 });

@@ -27,7 +27,7 @@ const entered = {
 };
 
 const ACTIONS = {
-  'settling up': settlingUp(entered, settleUpChoices(books, distributor), [], () => make.expense()),
+  'settling up': settlingUp(entered, settleUpChoices(books, distributor), [], make.stamp),
   merging: renaming(books, distributor, 'Distributor B'),
 };
 

@@ -1,4 +1,4 @@
-export const FIRST_DAY = '0000-01-01';
+const FIRST_DAY = '0000-01-01';
 export const LAST_DAY = '9999-12-31';
 
 export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
