@@ -46,6 +46,25 @@ test('the browser’s Back closes a sheet, asks about a changed form, and then s
   await app.expectFacts('On hand: 6');
 });
 
+test('a reloaded form keeps its address each time that she keeps editing', async ({
+  app,
+  page,
+}) => {
+  await app.go('Customers');
+  await app.tap('Add customer');
+  await expect(page).toHaveURL(/form\/customer/);
+  await page.reload();
+  await app.fill({ Name: 'Customer A' });
+  for (let round = 0; round < 3; round += 1) {
+    await page.goBack();
+    await app.answer('Discard your changes?', 'Keep editing');
+    await expect(page).toHaveURL(/form\/customer/);
+  }
+  await page.goBack();
+  await app.answer('Discard your changes?', 'Discard');
+  await expect(app.heading('Customers')).toBeVisible();
+});
+
 test('Back closes a sheet on the first page of a visit too', async ({ app, context }) => {
   await app.page.close();
   const next = new App(await context.newPage());

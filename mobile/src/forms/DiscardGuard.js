@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useFeedback } from '../context/FeedbackContext';
-import { guardUnload } from '../services/windowGuards';
+import { guardUnload, markAddress } from '../services/windowGuards';
 import { useIsChanged } from './useTypedForm';
 
 export const DISCARD_PROMPT = {
@@ -29,10 +29,16 @@ export function DiscardGuard({ editor }) {
   const navigation = useNavigation();
   const { ask } = useFeedback();
   const isChanged = useIsChanged(editor);
+  const restoreAddress = useRef(null);
 
   usePreventRemove(isChanged, async ({ data }) => {
     if (editor.finished.current || (await ask(DISCARD_PROMPT))) navigation.dispatch(data.action);
+    else restoreAddress.current();
   });
-  useEffect(() => (isChanged ? guardUnload() : undefined), [isChanged]);
+  useEffect(() => {
+    if (!isChanged) return undefined;
+    restoreAddress.current = markAddress();
+    return guardUnload();
+  }, [isChanged]);
   return null;
 }

@@ -28,3 +28,10 @@ export function guardUnload() {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+// Gives a function that brings the present address back. The navigator undoes a refused Back by
+// itself, but not one into the history from before a reload.
+export function markAddress() {
+  const [state, address] = [history.state, location.href];
+  return () => location.href !== address && history.pushState(state, '', address);
+}
