@@ -71,6 +71,7 @@ export function PremiumProvider({ user, children }) {
   const value = useMemo(
     () => ({
       ...status,
+      ended,
       title: describePlan(status, ended),
       checkFailed,
       check,

@@ -50,6 +50,7 @@ describe('buying', () => {
     await tap('Monthly', 'Start plan');
     await leaveAndReturn(() => jest.setSystemTime(new Date(2026, 3, 17)));
     expectShown('Premium has ended, and keeps working until Apr 22, 2026');
+    expect(shown()).not.toContain('Premium is on.');
     await leaveAndReturn(() => jest.setSystemTime(new Date(2026, 3, 23)));
     expectShown(FREE);
     expect(shown()).not.toContain('Premium is on.');

@@ -31,6 +31,10 @@ const RESULTS = {
   unchecked: { message: 'Your plan could not be checked, so the last known one applies.' },
 };
 
+// Good news holds only as long as the plan does.
+const stillHolds = (outcome, { premium, ended }) =>
+  ({ success: premium && !ended, restored: premium })[outcome] ?? true;
+
 export default function PremiumScreen() {
   const plan = usePremium();
   const [last, setLast] = useState(null);
@@ -44,8 +48,7 @@ export default function PremiumScreen() {
   }
 
   const restore = async () => ((await plan.restore()).premium ? 'restored' : 'nothing');
-  // Good news holds only as long as the plan does.
-  const stillTrue = last && (plan.premium || RESULTS[last.outcome].tone !== 'good') ? last : null;
+  const stillTrue = last && stillHolds(last.outcome, plan) ? last : null;
   const { outcome, retry } =
     stillTrue ?? (plan.checkFailed ? { outcome: 'unchecked', retry: plan.check } : {});
 
