@@ -54,3 +54,10 @@ test('Call, Text and Email hand on exactly the number and the address', async ({
     .poll(() => page.evaluate(() => window.handedOn))
     .toEqual(['tel:5550100199', 'sms:5550100199', 'mailto:a%2Bb%3Fx@example.com']);
 });
+
+test('a long email is whole on the customer’s page', async ({ app }) => {
+  const email = `${'a'.repeat(49)}@example.com`;
+  await enter.addCustomer(app, { Name: 'Customer A', Email: email });
+  await app.tap(/^Customer A/);
+  await expect(app.text(email)).toBeInViewport({ ratio: 1 });
+});

@@ -21,4 +21,4 @@ export default function Fact({ label, value, strong, tone }) {
   );
 }
 
-const styles = StyleSheet.create({ part: { flexShrink: 1 } });
+const styles = StyleSheet.create({ part: { flexShrink: 1, minWidth: 0 } });

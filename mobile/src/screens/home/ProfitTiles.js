@@ -6,7 +6,7 @@ import AppText from '../../components/AppText';
 import Glyph from '../../components/Glyph';
 import Tappable from '../../components/Tappable';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
-import { useFits } from '../../hooks/useFits';
+import { useFits, useFittingVariant } from '../../hooks/useFits';
 import { iconSize, radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 
@@ -39,6 +39,11 @@ export default function ProfitTiles({ period, onOpen }) {
     columns: 1,
     inset: 4 * space.page + iconSize.normal,
   });
+  const variant = useFittingVariant(
+    Object.keys(totals).map(textOf),
+    ['figure', 'section', 'strong'],
+    4 * space.page,
+  );
   const opening = (figure) => ({
     label: `${FIGURES[figure].label}, ${textOf(figure)}`,
     onPress: () => onOpen(figure),
@@ -53,7 +58,7 @@ export default function ProfitTiles({ period, onOpen }) {
             {FIGURES.net.label}
           </AppText>
           <AppText
-            variant={netIsShort ? 'headline' : 'figure'}
+            variant={netIsShort ? 'headline' : variant}
             tone={totals.net < 0 ? 'bad' : 'text'}
           >
             {textOf('net')}
@@ -78,7 +83,7 @@ export default function ProfitTiles({ period, onOpen }) {
               {FIGURES[figure].label}
             </AppText>
           </View>
-          <AppText variant="figure">{textOf(figure)}</AppText>
+          <AppText variant={variant}>{textOf(figure)}</AppText>
         </Tappable>
       ))}
     </View>
