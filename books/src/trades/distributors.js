@@ -4,7 +4,7 @@ import { compareDated, compareEntered, groupBy, sumOf } from '../collections.js'
 import { saving } from '../records/actions.js';
 import { nameKey } from '../text/characters.js';
 import { isLoan, loanOf, owedLines } from './loans.js';
-import { returnedWorth, tradeValue } from './value.js';
+import { leadOf, returnedWorth, tradeValue } from './value.js';
 
 // A distributor is a name. Names with one nameKey are one person.
 const keyOfOwnTrade = cached((trade) => nameKey(trade.distributor));
@@ -46,8 +46,7 @@ export function renaming(books, distributor, name) {
     .map((trade) => saving('trades', { ...trade, distributor: spelling }));
 }
 
-// Where she stands after `trades`. `lead` is what she has had less what she has given, in goods at
-// cost and in cash.
+// Where she stands after `trades`.
 export function standingWith(books, { trades }) {
   const loans = trades
     .filter(isLoan)
@@ -63,6 +62,6 @@ export function standingWith(books, { trades }) {
   ]);
   const cashReceived = sumOf(trades, (trade) => Math.max(trade.cash, 0));
   const cashPaid = sumOf(trades, (trade) => Math.max(-trade.cash, 0));
-  const lead = value.cost.difference + cashReceived - cashPaid;
+  const lead = leadOf(value, cashReceived - cashPaid);
   return { theyOwe: side('lend'), youOwe: side('borrow'), cashReceived, cashPaid, value, lead };
 }

@@ -19,6 +19,9 @@ export const tradeValue = (lines) => ({
   retail: valueAt(lines, 'unitRetail'),
 });
 
+// What she has had less what she has given, in goods at cost and in cash.
+export const leadOf = (value, cash) => value.cost.difference + cash;
+
 // The cash that evens a swap at cost: whoever gets the greater value pays.
 export const evenCash = (lines) => 0 - valueAt(lines, 'unitCost').difference;
 

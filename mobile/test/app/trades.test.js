@@ -146,6 +146,19 @@ test('she is told what a swap loses by becoming a lend, and what deleting it doe
   );
 });
 
+test.each([
+  [7900, '$0.00', 'You are even.'],
+  [7000, '$9.00', 'Distributor A is ahead by $9.00.'],
+])('a swap’s page gives the difference after cash of %i', async (cash, difference, words) => {
+  const swap = make.swap({ cash, lines: [make.given(9, red), make.got(1, plum)] });
+  await openApp({ ...stock, trades: [swap] });
+  await tap('Inventory', 'Trades', /^Swap with/);
+  expectShown(
+    `Difference after cash: ${difference}`,
+    `${words} Goods count at cost, in this swap alone.`,
+  );
+});
+
 test('Home’s link shows the overdue loans, whatever was searched for before', async () => {
   await openApp({ ...stock, trades: [{ ...loan, dueDate: '2026-03-02' }] });
   await tap('Inventory', 'Trades');

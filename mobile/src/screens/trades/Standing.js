@@ -1,11 +1,10 @@
 import { describeLines } from '@mlm/books/records/names';
-import { describeLead } from '@mlm/books/trades/wording';
 import AppText from '../../components/AppText';
-import Fact from '../../components/Fact';
 import FigureTable from '../../components/FigureTable';
 import Hint from '../../components/Hint';
 import Panel from '../../components/Panel';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
+import Lead from './Lead';
 
 const COLUMNS = ['Given', 'Received'];
 
@@ -45,8 +44,7 @@ export default function Standing({ name, standing }) {
             row('Cash', cashPaid, cashReceived),
           ]}
         />
-        <Fact strong label="Difference after cash" value={format(Math.abs(lead))} />
-        <Hint>{`${describeLead(books, name, lead)} Goods count at cost, with those still on loan.`}</Hint>
+        <Lead name={name} lead={lead} basis="Goods count at cost, with those still on loan." />
       </Panel>
     </>
   );

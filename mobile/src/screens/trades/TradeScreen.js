@@ -4,8 +4,9 @@ import { stockLookup } from '@mlm/books/stock/onHand';
 import { formatDay } from '@mlm/books/text/days';
 import { formatNumber, joinParts } from '@mlm/books/text/format';
 import { describeCash } from '@mlm/books/trades/cash';
+import { distributorOf } from '@mlm/books/trades/distributors';
 import { isLoan, loanOf } from '@mlm/books/trades/loans';
-import { movedLines, valueOfTrade } from '@mlm/books/trades/value';
+import { leadOf, movedLines, valueOfTrade } from '@mlm/books/trades/value';
 import { describeSettlement, tradeTitle } from '@mlm/books/trades/wording';
 import AppText from '../../components/AppText';
 import Fact from '../../components/Fact';
@@ -19,6 +20,7 @@ import Screen from '../../components/Screen';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useTradeActions } from '../../hooks/useTradeActions';
+import Lead from './Lead';
 import LoanPage from './LoanPage';
 import SettleUpPage from './SettleUpPage';
 import TradeLinks from './TradeLinks';
@@ -30,6 +32,7 @@ function ExchangePage({ trade }) {
   const { open } = useRecordActions();
   const format = useAmountFormat();
   const moved = movedLines(books, trade);
+  const value = valueOfTrade(books, trade);
   const loan = trade.loanId && loanOf(books, trade.loanId).trade;
 
   return (
@@ -56,7 +59,14 @@ function ExchangePage({ trade }) {
           <>
             {moved.length > 0 && (
               <Panel tinted>
-                <ValueTable value={valueOfTrade(books, trade)} />
+                <ValueTable value={value} />
+                {!loan && trade.cash !== 0 && (
+                  <Lead
+                    name={distributorOf(books, trade).name}
+                    lead={leadOf(value, trade.cash)}
+                    basis="Goods count at cost, in this swap alone."
+                  />
+                )}
               </Panel>
             )}
             {loan && (
