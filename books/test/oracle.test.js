@@ -45,8 +45,9 @@ test('the warning names the products, days and balances that a day-by-day count 
   );
 });
 
-test('a preview gives the balances of today and of its own day, and names a later count', () => {
+test('a preview gives the balances of today and of its own day, and names the counts around it', () => {
   let hidden = 0;
+  let following = 0;
   always([anyMoves], (moves) =>
     play(moves, ({ before, change, after }) => {
       for (const [id, effect] of stockEffects(before, change)) {
@@ -68,10 +69,16 @@ test('a preview gives the balances of today and of its own day, and names a late
         const laterCount = moves.slice(own + 1).findLast(({ type }) => type === 'counts');
         expect([date, effect.countedOn]).toEqual([moves[own].date, laterCount?.date]);
         if (laterCount) hidden += 1;
+        const followsCount =
+          change.type !== 'counts' &&
+          moves.slice(0, own).some((move) => move.type === 'counts' && move.date === date);
+        expect(effect.followsCount).toBe(followsCount);
+        if (followsCount) following += 1;
       }
     }),
   );
   expect(hidden).toBeGreaterThan(100);
+  expect(following).toBeGreaterThan(10);
 });
 
 test('a count, new or saved, expects what the books hold at its moment', () => {

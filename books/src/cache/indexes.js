@@ -1,4 +1,4 @@
-import { addToGroup, sumOf } from '../collections.js';
+import { groupBy, sumOf } from '../collections.js';
 import { cached } from './cached.js';
 
 // The cached values that a save patches. Each is a function of one collection.
@@ -46,35 +46,25 @@ export function quantityIndex(entriesOf) {
 
 const NONE = [];
 
-// Gives a function from a collection and a key to the records that have that key, each once. A
-// save replaces only the groups that it touches, so more can be cached on a group.
-export function recordIndex(keysOf) {
-  const index = cached(
-    (records) => {
-      const groups = new Map();
-      for (const record of records) {
-        for (const key of keysOf(record)) {
-          if (groups.get(key)?.at(-1) !== record) addToGroup(groups, key, record);
-        }
-      }
-      return groups;
-    },
+// Gives a function from a collection and an id to the records whose `field` holds that id. A save
+// replaces only the groups that it touches, so more can be cached on a group.
+export function referenceIndex(field) {
+  const groupsOf = cached(
+    (records) =>
+      groupBy(
+        records.filter((record) => record[field]),
+        (record) => record[field],
+      ),
     (groups, { before, after }) => {
-      for (const key of new Set(before ? keysOf(before) : NONE)) {
+      const [from, to] = [before?.[field], after?.[field]];
+      if (from)
         groups.set(
-          key,
-          groups.get(key).filter((record) => record !== before),
+          from,
+          groups.get(from).filter((record) => record !== before),
         );
-      }
-      for (const key of new Set(after ? keysOf(after) : NONE)) {
-        groups.set(key, [...(groups.get(key) ?? NONE), after]);
-      }
+      if (to) groups.set(to, [...(groups.get(to) ?? NONE), after]);
       return groups;
     },
   );
-  return (records, key) => index(records).get(key) ?? NONE;
+  return (records, key) => groupsOf(records).get(key) ?? NONE;
 }
-
-// A recordIndex by a field that holds another record's id, where a record has it.
-export const referenceIndex = (field) =>
-  recordIndex((record) => (record[field] ? [record[field]] : NONE));

@@ -14,9 +14,10 @@ export const changingSettings = (books, fields) => ({
 });
 
 // Of two changes to one record, the later stands.
-export const changesOf = (action) => [
-  ...new Map([action].flat().map((change) => [`${change.type} ${change.id}`, change])).values(),
-];
+export const changesOf = (action) =>
+  Array.isArray(action)
+    ? [...new Map(action.map((change) => [`${change.type} ${change.id}`, change])).values()]
+    : [action];
 
 export const changesByType = (action) => groupBy(changesOf(action), (change) => change.type);
 
@@ -66,7 +67,7 @@ export function outlookOf(books, action = []) {
       return change ? (change.record ?? undefined) : byId(books[type]).get(id);
     },
     all: (type) => (changes.has(type) ? withChanges(books[type], changes.get(type)) : books[type]),
-    // What a recordIndex holds under `key`, with the action's own records last.
+    // What a referenceIndex or a lineIndex holds under `key`, with the action's own records last.
     filed(type, index, key) {
       const stored = index(books[type], key);
       if (!changes.has(type)) return stored;

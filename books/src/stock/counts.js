@@ -1,6 +1,6 @@
 import { byId } from '../cache/indexes.js';
 import { groupBy } from '../collections.js';
-import { compareMoments, isCount, productMovements } from './movements.js';
+import { isCount, isEarlier, productMovements } from './movements.js';
 import { openingStockIn, timelineOf, wholeTimeline } from './timeline.js';
 
 const timelineWithout = (books, productId, countId) =>
@@ -16,7 +16,7 @@ const momentOf = (count) => ({ date: count.date, time: count.createdAt, record: 
 export function expectedAt(books, productId, count) {
   const timeline = timelineWithout(books, productId, count.id);
   return (
-    timeline.findLast((movement) => compareMoments(movement, momentOf(count)) < 0)?.balance ??
+    timeline.findLast((movement) => isEarlier(movement, momentOf(count)))?.balance ??
     openingStockIn(timeline)
   );
 }
@@ -24,7 +24,7 @@ export function expectedAt(books, productId, count) {
 // Whether the product moves after the moment of a `count`, and by the day `until` if there is one.
 export const hasMovedSince = (books, productId, count, until) =>
   timelineOf(books, productId).some(
-    (movement) => compareMoments(momentOf(count), movement) < 0 && !(movement.date > until),
+    (movement) => isEarlier(momentOf(count), movement) && !(movement.date > until),
   );
 
 // The lines of the count with `countId`, from { id, productId, counted, recost }. A line that is

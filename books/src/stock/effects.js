@@ -1,16 +1,22 @@
 import { cached } from '../cache/cached.js';
-import { byId } from '../cache/indexes.js';
-import { groupBy } from '../collections.js';
-import { changesOf, outlookOf } from '../records/actions.js';
-import { compareMoments, isCount, movementsOf, STOCK_TYPES, tradeFinder } from './movements.js';
+import { movesByProduct } from './actionMoves.js';
+import { isCount, isEarlier } from './movements.js';
 import { openingStockIn, runBalances, timelineOf, wholeTimeline } from './timeline.js';
 
-const closingBalance = (timeline, day, start) =>
-  timeline.findLast(({ date }) => date <= day)?.balance ?? start + openingStockIn(timeline);
+const NONE = [];
+
+const lastBalance = (timeline, start) =>
+  timeline.length > 0 ? timeline[timeline.length - 1].balance : start;
+
+function closingBalance(timeline, day, start) {
+  if (timeline.length === 0) return start;
+  let end = timeline.length;
+  while (end > 0 && timeline[end - 1].date > day) end -= 1;
+  return end > 0 ? timeline[end - 1].balance : start + openingStockIn(timeline);
+}
 
 // The first day that ends below zero, and lower than it would without the action.
 function firstShortfall(before, after, start) {
-  if (start >= 0 && after.every(({ balance }) => balance >= 0)) return null;
   const days = [...new Set([...before, ...after].map(({ date }) => date))].sort();
   const walk = (timeline) => {
     let next = 0;
@@ -25,53 +31,62 @@ function firstShortfall(before, after, start) {
 }
 
 // Opening stock is worked out from all that comes before the earliest count.
-const openingDayOf = cached(
-  (timeline) =>
-    timeline.some(({ line }) => line.opening) &&
-    timeline.find((movement) => isCount(movement) && !movement.isOpening).date,
+const openingDayOf = cached((timeline) =>
+  timeline.some(({ line }) => line.opening)
+    ? timeline.find((movement) => isCount(movement) && !movement.isOpening).date
+    : '',
 );
 
-// Days before an action cannot change, so they are not walked, unless Opening stock may.
-function firstAffected(timeline, moved) {
-  const from = moved.reduce((first, { date }) => (date < first ? date : first), moved[0].date);
-  if (moved.some(isCount) || from <= openingDayOf(timeline)) return 0;
-  return timeline.findLastIndex(({ date }) => date < from) + 1;
+// What comes before an action cannot change, so it is not walked, unless Opening stock may.
+function firstAffected(timeline, { earliest, hasCount }) {
+  if (hasCount) return 0;
+  let first = timeline.length;
+  while (first > 0 && !isEarlier(timeline[first - 1], earliest)) first -= 1;
+  return first < timeline.length && earliest.date <= openingDayOf(timeline) ? 0 : first;
 }
 
-function effectOn(timeline, added, removed) {
-  const first = firstAffected(timeline, [...added, ...removed]);
-  const start = timeline[first - 1]?.balance ?? 0;
-  const before = timeline.slice(first);
-  const replaced = new Set(removed.map(({ record }) => record));
-  const movements = [
-    ...before
-      .filter(({ record, isOpening }) => !isOpening && !replaced.has(record))
-      .map((movement) => ({ ...movement })),
-    ...added,
-  ];
+// Copies of the movements that an action leaves in place, and then its own.
+function withMoves(movements, { added, replaced }) {
+  if (movements.length === 0) return added;
+  return movements
+    .filter(({ isOpening, record }) => !isOpening && !replaced?.has(record))
+    .map((movement) => ({ ...movement }))
+    .concat(added);
+}
+
+function followsCount(timeline, own) {
+  for (let at = timeline.length - 1; at >= 0 && timeline[at].date >= own.date; at -= 1) {
+    const other = timeline[at];
+    if (isCount(other) && !other.isOpening && isEarlier(other, own)) return true;
+  }
+  return false;
+}
+
+function effectOn(timeline, moves) {
+  const { own } = moves;
+  const first = firstAffected(timeline, moves);
+  const start = first > 0 ? timeline[first - 1].balance : 0;
+  const before = first < timeline.length ? timeline.slice(first) : NONE;
+  const movements = withMoves(before, moves);
   const after = first === 0 ? wholeTimeline(movements) : runBalances(movements, start);
-  const own = added[0] ?? removed[0];
+  let lowest = start;
+  let countedOn;
+  for (const other of after) {
+    if (other.balance < lowest) lowest = other.balance;
+    if (isCount(other) && isEarlier(own, other)) countedOn = other.date;
+  }
   return {
     productId: own.productId,
-    before: before.at(-1)?.balance ?? start,
-    after: after.at(-1)?.balance ?? start,
+    before: lastBalance(before, start),
+    after: lastBalance(after, start),
     onDay: {
       date: own.date,
       before: closingBalance(before, own.date, start),
       after: closingBalance(after, own.date, start),
     },
-    countedOn: after.findLast((movement) => isCount(movement) && compareMoments(own, movement) < 0)
-      ?.date,
-    followsCount:
-      !isCount(own) &&
-      after.some(
-        (movement) =>
-          isCount(movement) &&
-          !movement.isOpening &&
-          movement.date === own.date &&
-          compareMoments(movement, own) < 0,
-      ),
-    shortfall: firstShortfall(before, after, start),
+    countedOn,
+    followsCount: !isCount(own) && followsCount(timeline, own),
+    shortfall: lowest < 0 ? firstShortfall(before, after, start) : null,
   };
 }
 
@@ -80,28 +95,10 @@ function effectOn(timeline, added, removed) {
 // and `followsCount` says that its own day has an earlier one. It serves the form's preview, the
 // delete prompt and the negative-stock warning alike.
 export function stockEffects(books, action) {
-  const outlook = outlookOf(books, action);
-  const changes = changesOf(action).filter(({ type }) => STOCK_TYPES.includes(type));
-  const byProduct = (recordOf, findTrade) =>
-    groupBy(
-      changes.flatMap((change) =>
-        recordOf(change) ? movementsOf(change.type, recordOf(change), findTrade) : [],
-      ),
-      (movement) => movement.productId,
-    );
-  const added = byProduct(
-    ({ record }) => record,
-    (id) => outlook.find('trades', id),
-  );
-  const removed = byProduct(({ type, id }) => byId(books[type]).get(id), tradeFinder(books));
-  return new Map(
-    [...new Set([...added.keys(), ...removed.keys()])].map((productId) => [
-      productId,
-      effectOn(
-        timelineOf(books, productId),
-        added.get(productId) ?? [],
-        removed.get(productId) ?? [],
-      ),
-    ]),
-  );
+  const byProduct = movesByProduct(books, action);
+  for (const moves of byProduct.values()) {
+    const { productId } = moves.own;
+    byProduct.set(productId, effectOn(timelineOf(books, productId), moves));
+  }
+  return byProduct;
 }

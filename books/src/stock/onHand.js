@@ -2,7 +2,7 @@ import { cached } from '../cache/cached.js';
 import { quantityIndex } from '../cache/indexes.js';
 import { sumOf } from '../collections.js';
 import { quantitiesOnLoan } from '../trades/loans.js';
-import { compareMoments, movementsIn, movementsOf, STOCK_TYPES } from './movements.js';
+import { isEarlier, movementsIn, movementsOf, STOCK_TYPES } from './movements.js';
 import { quantitiesOf } from './quantities.js';
 
 // On hand is a product's latest count, and whatever has moved since.
@@ -10,17 +10,18 @@ const latestCounts = cached((counts) => {
   const latest = new Map();
   for (const movement of counts.flatMap((count) => movementsOf('counts', count))) {
     const other = latest.get(movement.productId);
-    if (!other || compareMoments(other, movement) < 0) latest.set(movement.productId, movement);
+    if (!other || isEarlier(other, movement)) latest.set(movement.productId, movement);
   }
   return latest;
 });
 
 const since = (counted, movements) =>
-  movements.filter(
-    (movement) =>
-      !counted.has(movement.productId) ||
-      compareMoments(counted.get(movement.productId), movement) < 0,
-  );
+  counted.size === 0
+    ? movements
+    : movements.filter((movement) => {
+        const count = counted.get(movement.productId);
+        return !count || isEarlier(count, movement);
+      });
 
 // A settlement's movements rest on its loan, so trades are added up afresh when one changes.
 const tradesMoved = cached((trades, counted) =>

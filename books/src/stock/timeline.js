@@ -2,7 +2,7 @@ import { cached } from '../cache/cached.js';
 import { byId } from '../cache/indexes.js';
 import { RECORD_TYPES } from '../records/recordTypes.js';
 import { formatNumber } from '../text/format.js';
-import { compareMoments, isCount, movementsOfProduct, recordsOfProduct } from './movements.js';
+import { compareMoments, isCount, linesOfProduct, movementsOfLines } from './movements.js';
 
 // A product's timeline is its movements, oldest first, each with the `balance` that it leaves.
 
@@ -10,7 +10,8 @@ import { compareMoments, isCount, movementsOfProduct, recordsOfProduct } from '.
 // before it. The movements are changed in place.
 export function runBalances(movements, start = 0) {
   let balance = start;
-  for (const movement of movements.sort(compareMoments)) {
+  if (movements.length > 1) movements.sort(compareMoments);
+  for (const movement of movements) {
     if (isCount(movement)) movement.qty = movement.line.counted - balance;
     balance += movement.qty;
     movement.balance = balance;
@@ -37,16 +38,23 @@ export function wholeTimeline(movements) {
 }
 
 // What was there before a whole timeline's first day.
-export const openingStockIn = ([first]) => (first?.isOpening ? first.qty : 0);
+export const openingStockIn = (timeline) => (timeline[0]?.isOpening ? timeline[0].qty : 0);
 
 // A timeline holds while the product's own records do, so a save costs only the products on it.
-const keptTimeline = cached((product, groups) =>
-  wholeTimeline(movementsOfProduct(product.id, groups)),
-);
+const keptTimeline = cached((product, groups) => wholeTimeline(movementsOfLines(groups)));
+
+// A form asks about the same books at each key.
+const timelinesIn = cached(() => new Map());
 
 export function timelineOf(books, productId) {
-  const product = byId(books.products).get(productId);
-  return product ? keptTimeline(product, recordsOfProduct(books, productId)) : [];
+  const timelines = timelinesIn(books);
+  let timeline = timelines.get(productId);
+  if (!timeline) {
+    const product = byId(books.products).get(productId);
+    timeline = product ? keptTimeline(product, linesOfProduct(books, productId)) : [];
+    timelines.set(productId, timeline);
+  }
+  return timeline;
 }
 
 // The last movement of each day that ends below zero.

@@ -3,7 +3,7 @@ import { sumOf } from '../collections.js';
 import { roundedSum } from '../money/fractions.js';
 import { orderLineSum, orderTotal } from '../records/types/order.js';
 import { isLoan, loanOf, settledQuantity } from '../trades/loans.js';
-import { compareMoments, recordsOfProduct, tradesAmong } from './movements.js';
+import { compareMoments, linesOfProduct, tradeLinesAmong } from './movements.js';
 import { timelineOf } from './timeline.js';
 
 // Stock at cost, first in, first out: the units that she owns are the latest that she acquired.
@@ -35,24 +35,16 @@ function unitCostOf(event) {
 }
 
 // Units on loan change owner, without moving, when they are settled in any way but returning.
-function settledUnits(books, productId, trades) {
-  return trades.flatMap((record) =>
-    (record.clears ?? [])
-      .filter((ways) => ways.productId === productId)
-      .map((ways) => {
-        const { trade, items } = loanOf(books, record.loanId);
-        const qty = settledQuantity(ways) - ways.returned;
-        const event = {
-          type: 'trades',
-          record,
-          date: record.date,
-          time: record.createdAt,
-          line: ways,
-        };
-        if (trade.kind === 'lend') return { ...event, qty: 0 - qty };
-        return { ...event, qty, borrowed: items.find((item) => item.productId === productId) };
-      }),
-  );
+function settledUnits(books, productId) {
+  return tradeLinesAmong(linesOfProduct(books, productId))
+    .filter(({ line }) => !line.direction)
+    .map(({ record, line }) => {
+      const { trade, items } = loanOf(books, record.loanId);
+      const qty = settledQuantity(line) - line.returned;
+      const event = { type: 'trades', record, date: record.date, time: record.createdAt, line };
+      if (trade.kind === 'lend') return { ...event, qty: 0 - qty };
+      return { ...event, qty, borrowed: items.find((item) => item.productId === productId) };
+    });
 }
 
 function valueOf(layers, owned) {
@@ -76,8 +68,7 @@ const GAINS = ['counts', 'adjustments'];
 // that are `broughtIn`, `personalUse` or `found` later, each with its `amount`.
 export function valuationOf(books, productId, { from, to }) {
   const timeline = timelineOf(books, productId);
-  const trades = tradesAmong(recordsOfProduct(books, productId));
-  const events = [...settledUnits(books, productId, trades), ...timeline.filter(changesOwner)].sort(
+  const events = [...settledUnits(books, productId), ...timeline.filter(changesOwner)].sort(
     compareMoments,
   );
 

@@ -7,10 +7,12 @@ import { isLoan, loanOf, owedLines } from './loans.js';
 import { leadOf, returnedWorth, tradeValue } from './value.js';
 
 // A distributor is a name. Names with one nameKey are one person.
-const keyOfOwnTrade = cached((trade) => nameKey(trade.distributor));
+const keysOfNames = cached(() => cached((name) => nameKey(name)));
 
 const keyOf = (trades, trade) =>
-  keyOfOwnTrade(trade.kind === 'settlement' ? byId(trades).get(trade.loanId) : trade);
+  keysOfNames(trades)(
+    (trade.kind === 'settlement' ? byId(trades).get(trade.loanId) : trade).distributor,
+  );
 
 const distributorsByKey = cached((trades) => {
   const distributors = new Map();

@@ -14,11 +14,16 @@ export const WAYS = ['returned', 'replaced', 'paid', 'writtenOff', 'setOff'];
 export const settledQuantity = (ways) => sumOf(WAYS, (way) => ways[way]);
 
 // The units that settlements clear in one `way`, or else in all, as { productId, qty } lines.
-export const clearedLines = (settlements, way) =>
-  settlements
-    .flatMap((settlement) => settlement.clears)
-    .map((ways) => ({ productId: ways.productId, qty: way ? ways[way] : settledQuantity(ways) }))
-    .filter(({ qty }) => qty > 0);
+export function clearedLines(settlements, way) {
+  const lines = [];
+  for (const { clears } of settlements) {
+    for (const ways of clears) {
+      const qty = way ? ways[way] : settledQuantity(ways);
+      if (qty > 0) lines.push({ productId: ways.productId, qty });
+    }
+  }
+  return lines;
+}
 
 // A product may stand on several lines at different values, so a share is taken of their sum.
 export const shareOf = (item, qty, value) => Math.round((item[value] * qty) / item.qty);

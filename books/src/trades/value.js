@@ -1,4 +1,3 @@
-import { sumOf } from '../collections.js';
 import { quantitiesOf } from '../stock/quantities.js';
 import { clearedLines, loanOf, returnDirection, shareOf } from './loans.js';
 import { worthOn } from './settlements.js';
@@ -6,24 +5,26 @@ import { worthOn } from './settlements.js';
 export const linesGoing = (lines, direction) =>
   lines.filter((line) => line.direction === direction);
 
-function valueAt(lines, price) {
-  const worth = (direction) =>
-    sumOf(linesGoing(lines, direction), (line) => line.qty * line[price]);
-  const given = worth('out');
-  const received = worth('in');
+function valueAt(lines, priceOf) {
+  let given = 0;
+  let received = 0;
+  for (const line of lines) {
+    if (line.direction === 'out') given += line.qty * priceOf(line);
+    if (line.direction === 'in') received += line.qty * priceOf(line);
+  }
   return { given, received, difference: received - given };
 }
 
 export const tradeValue = (lines) => ({
-  cost: valueAt(lines, 'unitCost'),
-  retail: valueAt(lines, 'unitRetail'),
+  cost: valueAt(lines, (line) => line.unitCost),
+  retail: valueAt(lines, (line) => line.unitRetail),
 });
 
 // What she has had less what she has given, in goods at cost and in cash.
 export const leadOf = (value, cash) => value.cost.difference + cash;
 
 // The cash that evens a swap at cost: whoever gets the greater value pays.
-export const evenCash = (lines) => 0 - valueAt(lines, 'unitCost').difference;
+export const evenCash = (lines) => 0 - tradeValue(lines).cost.difference;
 
 // What `settlements` returned, as one line at the loan's values as they now stand.
 export function returnedWorth(loan, settlements) {
