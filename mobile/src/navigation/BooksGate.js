@@ -8,7 +8,8 @@ import FoundBooksScreen from '../screens/restore/FoundBooksScreen';
 import { declineFound, useFoundBooks } from '../screens/restore/useFoundBooks';
 import MainTabs from './MainTabs';
 import { COVER_ROUTES, UNREADABLE_ROUTES } from './routes';
-import StackHost, { Stack } from './StackHost';
+import { Stack } from './Stack';
+import StackHost from './StackHost';
 
 // Empty books may be lost books, so the device is searched before she is shown an empty account.
 function EmptyBooksCheck({ onDone }) {

@@ -1,13 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { useDrawn } from '../hooks/useDrawn';
 import { TABS } from './routes';
 import StackHost from './StackHost';
 import TabBar from './TabBar';
-
-// Off by default on the web, where a tab that is not in view would stay in the keyboard's path.
-enableScreens();
 
 const Tabs = createBottomTabNavigator();
 

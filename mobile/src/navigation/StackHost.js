@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useState } from 'react';
 import CrashBoundary from '../components/CrashBoundary';
 import EmptyState from '../components/EmptyState';
@@ -6,8 +5,7 @@ import ModalHost from '../components/ModalHost';
 import Screen from '../components/Screen';
 import { ScreenBooks } from '../context/BooksContext';
 import { useBooks } from '../hooks/useBooks';
-
-export const Stack = createNativeStackNavigator();
+import { Stack } from './Stack';
 
 const NO_HEADER = { headerShown: false };
 
