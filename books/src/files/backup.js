@@ -6,6 +6,7 @@ import { RECORD_TYPES, TYPE_NAMES } from '../records/recordTypes.js';
 import { Refusal } from '../records/refusal.js';
 import { settingsSchema } from '../records/settings.js';
 import { turnoverProblem } from '../records/turnover.js';
+import { isTooDense } from './density.js';
 import { FORMAT_VERSION, upgradeBooks } from './upgrade.js';
 
 const FORMAT = 'direct-seller-books';
@@ -20,31 +21,8 @@ export function checkFileSize(bytes) {
   if (bytes > MAX_FILE_BYTES) throw new Refusal('The file is over 64 MB, too large to be a backup');
 }
 
-// A backup has over 15 characters for each of its values, and 200 categories at the most.
-const LEAST_VALUE_LENGTH = 12;
-const SPARE_VALUES = 10_000;
-
-const [QUOTE, BACKSLASH, COMMA, BRACE, BRACKET] = [...'"\\,{['].map((mark) => mark.charCodeAt(0));
-
-// JSON of little but brackets and commas takes many times its size in memory once it is parsed.
-function isTooDense(json) {
-  let values = 0;
-  for (let at = 0; at < json.length; at += 1) {
-    let code = json.charCodeAt(at);
-    if (code === QUOTE) {
-      do {
-        at += code === BACKSLASH ? 2 : 1;
-        code = json.charCodeAt(at);
-      } while (code !== QUOTE && at < json.length);
-    } else if (code === COMMA || code === BRACE || code === BRACKET) {
-      values += 1;
-      if (values > SPARE_VALUES + at / LEAST_VALUE_LENGTH) return true;
-    }
-  }
-  return false;
-}
-
-function parseEnvelope(text) {
+// A backup's contents in the current format, with no record checked.
+export function parseBooksFile(text) {
   // Some of a phone's file providers report no size.
   checkFileSize(text.length);
   const json = text.trim();
@@ -81,10 +59,13 @@ function describeIssue({ issues: [{ path, message }] }) {
   return path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message;
 }
 
+const WORTH_COMPILING = 100;
+
 function parseCollection(type, records) {
   if (!Array.isArray(records)) throw new Refusal(`The file is damaged: it has no list of ${type}`);
+  if (records.length === 0) return [];
   const plain = RECORD_TYPES[type].schema();
-  const schema = z.config().jitless ? plain : z.compile(plain);
+  const schema = z.config().jitless || records.length < WORTH_COMPILING ? plain : z.compile(plain);
   return records.map((record, position) => {
     const result = schema.safeParse(record);
     if (!result.success) refuseRecord(type, record, describeIssue(result.error), position);
@@ -109,7 +90,7 @@ function checkReferences(books) {
 
 // The whole file is checked before any of it is used. A Refusal names the record and the cause.
 export function readBooksFile(text) {
-  const file = parseEnvelope(text);
+  const file = parseBooksFile(text);
   const settings = settingsSchema().safeParse(file.settings);
   if (!settings.success) throw new Refusal(`Settings: ${describeIssue(settings.error)}`);
   const books = { settings: settings.data };

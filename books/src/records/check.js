@@ -10,9 +10,11 @@ import { turnoverProblem } from './turnover.js';
 // A problem is { type, id, field, message, reason }, where only `message` is always there.
 
 const listed = (problems, reason) =>
-  Object.entries(problems ?? {})
-    .filter(([, message]) => message)
-    .map(([field, message]) => ({ field, message, reason }));
+  problems
+    ? Object.entries(problems)
+        .filter(([, message]) => message)
+        .map(([field, message]) => ({ field, message, reason }))
+    : [];
 
 const unless = (message, reason) => (message ? [{ message, reason }] : []);
 

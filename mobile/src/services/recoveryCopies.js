@@ -1,5 +1,5 @@
 import { byId } from '@mlm/books/cache/indexes';
-import { readBooksFile, writeBooksFile } from '@mlm/books/files/backup';
+import { parseBooksFile, readBooksFile, writeBooksFile } from '@mlm/books/files/backup';
 import { TYPE_NAMES } from '@mlm/books/records/recordTypes';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -26,10 +26,11 @@ function orElse(fallback, attempt) {
   }
 }
 
-// What cannot be read today may be all that is left of her books, so it counts as more.
+// What cannot be read today may be all that is left of her books, so it counts as more. Only ids
+// are compared: checking each record would hold a phone still for seconds as she leaves the app.
 const holdsMoreThan = (books, file) =>
   orElse(true, () => {
-    const copy = readBooksFile(file.textSync());
+    const copy = parseBooksFile(file.textSync());
     return TYPE_NAMES.some((type) => copy[type].some(({ id }) => !byId(books[type]).has(id)));
   });
 

@@ -128,6 +128,19 @@ test('one that fails to read is reported, outlives her next records, and is offe
   expectShown('Expenses, $15.00');
 });
 
+test.each([
+  ['is cut short', (text) => text.slice(0, -20)],
+  ['is from a newer app', (text) => JSON.stringify({ ...JSON.parse(text), version: 99 })],
+  ['lacks a list', (text) => JSON.stringify({ ...JSON.parse(text), sales: undefined })],
+])('one that %s is kept beside the next', async (_, spoil) => {
+  const [name] = copyNames();
+  const spoilt = spoil(phone.disk.files.get(name));
+  await relaunch(() => phone.disk.files.set(name, spoilt));
+  await leaveAndReturn();
+  expect(copyNames()).toHaveLength(2);
+  expect(phone.disk.files.get(name.replace('.json', '.kept'))).toBe(spoilt);
+});
+
 test('it is kept if the books open without some of its records', async () => {
   await tap('Commissions', 'Add commission');
   await fill({ Amount: '40' });
