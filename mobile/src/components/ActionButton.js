@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { shielded } from '../services/taps';
 import { radius, space, textStyles, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
+import { paperControl } from './paperControl';
 
 const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
 
@@ -10,7 +10,7 @@ const MODES = { primary: 'contained', outlined: 'outlined', text: 'text' };
 const spinner = ({ color }) => <ActivityIndicator aria-label="Working" color={color} />;
 
 // `spoken` replaces the label for screen readers, where the label alone would not say enough.
-export default function ActionButton({
+function ActionButton({
   label,
   spoken,
   kind = 'outlined',
@@ -18,7 +18,6 @@ export default function ActionButton({
   narrow,
   busy,
   icon = busy ? spinner : undefined,
-  onPress,
   style,
   ...props
 }) {
@@ -32,7 +31,6 @@ export default function ActionButton({
       icon={icon}
       mode={MODES[kind]}
       accessibilityLabel={spoken ?? label}
-      onPress={shielded(onPress)}
       style={[styles.button, narrow && styles.narrow, style]}
       contentStyle={styles.content}
       labelStyle={narrow ? styles.narrowLabel : !icon && styles.label}
@@ -43,6 +41,8 @@ export default function ActionButton({
     </Button>
   );
 }
+
+export default paperControl(ActionButton);
 
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', borderRadius: radius.round, maxWidth: '100%' },

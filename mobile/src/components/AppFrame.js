@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppearance } from '../context/AppearanceContext';
 import { useFontsReady } from '../services/fonts';
 import { COLUMN_WIDTH } from '../theme/sizes';
+import { PaletteContext } from '../theme/themes';
 import CrashBoundary from './CrashBoundary';
 import FeedbackHost from './FeedbackHost';
 import Glyph from './Glyph';
@@ -16,22 +17,24 @@ const PAPER_SETTINGS = {
 
 // The theme, the font, and the centred column that the app keeps to on a wide window.
 export default function AppFrame({ children }) {
-  const { theme } = useAppearance();
+  const { palette, paper } = useAppearance().theme;
   const fontsReady = useFontsReady();
   return (
     <SafeAreaView
       edges={['left', 'right']}
-      style={[styles.window, { backgroundColor: theme.palette.margin }]}
+      style={[styles.window, { backgroundColor: palette.margin }]}
     >
       <StatusBar style="light" />
-      <View role="main" style={[styles.column, { backgroundColor: theme.palette.background }]}>
+      <View role="main" style={[styles.column, { backgroundColor: palette.background }]}>
         {fontsReady && (
-          <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+          <PaperProvider theme={paper} settings={PAPER_SETTINGS}>
             {/* PaperProvider puts its own animation scale into the theme. */}
-            <ThemeProvider theme={theme}>
-              <ModalHost above={<FeedbackHost />}>
-                <CrashBoundary>{children}</CrashBoundary>
-              </ModalHost>
+            <ThemeProvider theme={paper}>
+              <PaletteContext value={palette}>
+                <ModalHost above={<FeedbackHost />}>
+                  <CrashBoundary>{children}</CrashBoundary>
+                </ModalHost>
+              </PaletteContext>
             </ThemeProvider>
           </PaperProvider>
         )}

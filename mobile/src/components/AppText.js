@@ -1,12 +1,15 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { paint } from '../theme/paint';
 import { textStyles } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 
 // `tone` names a palette colour.
-export default function AppText({ variant = 'body', tone = 'text', style, ...props }) {
+function AppText({ variant = 'body', tone = 'text', style, ...props }) {
   const palette = usePalette();
   return <Text style={[styles[variant], paint('color', palette[tone]), style]} {...props} />;
 }
+
+export default memo(AppText);
 
 const styles = StyleSheet.create(textStyles);

@@ -1,31 +1,33 @@
 import { StyleSheet, View } from 'react-native';
 import { Appbar, IconButton } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shielded } from '../services/taps';
 import { space, TOUCH } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
+import { paperControl } from './paperControl';
+
+const BandButton = paperControl(function BandButton({ icon, label, onPress }) {
+  return (
+    <IconButton
+      icon={icon}
+      iconColor={usePalette().onBand}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+});
 
 // The header of every screen: large on a tab, and with a back arrow above one.
 export default function Band({ title, subtitle, onBack, actions = [] }) {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
-  const button = ({ icon, label, onPress }) => (
-    <IconButton
-      key={label}
-      icon={icon}
-      iconColor={palette.onBand}
-      accessibilityLabel={label}
-      onPress={shielded(onPress)}
-      style={styles.button}
-    />
-  );
   return (
     <Appbar
       safeAreaInsets={{ top }}
       style={[styles.band, { backgroundColor: palette.band, minHeight: top + HEIGHT }]}
     >
-      {onBack && button({ icon: 'arrow-left', label: 'Back', onPress: onBack })}
+      {onBack && <BandButton icon="arrow-left" label="Back" onPress={onBack} />}
       <View style={onBack ? styles.compact : styles.large}>
         <AppText
           variant={onBack ? 'section' : 'page'}
@@ -42,7 +44,9 @@ export default function Band({ title, subtitle, onBack, actions = [] }) {
           </AppText>
         ) : null}
       </View>
-      {actions.filter(Boolean).map(button)}
+      {actions.filter(Boolean).map((action) => (
+        <BandButton key={action.label} {...action} />
+      ))}
     </Appbar>
   );
 }

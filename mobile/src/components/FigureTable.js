@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFits } from '../hooks/useFits';
+import { paint } from '../theme/paint';
 import { space } from '../theme/sizes';
 import AppText from './AppText';
 import Fact from './Fact';
@@ -14,7 +15,7 @@ export default function FigureTable({ columns, rows, labelWidth }) {
 
   const line = (label, texts, variant, tone) => (
     <View style={styles.line}>
-      <AppText variant="caption" style={{ width }}>
+      <AppText variant="caption" style={paint('width', width)}>
         {label}
       </AppText>
       {texts.map((text, index) => (

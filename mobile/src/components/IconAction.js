@@ -3,9 +3,9 @@ import { radius } from '../theme/sizes';
 import Glyph from './Glyph';
 import Tappable from './Tappable';
 
-export default function IconAction({ icon, tone = 'accent', ...props }) {
+export default function IconAction({ icon, tone = 'accent', style, ...props }) {
   return (
-    <Tappable style={styles.round} {...props}>
+    <Tappable style={[styles.round, style]} {...props}>
       <Glyph name={icon} tone={props.disabled ? 'outline' : tone} />
     </Tappable>
   );

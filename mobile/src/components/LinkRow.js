@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { List } from 'react-native-paper';
-import { shielded } from '../services/taps';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
 import Glyph from './Glyph';
 import Hint from './Hint';
+import { paperControl } from './paperControl';
 
 // A row that leads somewhere, on its own or among others in a LinkGroup.
-export default function LinkRow({
+function LinkRow({
   icon,
   iconTone = 'accent',
   title,
@@ -26,7 +26,7 @@ export default function LinkRow({
       description={detail && (() => <Hint variant="caption">{detail}</Hint>)}
       left={icon && (() => <Glyph name={icon} tone={tone ?? iconTone} />)}
       right={() => <Glyph name={trailingIcon} />}
-      onPress={shielded(onPress)}
+      onPress={onPress}
       borderless
       style={[styles.row, { backgroundColor: palette.card }]}
       containerStyle={styles.content}
@@ -34,6 +34,8 @@ export default function LinkRow({
     />
   );
 }
+
+export default paperControl(LinkRow);
 
 const styles = StyleSheet.create({
   row: { paddingLeft: space.page, paddingRight: space.page, borderRadius: radius.card },

@@ -9,7 +9,7 @@ export default function Option({ text, chosen, onChoose, style, frameStyle }) {
       <AppText
         variant={chosen ? 'control' : 'caption'}
         tone={chosen ? 'onBand' : 'text'}
-        style={[styles.text, frameStyle]}
+        style={frameStyle ? [styles.text, frameStyle] : styles.text}
       >
         {text}
       </AppText>

@@ -3,6 +3,28 @@ import { Card } from 'react-native-paper';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import AppText from './AppText';
+import Hint from './Hint';
+
+function Heading({ title, subtitle, aside }) {
+  const name = (
+    <AppText variant="title" role="heading" aria-level={2}>
+      {title}
+    </AppText>
+  );
+  if (!subtitle && !aside) return name;
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titles}>
+        {name}
+        {subtitle ? <Hint variant="caption">{subtitle}</Hint> : null}
+      </View>
+      {aside}
+    </View>
+  );
+}
+
+// A Card gives each of its children props of its own, which would draw them all again.
+const Body = ({ children }) => children;
 
 // A card. `aside` stands at the right of its title.
 export default function Panel({ title, subtitle, aside, tinted, style, children, ...props }) {
@@ -11,33 +33,20 @@ export default function Panel({ title, subtitle, aside, tinted, style, children,
     <Card
       mode="contained"
       style={[styles.card, { backgroundColor: tinted ? palette.panel : palette.card }, style]}
+      contentStyle={styles.content}
       {...props}
     >
-      <Card.Content style={styles.panel}>
-        {title ? (
-          <View style={styles.heading}>
-            <View style={styles.titles}>
-              <AppText variant="title" role="heading" aria-level={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="caption" tone="muted">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </View>
-            {aside}
-          </View>
-        ) : null}
+      <Body>
+        {title ? <Heading title={title} subtitle={subtitle} aside={aside} /> : null}
         {children}
-      </Card.Content>
+      </Body>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.card },
-  panel: { gap: space.gap },
+  content: { padding: space.page, gap: space.gap },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   titles: { flex: 1, minWidth: 0 },
 });

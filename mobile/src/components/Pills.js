@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { paint } from '../theme/paint';
 import { radius, space } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import Option from './Option';
@@ -21,7 +22,7 @@ export default function Pills({ label, options, value, onChange, spread }) {
             frameStyle={[
               styles.pill,
               spread && styles.tight,
-              { backgroundColor: chosen ? palette.band : palette.panel },
+              paint('backgroundColor', chosen ? palette.band : palette.panel),
             ]}
           />
         ) : null;

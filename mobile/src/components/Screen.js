@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePalette } from '../theme/themes';
 import AboveKeyboard from './AboveKeyboard';
 import Band from './Band';
 import Footer from './Footer';
@@ -7,9 +6,8 @@ import Footer from './Footer';
 // A screen that another leads to. With `root` it has no way back.
 export default function Screen({ root, footer, children, ...band }) {
   const navigation = useNavigation();
-  const palette = usePalette();
   return (
-    <AboveKeyboard hasFooter style={{ backgroundColor: palette.background }}>
+    <AboveKeyboard hasFooter>
       <Band onBack={root ? undefined : () => navigation.goBack()} {...band} />
       {children}
       <Footer>{footer}</Footer>

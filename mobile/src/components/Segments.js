@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { paint } from '../theme/paint';
 import { radius } from '../theme/sizes';
 import { usePalette } from '../theme/themes';
 import Option from './Option';
@@ -6,7 +7,7 @@ import Option from './Option';
 // As Pills, for a few short choices that fill one line, or more with large text.
 export default function Segments({ label, options, value, onChange }) {
   const palette = usePalette();
-  const edge = { borderColor: palette.outline };
+  const edge = paint('borderColor', palette.outline);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, edge]}>
       {Object.entries(options).map(([option, text]) => {
@@ -20,7 +21,7 @@ export default function Segments({ label, options, value, onChange }) {
             style={[
               styles.segment,
               edge,
-              { backgroundColor: chosen ? palette.band : palette.field },
+              paint('backgroundColor', chosen ? palette.band : palette.field),
             ]}
           />
         );

@@ -1,7 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { useTheme } from 'react-native-paper';
-import { navigationTheme } from '../theme/themes';
+import { useAppearance } from '../context/AppearanceContext';
 import { LINKING } from './linking';
 import SessionGate from './SessionGate';
 
@@ -9,13 +7,9 @@ const DOCUMENT_TITLE = { enabled: false };
 
 // The app's one container. Which navigator it holds follows the session and the books.
 export default function Navigation() {
-  const theme = useTheme();
+  const { theme } = useAppearance();
   return (
-    <NavigationContainer
-      theme={useMemo(() => navigationTheme(theme), [theme])}
-      documentTitle={DOCUMENT_TITLE}
-      linking={LINKING}
-    >
+    <NavigationContainer theme={theme.navigation} documentTitle={DOCUMENT_TITLE} linking={LINKING}>
       <SessionGate />
     </NavigationContainer>
   );

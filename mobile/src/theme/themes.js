@@ -1,4 +1,4 @@
-import { useTheme } from 'react-native-paper';
+import { createContext, useContext } from 'react';
 // Paper's Babel plugin has no path for these, and would load every component at start-up.
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { ANIMATION } from './motion';
@@ -18,7 +18,6 @@ function paperTheme(base, palette) {
   const { sheet } = palette;
   return {
     ...base,
-    palette,
     animation: ANIMATION,
     roundness: radius.control,
     fonts: withOurFonts(base.fonts),
@@ -51,12 +50,7 @@ function paperTheme(base, palette) {
   };
 }
 
-export const THEMES = {
-  light: paperTheme(MD3LightTheme, lightPalette),
-  dark: paperTheme(MD3DarkTheme, darkPalette),
-};
-
-export function navigationTheme({ dark, palette }) {
+function navigationTheme({ dark }, palette) {
   const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
   const bold = { fontFamily: fonts.bold, fontWeight: 'normal' };
   return {
@@ -73,4 +67,18 @@ export function navigationTheme({ dark, palette }) {
   };
 }
 
-export const usePalette = () => useTheme().palette;
+// Paper copies its whole theme for each button and card, so the palette is kept out of it.
+const themeOf = (base, palette) => ({
+  palette,
+  paper: paperTheme(base, palette),
+  navigation: navigationTheme(base, palette),
+});
+
+export const THEMES = {
+  light: themeOf(MD3LightTheme, lightPalette),
+  dark: themeOf(MD3DarkTheme, darkPalette),
+};
+
+export const PaletteContext = createContext(null);
+
+export const usePalette = () => useContext(PaletteContext);

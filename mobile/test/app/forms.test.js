@@ -89,7 +89,7 @@ describe('a row', () => {
   test('offers Delete behind a swipe, which asks first', async () => {
     await openApp(oneExpense);
     await tap('Money', 'Expenses');
-    await swipeLeft();
+    await swipeLeft(/^Supplies, /);
     await tap(screen.getByLabelText('Delete', { includeHiddenElements: true }));
     expect(title()).toBe('Delete this expense?');
     await tap('Delete');

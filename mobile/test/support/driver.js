@@ -200,8 +200,8 @@ export async function proveEmail(password) {
   await tap('Confirm');
 }
 
-// Swipes the only row in view to the left.
-export async function swipeLeft() {
+export async function swipeLeft(row) {
+  control(row).props.onStartShouldSetResponderCapture();
   const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
   act(() => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX: -150 }]));
   await wait(200);

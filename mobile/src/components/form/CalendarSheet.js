@@ -23,7 +23,7 @@ export default function CalendarSheet({ title, day, longAgo, onPick, onClose }) 
   const Frame = useWindowDimensions().height - top - bottom < SHORTEST_WINDOW ? ScrollView : View;
   const theme = useTheme();
   // The library fades the month's name, which leaves our muted colour too faint.
-  const colors = { ...theme.colors, onSurfaceVariant: theme.palette.text };
+  const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
   return (
     <Sheet raised title={title} onClose={onClose}>
       <Frame>

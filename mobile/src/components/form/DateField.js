@@ -1,12 +1,12 @@
 import { formatDay, yearOf } from '@mlm/books/text/days';
 import { useState } from 'react';
-import { get, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Portal } from 'react-native-paper';
 import { day as dayKind } from '../../forms/formValues';
 import { useToday } from '../../hooks/useToday';
 import Notice from '../Notice';
 import CalendarSheet from './CalendarSheet';
-import TextField from './TextField';
+import TextBox from './TextBox';
 
 // Late entries reach back this far. Anything older is more likely a slip.
 const YEARS_BACK = 2;
@@ -20,23 +20,23 @@ function doubtAbout(day, today) {
 // A date can be typed, or picked from the calendar. An unlikely year is pointed out, unless the
 // field takes `anyYear`.
 export default function DateField({ name = 'date', label = 'Date', anyYear, longAgo, ...props }) {
-  const { setValue } = useFormContext();
+  const controller = useController({ name });
   const today = useToday();
-  const text = useWatch({ name });
-  const error = get(useFormState({ name }).errors, name);
+  const { value: text, onChange } = controller.field;
+  const { error } = controller.fieldState;
   const [picking, setPicking] = useState(false);
   const read = dayKind.fromText(text);
   const typed = typeof read === 'string' ? read : undefined;
 
   function pick(day) {
-    setValue(name, formatDay(day), { shouldDirty: true });
+    onChange(formatDay(day));
     setPicking(false);
   }
 
   return (
     <>
-      <TextField
-        name={name}
+      <TextBox
+        controller={controller}
         label={label}
         placeholder="Like Mar 5, 2026"
         autoCorrect={false}

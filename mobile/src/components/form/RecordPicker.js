@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRecordForm } from '../../forms/useRecordForm';
 import { useRecordActions } from '../../hooks/useRecordActions';
 import { useSearch } from '../../hooks/useSearch';
@@ -83,13 +83,14 @@ export default function RecordPicker({
       <SearchField label={kind.searchLabel} value={query} onChange={setQuery} />
       <CardList
         items={listed}
+        cellStyle={styles.row}
         view={query}
         empty={{
           title: searching ? 'No match' : `No ${kind.noun}s yet`,
           message: `Tap New ${kind.noun} to add ${searching ? `“${query.trim()}”` : 'one'} without leaving this form.`,
         }}
         renderRow={(record) => (
-          <View style={styles.row}>
+          <>
             <ListRow
               title={record.name}
               {...rowOf(record)}
@@ -97,7 +98,7 @@ export default function RecordPicker({
               style={styles.choice}
             />
             {!record.archived && besideRow?.(record)}
-          </View>
+          </>
         )}
       />
     </Sheet>

@@ -1,8 +1,8 @@
 import { MAX_QUANTITY } from '@mlm/books/records/limits';
-import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { whole } from '../../forms/formValues';
 import { SELECT_ON_FOCUS } from '../../services/keyboard';
+import { paint } from '../../theme/paint';
 import { radius, textStyles, TOUCH } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import IconAction from '../IconAction';
@@ -10,13 +10,13 @@ import IconAction from '../IconAction';
 const DIGIT_WIDTH = 11;
 
 // A quantity that can be stepped or typed. At its least, minus becomes `remove`, if given.
-export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, remove }) {
+export default function Stepper({ controller, label, least = 1, most = MAX_QUANTITY, remove }) {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const {
     field: { ref, value = '', onChange, onBlur },
     fieldState: { error },
-  } = useController({ name });
+  } = controller;
   const typed = whole.fromText(value);
   const count = typeof typed === 'number' ? typed : 0;
   const width = Math.max(TOUCH, (Math.min(value.length, 7) + 1) * DIGIT_WIDTH * fontScale);
@@ -25,7 +25,8 @@ export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, r
     <View
       style={[
         styles.stepper,
-        { backgroundColor: palette.field, borderColor: error ? palette.bad : palette.outline },
+        paint('backgroundColor', palette.field),
+        paint('borderColor', error ? palette.bad : palette.outline),
       ]}
     >
       {remove && count <= least ? (
@@ -49,7 +50,7 @@ export default function Stepper({ name, label, least = 1, most = MAX_QUANTITY, r
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
-        style={[styles.input, { width, color: palette.text }]}
+        style={[styles.input, paint('color', palette.text), { width }]}
       />
       <IconAction
         icon="plus"

@@ -1,21 +1,22 @@
-import { useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { layouts } from '../../theme/layouts';
 import { space } from '../../theme/sizes';
-import FieldError from './FieldError';
+import Notice from '../Notice';
 import NumberReading from './NumberReading';
 import Stepper from './Stepper';
 
 // A Stepper beside what it counts, or below it if that is `long`, with its error underneath.
-export default function StepperRow({ long, children, ...stepper }) {
+export default function StepperRow({ name, long, children, ...stepper }) {
+  const controller = useController({ name });
   return (
     <View style={styles.field}>
       <View style={layouts.subjectAndControls}>
         <View style={[styles.subject, long && styles.long]}>{children}</View>
-        <Stepper {...stepper} />
+        <Stepper controller={controller} {...stepper} />
       </View>
-      <NumberReading text={useWatch({ name: stepper.name }) ?? ''} />
-      <FieldError name={stepper.name} />
+      <NumberReading text={controller.field.value ?? ''} />
+      <Notice message={controller.fieldState.error?.message} />
     </View>
   );
 }

@@ -82,7 +82,9 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
             productName={productName(books, line.productId)}
             productId={line.productId}
             prices={prices}
-            pricesShown={!pricesFolded || unfolded}
+            pricesShown={
+              !pricesFolded || unfolded || prices.some((price) => errors?.[index]?.[price.name])
+            }
             onRemove={remove}
           />
         )}

@@ -1,9 +1,9 @@
-import { formatAmount } from '@mlm/books/text/format';
 import { memo } from 'react';
-import { get, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { amount, previewOf, whole } from '../../forms/formValues';
-import { useCurrency } from '../../hooks/useBooks';
+import { useEditor } from '../../forms/Form';
+import { usePreview } from '../../forms/useTypedForm';
+import { useAmountFormat } from '../../hooks/useBooks';
+import { paint } from '../../theme/paint';
 import { space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import AppText from '../AppText';
@@ -14,13 +14,18 @@ import StockChange from './StockChange';
 
 const LONG_NAME = 40;
 
-function LineTotal({ path, price, productName }) {
-  const currency = useCurrency();
-  const [qty, each] = useWatch({ name: [`${path}.qty`, `${path}.${price}`] });
-  const line = previewOf({ qty: whole, each: amount }, { qty, each }, currency);
-  const total = formatAmount(line.qty * line.each, currency);
+function LineTotal({ list, index, price, productName }) {
+  const format = useAmountFormat();
+  // The form drops a removed line a moment before its row goes.
+  const totalOf = (line) => (line ? line.qty * line[price] : 0);
+  const total = format(usePreview(useEditor(), (draft) => totalOf(draft[list][index])));
   return (
-    <AppText variant="strong" aria-label={`Total of ${productName}: ${total}`} role="group">
+    <AppText
+      variant="strong"
+      aria-label={`Total of ${productName}: ${total}`}
+      role="group"
+      style={styles.total}
+    >
       {total}
     </AppText>
   );
@@ -29,12 +34,10 @@ function LineTotal({ path, price, productName }) {
 function LineRow({ list, index, productId, productName, prices, pricesShown, onRemove }) {
   const palette = usePalette();
   const path = `${list}.${index}`;
-  const errors = get(useFormState({ name: path }).errors, path);
-  const showPrices =
-    (pricesShown && prices.length > 0) || prices.some(({ name }) => errors?.[name]);
+  const showPrices = pricesShown && prices.length > 0;
   const remove = { label: `Remove ${productName}`, onPress: () => onRemove(index) };
   return (
-    <View style={[styles.line, { borderColor: palette.border }]}>
+    <View style={[styles.line, paint('borderColor', palette.border)]}>
       <StepperRow
         long={productName.length > LONG_NAME}
         name={`${path}.qty`}
@@ -58,13 +61,9 @@ function LineRow({ list, index, productId, productName, prices, pricesShown, onR
             ))}
           </View>
           {prices.length === 1 && (
-            <View style={styles.total}>
-              <LineTotal path={path} price={prices[0].name} productName={productName} />
-            </View>
+            <LineTotal list={list} index={index} price={prices[0].name} productName={productName} />
           )}
-          <View style={styles.remove}>
-            <IconAction icon="trash-can-outline" tone="muted" {...remove} />
-          </View>
+          <IconAction icon="trash-can-outline" tone="muted" style={styles.remove} {...remove} />
         </View>
       )}
     </View>
@@ -77,7 +76,7 @@ const styles = StyleSheet.create({
   line: { gap: space.small, borderTopWidth: 1, paddingTop: space.gap },
   pricing: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.tiny },
   total: { paddingTop: space.large - 2, paddingLeft: space.small },
-  remove: { paddingTop: space.small + 2 },
+  remove: { alignSelf: 'flex-start', marginTop: space.small + 2 },
   prices: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,9 +1,10 @@
+import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { shielded } from '../../services/taps';
 import { radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 import EmptyState from '../EmptyState';
+import { paperControl } from '../paperControl';
 import LongList from './LongList';
 
 const FAB_CLEARANCE = 88;
@@ -18,11 +19,18 @@ const NO_MATCH = {
 
 const idOf = (item) => item.record?.id ?? item.id ?? item.code;
 
-const SpacedCell = ({ onLayout, onFocusCapture, children }) => (
-  <View onLayout={onLayout} onFocusCapture={onFocusCapture} style={styles.cell}>
-    {children}
-  </View>
-);
+const AddButton = paperControl(function AddButton({ label, onPress }) {
+  const palette = usePalette();
+  return (
+    <FAB
+      icon="plus"
+      accessibilityLabel={label}
+      onPress={onPress}
+      color={palette.onBand}
+      style={[styles.fab, { backgroundColor: palette.band }]}
+    />
+  );
+});
 
 // A LongList of cards, with an optional floating `add` button. `empty` describes the list with
 // nothing in it.
@@ -35,30 +43,25 @@ export default function CardList({
   header,
   empty,
   add,
+  screenful,
+  cellStyle,
+  ...props
 }) {
-  const palette = usePalette();
   const cramped = useWindowDimensions().height < ROOMY_HEIGHT && Boolean(header);
   return (
-    <View style={styles.root}>
+    <View style={styles.root} {...props}>
       <LongList
         view={view}
         data={items}
         keyExtractor={keyOf}
         renderRow={renderRow}
-        CellRendererComponent={SpacedCell}
+        screenful={screenful}
+        cellStyle={useMemo(() => [styles.cell, cellStyle], [cellStyle])}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<EmptyState compact={cramped} {...(searching ? NO_MATCH : empty)} />}
         contentContainerStyle={[styles.content, add && styles.aboveFab]}
       />
-      {add && (
-        <FAB
-          icon="plus"
-          accessibilityLabel={add.label}
-          onPress={shielded(add.onPress)}
-          color={palette.onBand}
-          style={[styles.fab, { backgroundColor: palette.band }]}
-        />
-      )}
+      {add && <AddButton {...add} />}
     </View>
   );
 }

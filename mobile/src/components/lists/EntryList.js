@@ -1,25 +1,20 @@
 import { useBooks } from '../../hooks/useBooks';
-import { useRecordActions } from '../../hooks/useRecordActions';
-import CardList from './CardList';
 import { entryRow } from './entryRow';
-import RecordRow from './RecordRow';
+import RecordList from './RecordList';
 
-// A CardList of dated records. `rowOf` may change how one reads.
+// A RecordList of dated records. `rowOf` may change how one reads.
 export default function EntryList({ entries, rowOf, ...list }) {
   const books = useBooks();
-  const actions = useRecordActions();
   return (
-    <CardList
+    <RecordList
       items={entries}
-      renderRow={(entry) => (
-        <RecordRow
-          type={entry.type}
-          record={entry.record}
-          actions={actions}
-          {...entryRow(books, entry)}
-          {...rowOf?.(entry)}
-        />
-      )}
+      screenful={7}
+      rowOf={(entry) => ({
+        type: entry.type,
+        record: entry.record,
+        ...entryRow(books, entry),
+        ...rowOf?.(entry),
+      })}
       {...list}
     />
   );

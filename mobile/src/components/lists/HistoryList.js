@@ -20,7 +20,6 @@ export default function HistoryList({
     <LongList
       data={items}
       keyExtractor={keyOf}
-      screenful={12}
       renderRow={renderRow}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

@@ -63,24 +63,26 @@ export default function ListRow({
           </AppText>
         ) : null}
       </View>
-      <View style={styles.figures}>
-        {badge ? <Badge {...badge} /> : null}
-        {figure ? (
-          <AppText variant="title" tone={figureTone} style={styles.right}>
-            {figure}
-          </AppText>
-        ) : null}
-        {count ? (
-          <AppText variant="caption" tone="muted">
-            <AppText variant="section" tone={figureTone}>
-              {count}
+      {badge || figure || count || note ? (
+        <View style={styles.figures}>
+          {badge ? <Badge {...badge} /> : null}
+          {figure ? (
+            <AppText variant="title" tone={figureTone} style={styles.right}>
+              {figure}
             </AppText>
-            {` ${note}`}
-          </AppText>
-        ) : (
-          caption(note, styles.right)
-        )}
-      </View>
+          ) : null}
+          {count ? (
+            <AppText variant="caption" tone="muted">
+              <AppText variant="section" tone={figureTone}>
+                {count}
+              </AppText>
+              {` ${note}`}
+            </AppText>
+          ) : (
+            caption(note, styles.right)
+          )}
+        </View>
+      ) : null}
     </Container>
   );
 }

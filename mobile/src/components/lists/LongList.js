@@ -1,15 +1,27 @@
-import { memo, useDeferredValue, useLayoutEffect, useRef } from 'react';
-import { FlatList } from 'react-native';
+import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
+import { FlatList, View } from 'react-native';
+import { useCellLayout } from '../../services/cellLayout';
 
 // The list asks for all its rows again whenever it adds a few.
 const Row = memo(function Row({ item, index, renderRow }) {
   return renderRow(item, index);
 });
 
+const cellOf = (list, style) =>
+  function Cell({ index, onLayout, onFocusCapture, children }) {
+    return (
+      <View {...useCellLayout(list, index, onLayout)} onFocusCapture={onFocusCapture} style={style}>
+        {children}
+      </View>
+    );
+  };
+
 // A list that may grow without limit: only the rows near the screen exist. A new `view` (a filter,
 // a sort or a search) starts again from the top, and draws its first screenful before the rest.
-export default function LongList({ data, renderRow, view, screenful = 8, ...props }) {
+// `cellStyle` is for the box around each row, and must keep its identity.
+export default function LongList({ data, renderRow, view, screenful = 8, cellStyle, ...props }) {
   const list = useRef(null);
+  const Cell = useMemo(() => cellOf(list, cellStyle), [cellStyle]);
   const isNewView = useDeferredValue(view) !== view;
   useLayoutEffect(() => {
     if (isNewView) list.current.scrollToOffset({ offset: 0, animated: false });
@@ -20,6 +32,7 @@ export default function LongList({ data, renderRow, view, screenful = 8, ...prop
       ref={list}
       data={isNewView ? data.slice(0, screenful) : data}
       renderItem={({ item, index }) => <Row item={item} index={index} renderRow={renderRow} />}
+      CellRendererComponent={Cell}
       initialNumToRender={screenful}
       maxToRenderPerBatch={6}
       windowSize={5}

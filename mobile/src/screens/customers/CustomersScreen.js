@@ -3,8 +3,7 @@ import { customerSearchFields } from '@mlm/books/records/types/customer';
 import { formatDay } from '@mlm/books/text/days';
 import { formatCount } from '@mlm/books/text/format';
 import { sortedByName } from '@mlm/books/text/search';
-import CardList from '../../components/lists/CardList';
-import RecordRow from '../../components/lists/RecordRow';
+import RecordList from '../../components/lists/RecordList';
 import SearchField from '../../components/lists/SearchField';
 import TabScreen from '../../components/TabScreen';
 import { useBooks } from '../../hooks/useBooks';
@@ -25,26 +24,18 @@ export default function CustomersScreen() {
     customerSearchFields,
   );
 
-  function renderRow(customer) {
+  function rowOf(customer) {
     const lastDate = lastPurchaseOf(books, customer.id);
     const subtitle = lastDate ? `Last purchase ${formatDay(lastDate)}` : 'No purchases yet';
-    return (
-      <RecordRow
-        type="customers"
-        record={customer}
-        actions={actions}
-        title={customer.name}
-        subtitle={subtitle}
-      />
-    );
+    return { type: 'customers', record: customer, title: customer.name, subtitle };
   }
 
   return (
     <TabScreen title="Customers" subtitle={formatCount(books.customers.length, 'customer')}>
       <SearchField label="Search customers" value={query} onChange={setQuery} />
-      <CardList
+      <RecordList
         items={matches}
-        renderRow={renderRow}
+        rowOf={rowOf}
         view={query}
         searching={searching}
         empty={EMPTY}

@@ -1,5 +1,5 @@
 import { FIGURES, profitOf } from '@mlm/books/money/profit';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from 'react-native-paper';
 import AppText from '../../components/AppText';
@@ -7,6 +7,7 @@ import Glyph from '../../components/Glyph';
 import Tappable from '../../components/Tappable';
 import { useAmountFormat, useBooks } from '../../hooks/useBooks';
 import { useFits, useFittingVariant } from '../../hooks/useFits';
+import { paint } from '../../theme/paint';
 import { iconSize, radius, space } from '../../theme/sizes';
 import { usePalette } from '../../theme/themes';
 
@@ -16,6 +17,23 @@ const TILES = [
   { figure: 'expenses', icon: 'receipt-text', fill: 'warnFill' },
   { figure: 'tradeCash', icon: 'swap-horizontal', fill: 'band' },
 ];
+
+const TileHeading = memo(function TileHeading({ figure, icon, fill }) {
+  const palette = usePalette();
+  return (
+    <View style={styles.heading}>
+      <Avatar.Icon
+        icon={icon}
+        size={iconSize.disc}
+        color={palette.onFill}
+        style={{ backgroundColor: palette[fill] }}
+      />
+      <AppText variant="caption" style={styles.grow}>
+        {FIGURES[figure].label}
+      </AppText>
+    </View>
+  );
+});
 
 export default function ProfitTiles({ period, onOpen }) {
   const books = useBooks();
@@ -48,7 +66,7 @@ export default function ProfitTiles({ period, onOpen }) {
     label: `${FIGURES[figure].label}, ${textOf(figure)}`,
     onPress: () => onOpen(figure),
   });
-  const card = [styles.card, { backgroundColor: palette.card }];
+  const card = [styles.card, paint('backgroundColor', palette.card)];
 
   return (
     <View style={styles.tiles}>
@@ -66,23 +84,13 @@ export default function ProfitTiles({ period, onOpen }) {
         </View>
         {netIsShort && <Glyph name="chevron-right" />}
       </Tappable>
-      {tiles.map(({ figure, icon, fill }) => (
+      {tiles.map(({ figure, ...look }) => (
         <Tappable
           key={figure}
           {...opening(figure)}
           style={[card, styles.tile, paired && styles.half]}
         >
-          <View style={styles.heading}>
-            <Avatar.Icon
-              icon={icon}
-              size={iconSize.disc}
-              color={palette.onFill}
-              style={{ backgroundColor: palette[fill] }}
-            />
-            <AppText variant="caption" style={styles.grow}>
-              {FIGURES[figure].label}
-            </AppText>
-          </View>
+          <TileHeading figure={figure} {...look} />
           <AppText variant={variant}>{textOf(figure)}</AppText>
         </Tappable>
       ))}

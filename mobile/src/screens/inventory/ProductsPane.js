@@ -10,8 +10,7 @@ import { formatDay } from '@mlm/books/text/days';
 import { formatNumber, joinParts } from '@mlm/books/text/format';
 import { sortedByName } from '@mlm/books/text/search';
 import { useMemo } from 'react';
-import CardList from '../../components/lists/CardList';
-import RecordRow from '../../components/lists/RecordRow';
+import RecordList from '../../components/lists/RecordList';
 import SearchField from '../../components/lists/SearchField';
 import Pills from '../../components/Pills';
 import { useBooks } from '../../hooks/useBooks';
@@ -66,27 +65,24 @@ export default function ProductsPane({ filter, onFilter, byOnHand, onSort }) {
     [books, listed, byOnHand],
   );
 
-  function renderRow(product) {
+  function rowOf(product) {
     const { onHand, onOrder, lent, borrowed } = stockOf(product.id);
     const shortOn = onHand >= 0 && firstDayBelowZero(books, product.id);
-    return (
-      <RecordRow
-        type="products"
-        record={product}
-        actions={actions}
-        title={product.name}
-        subtitle={joinParts(
-          `${formatNumber(onOrder)} on order`,
-          countIf(lent, 'lent'),
-          countIf(borrowed, 'borrowed'),
-        )}
-        alert={shortOn && `Below zero on ${formatDay(shortOn)}`}
-        badge={productBadge(product, onHand)}
-        count={formatNumber(onHand)}
-        note="on hand"
-        figureTone={onHand < 0 ? 'bad' : 'text'}
-      />
-    );
+    return {
+      type: 'products',
+      record: product,
+      title: product.name,
+      subtitle: joinParts(
+        `${formatNumber(onOrder)} on order`,
+        countIf(lent, 'lent'),
+        countIf(borrowed, 'borrowed'),
+      ),
+      alert: shortOn && `Below zero on ${formatDay(shortOn)}`,
+      badge: productBadge(product, onHand),
+      count: formatNumber(onHand),
+      note: 'on hand',
+      figureTone: onHand < 0 ? 'bad' : 'text',
+    };
   }
 
   const pill = (name, label, { length }) =>
@@ -109,9 +105,9 @@ export default function ProductsPane({ filter, onFilter, byOnHand, onSort }) {
           onPress: () => onSort(!byOnHand),
         }}
       />
-      <CardList
+      <RecordList
         items={products}
-        renderRow={renderRow}
+        rowOf={rowOf}
         view={`${filter} ${byOnHand} ${query}`}
         searching={searching}
         empty={EMPTY[filter]}

@@ -1,6 +1,5 @@
 import { describeRate } from '@mlm/books/records/types/mileageRate';
-import CardList from '../../components/lists/CardList';
-import RecordRow from '../../components/lists/RecordRow';
+import RecordList from '../../components/lists/RecordList';
 import Screen from '../../components/Screen';
 import { useBooks } from '../../hooks/useBooks';
 import { useRecordActions } from '../../hooks/useRecordActions';
@@ -16,17 +15,14 @@ export default function RatesScreen() {
   const actions = useRecordActions();
   return (
     <Screen title="Mileage rates">
-      <CardList
+      <RecordList
         items={[...mileageRates].sort((a, b) => b.year - a.year)}
-        renderRow={(rate) => (
-          <RecordRow
-            type="mileageRates"
-            record={rate}
-            actions={actions}
-            title={String(rate.year)}
-            subtitle={describeRate(rate)}
-          />
-        )}
+        rowOf={(rate) => ({
+          type: 'mileageRates',
+          record: rate,
+          title: String(rate.year),
+          subtitle: describeRate(rate),
+        })}
         empty={EMPTY}
         add={{ label: 'Add mileage rate', onPress: () => actions.add('mileageRates') }}
       />

@@ -4,7 +4,7 @@ import { recentDistributors } from '@mlm/books/trades/distributors';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import TextField from '../../components/form/TextField';
+import TextBox from '../../components/form/TextBox';
 import Pills from '../../components/Pills';
 import { useBooks } from '../../hooks/useBooks';
 
@@ -13,7 +13,8 @@ const MOST_SUGGESTIONS = 4;
 // The recent distributors are one tap away. Typing narrows them down from all of them.
 export default function DistributorField() {
   const books = useBooks();
-  const { field } = useController({ name: 'distributor' });
+  const controller = useController({ name: 'distributor' });
+  const { field } = controller;
   const search = useMemo(
     () => createSearch(recentDistributors(books), ({ name }) => [name]),
     [books],
@@ -27,8 +28,8 @@ export default function DistributorField() {
 
   return (
     <>
-      <TextField
-        name="distributor"
+      <TextBox
+        controller={controller}
         label="Distributor"
         autoCapitalize="words"
         autoCorrect={false}
