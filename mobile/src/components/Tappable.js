@@ -35,6 +35,6 @@ export default function Tappable({ label, repeats, onPress, style, children, ...
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH, overflow: 'hidden' },
+  target: { minHeight: TOUCH, minWidth: TOUCH, overflow: 'hidden', userSelect: 'none' },
   shade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -5,11 +5,21 @@ import {
   useIsFocused,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { memo, useEffect } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const Scene = memo(function Scene({ descriptor }) {
-  return descriptor.render();
+const Scene = memo(function Scene({ descriptor, covered }) {
+  const view = useRef(null);
+  // A caret left in a covered screen is looked for again before every frame.
+  useEffect(() => {
+    const selection = window.getSelection();
+    if (covered && view.current.contains(selection.anchorNode)) selection.removeAllRanges();
+  }, [covered]);
+  return (
+    <View ref={view} aria-hidden={covered} style={[styles.scene, covered && styles.covered]}>
+      {useMemo(() => descriptor.render(), [descriptor])}
+    </View>
+  );
 });
 
 function Scenes({ state, descriptors, navigation }) {
@@ -22,14 +32,9 @@ function Scenes({ state, descriptors, navigation }) {
     return canReturn ? navigation.addListener?.('tabPress', toStart) : undefined;
   }, [navigation, canReturn]);
 
-  return state.routes.map(({ key }, index) => {
-    const covered = !inView || index !== state.index;
-    return (
-      <View key={key} aria-hidden={covered} style={[styles.scene, covered && styles.covered]}>
-        <Scene descriptor={descriptors[key]} />
-      </View>
-    );
-  });
+  return state.routes.map(({ key }, index) => (
+    <Scene key={key} descriptor={descriptors[key]} covered={!inView || index !== state.index} />
+  ));
 }
 
 // A browser has no native stack. The library's stand-in measures the page for a header that we do
