@@ -59,13 +59,14 @@ function describeIssue({ issues: [{ path, message }] }) {
   return path.length > 0 ? `${z.core.toDotPath(path)}: ${message}` : message;
 }
 
-const WORTH_COMPILING = 100;
+// A shorter file is checked sooner than its schemas are compiled.
+const LENGTH_WORTH_COMPILING = 200_000;
 
-function parseCollection(type, records) {
+function parseCollection(type, records, compiles) {
   if (!Array.isArray(records)) throw new Refusal(`The file is damaged: it has no list of ${type}`);
   if (records.length === 0) return [];
   const plain = RECORD_TYPES[type].schema();
-  const schema = z.config().jitless || records.length < WORTH_COMPILING ? plain : z.compile(plain);
+  const schema = compiles ? z.compile(plain) : plain;
   return records.map((record, position) => {
     const result = schema.safeParse(record);
     if (!result.success) refuseRecord(type, record, describeIssue(result.error), position);
@@ -73,17 +74,23 @@ function parseCollection(type, records) {
   });
 }
 
-function checkReferences(books) {
-  const outlook = outlookOf(books);
+function checkIds(books) {
   const ids = new Set();
-  const repeated = ({ id }) => ids.size === ids.add(id).size;
   for (const type of TYPE_NAMES) {
     for (const record of books[type]) {
-      const twin = repeated(record) ? record : record.lines?.find(repeated);
-      const problem =
-        (twin && `The id ${twin.id} is used twice`) ||
-        conflictsOf(outlook, type, record)[0]?.message;
-      if (problem) refuseRecord(type, record, problem);
+      for (const { id } of record.lines ? [record, ...record.lines] : [record]) {
+        if (ids.size === ids.add(id).size) refuseRecord(type, record, `The id ${id} is used twice`);
+      }
+    }
+  }
+}
+
+function checkReferences(books) {
+  const outlook = outlookOf(books);
+  for (const type of TYPE_NAMES) {
+    for (const record of books[type]) {
+      const conflicts = conflictsOf(outlook, type, record);
+      if (conflicts.length > 0) refuseRecord(type, record, conflicts[0].message);
     }
   }
 }
@@ -94,7 +101,9 @@ export function readBooksFile(text) {
   const settings = settingsSchema().safeParse(file.settings);
   if (!settings.success) throw new Refusal(`Settings: ${describeIssue(settings.error)}`);
   const books = { settings: settings.data };
-  for (const type of TYPE_NAMES) books[type] = parseCollection(type, file[type]);
+  const compiles = !z.config().jitless && text.length > LENGTH_WORTH_COMPILING;
+  for (const type of TYPE_NAMES) books[type] = parseCollection(type, file[type], compiles);
+  checkIds(books);
   checkReferences(books);
   const tooLarge = turnoverProblem(books);
   if (tooLarge) throw new Refusal(tooLarge);

@@ -8,30 +8,25 @@ export const STOCK_TYPES = typesWith('stockChange');
 // A record whose date is still half typed stands after all others.
 const UNDATED = '9999-12-31';
 
-// The one place where a record's line becomes a dated stock movement. Everything else here reads it.
-// `findTrade` gives a trade by its id, since a settlement moves against its loan. A timeline fills in
-// each `balance`, and a count's `qty`.
-function movementOf(type, record, line, findTrade) {
-  const { stockChange, dateOf, timeOf } = RECORD_TYPES[type];
-  return {
-    type,
-    record,
-    date: dateOf(record) ?? UNDATED,
-    time: timeOf?.(record) ?? record.createdAt,
-    line,
-    productId: line.productId,
-    qty: stockChange(record, line, findTrade),
-    balance: undefined,
-  };
-}
+const moves = ({ qty }) => qty !== 0;
 
-export function movementsOf(type, record, findTrade) {
-  const movements = [];
-  for (const line of RECORD_TYPES[type].productLinesOf(record)) {
-    const movement = movementOf(type, record, line, findTrade);
-    if (movement.qty !== 0) movements.push(movement);
-  }
-  return movements;
+// The one place where a record, or some of its `lines`, becomes dated stock movements. Everything
+// else here reads it. `findTrade` gives a trade by its id, since a settlement moves against its
+// loan. A timeline fills in each `balance`, and a count's `qty`.
+export function movementsOf(
+  type,
+  record,
+  findTrade,
+  lines = RECORD_TYPES[type].productLinesOf(record),
+) {
+  const { stockChange, dateOf, timeOf } = RECORD_TYPES[type];
+  const date = dateOf(record) ?? UNDATED;
+  const time = timeOf?.(record) ?? record.createdAt;
+  const movements = lines.map((line) => {
+    const qty = stockChange(record, line, findTrade);
+    return { type, record, date, time, line, productId: line.productId, qty, balance: undefined };
+  });
+  return movements.every(moves) ? movements : movements.filter(moves);
 }
 
 // By day, and within a day in the order of entry.
@@ -74,8 +69,8 @@ export function movementsOfLines(groups) {
   const movements = [];
   STOCK_TYPES.forEach((type, index) => {
     for (const { record, line } of groups[index]) {
-      const movement = movementOf(type, record, line, findTrade);
-      if (movement.qty !== 0) movements.push(movement);
+      const [movement] = movementsOf(type, record, findTrade, [line]);
+      if (movement) movements.push(movement);
     }
   });
   return movements;

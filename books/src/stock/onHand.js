@@ -8,9 +8,11 @@ import { quantitiesOf } from './quantities.js';
 // On hand is a product's latest count, and whatever has moved since.
 const latestCounts = cached((counts) => {
   const latest = new Map();
-  for (const movement of counts.flatMap((count) => movementsOf('counts', count))) {
-    const other = latest.get(movement.productId);
-    if (!other || isEarlier(other, movement)) latest.set(movement.productId, movement);
+  for (const count of counts) {
+    for (const movement of movementsOf('counts', count)) {
+      const other = latest.get(movement.productId);
+      if (!other || isEarlier(other, movement)) latest.set(movement.productId, movement);
+    }
   }
   return latest;
 });
