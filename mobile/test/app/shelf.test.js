@@ -82,6 +82,8 @@ test('a short delivery leaves the rest on order, where the product’s page find
   await fill({ 'Arrived: Red': '10' });
   await tap('Confirm receipt');
   expectShown('The order has only 9. If more came, edit the order first');
+  await fill({ 'Arrived: Red': '6x' });
+  expect(shown().join()).not.toContain('will stay on order');
   await fill({ 'Arrived: Red': '6' });
   expectShown('On hand 0 → 6', '3 Red will stay on order, as an order of its own.');
   await tap('Confirm receipt', 'Back');

@@ -3,6 +3,7 @@ import { describeLines, productName } from '@mlm/books/records/names';
 import { arrivalProblems, receiving, stillToCome } from '@mlm/books/stock/arrivals';
 import { formatNumber } from '@mlm/books/text/format';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import AppText from '../../components/AppText';
 import DateField from '../../components/form/DateField';
 import FieldError from '../../components/form/FieldError';
@@ -12,10 +13,9 @@ import StepperRow from '../../components/form/StepperRow';
 import Hint from '../../components/Hint';
 import StockChange from '../../components/lines/StockChange';
 import Notice from '../../components/Notice';
-import { day, optionalWhole } from '../../forms/formValues';
+import { day, draftOf, optionalWhole } from '../../forms/formValues';
 import { rowOfLine } from '../../forms/problemFields';
 import { useActionForm } from '../../forms/useActionForm';
-import { usePreview } from '../../forms/useTypedForm';
 import { useBooks } from '../../hooks/useBooks';
 import { useToday } from '../../hooks/useToday';
 import { newRecordStamp } from '../../services/ids';
@@ -24,9 +24,11 @@ const FIELDS = { receivedDate: day, lines: [{ qty: optionalWhole }] };
 
 const arrivedIn = (draft) => draft.lines.map(({ qty }) => qty);
 
-function StillToCome({ editor, order }) {
+// Nothing is said of a quantity that cannot be read, which a preview would take for 0.
+function StillToCome({ order }) {
   const books = useBooks();
-  const rest = stillToCome(order, arrivedIn(usePreview(editor)));
+  const draft = draftOf(FIELDS, { lines: useWatch({ name: 'lines' }) });
+  const rest = stillToCome(order, arrivedIn(draft));
   return (
     <Notice
       tone="accent"
@@ -71,7 +73,7 @@ export default function ArrivalSheet({ order: current, onClose }) {
       editor={editor}
       title="What arrived, and when?"
       submitLabel="Confirm receipt"
-      summary={<StillToCome editor={editor} order={order} />}
+      summary={<StillToCome order={order} />}
       onClose={onClose}
     >
       <DateField
