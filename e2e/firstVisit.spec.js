@@ -1,6 +1,4 @@
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { startServer } from '../server/index.js';
-import { WEB_ROOT } from '../tools/run/buildWeb.js';
+import { cachedWhole, startCountedServer } from './support/countedServer.js';
 import * as enter from './support/enter.js';
 import { expect, test as base } from './support/test.js';
 
@@ -10,28 +8,13 @@ const test = base.extend({
   serviceWorkers: 'allow',
   encodings: [undefined, { option: true }],
 
-  // A server of the test's own. Its sockets count all that the page and the service worker get.
   site: async ({ encodings }, provide, testInfo) => {
-    const sockets = new Set();
-    function watch({ request, socket }) {
-      sockets.add(socket);
-      if (encodings) request.headers['accept-encoding'] = encodings;
-    }
-    subscribe('http.server.request.start', watch);
-    const env = { PORT: '0', DATA_DIR: testInfo.outputPath('data'), BCRYPT_COST: '4' };
-    const server = await startServer({ env, webRoot: WEB_ROOT, log: () => {} });
-    const bytesSent = () => [...sockets].reduce((sum, { bytesWritten }) => sum + bytesWritten, 0);
-    await provide({ ...server, bytesSent });
+    const server = await startCountedServer(testInfo.outputPath('data'), encodings);
+    await provide(server);
     await server.close();
-    unsubscribe('http.server.request.start', watch);
   },
   baseURL: ({ site }, provide) => provide(site.url),
 });
-
-async function cachedWhole(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  await page.evaluate(() => document.fonts.ready);
-}
 
 // The families that Chromium drew an element's text with.
 async function fontsOf(element) {
