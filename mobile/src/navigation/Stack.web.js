@@ -7,16 +7,23 @@ import {
 } from '@react-navigation/native';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { paint } from '../theme/paint';
+import { usePalette } from '../theme/themes';
 
 const Scene = memo(function Scene({ descriptor, covered }) {
   const view = useRef(null);
+  const ground = paint('backgroundColor', usePalette().background);
   // A caret left in a covered screen is looked for again before every frame.
   useEffect(() => {
     const selection = window.getSelection();
     if (covered && view.current.contains(selection.anchorNode)) selection.removeAllRanges();
   }, [covered]);
   return (
-    <View ref={view} aria-hidden={covered} style={[styles.scene, covered && styles.covered]}>
+    <View
+      ref={view}
+      aria-hidden={covered}
+      style={[styles.scene, ground, covered && styles.covered]}
+    >
       {useMemo(() => descriptor.render(), [descriptor])}
     </View>
   );
