@@ -28,6 +28,19 @@ test('a swap previews on hand, moves both products and counts its cash', async (
   expectShown('Trade cash, −$2.00', 'Net profit, −$2.00');
 });
 
+test('a folded value that an error opened stays open while she types it again', async () => {
+  await openApp(stock);
+  await tap('Inventory', 'New trade');
+  await fill({ Distributor: 'Distributor B' });
+  await addLine('Red', 1, 'You give');
+  await tap('Edit values');
+  await fill({ 'Unit cost of Red': 'abc' });
+  await tap('Hide values', 'Save trade');
+  for (const typed of ['1', '12', '12.', '12.5']) await fill({ 'Unit cost of Red': typed });
+  await tap('Save trade');
+  expect((await storedBooks()).trades[0].lines[0].unitCost).toBe(1250);
+});
+
 test('a loan stands beside on hand, and shows on Home once it is overdue', async () => {
   await openApp(stock);
   await tap('Inventory', 'New trade', 'Lend');

@@ -44,6 +44,19 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
   const [raisedId, setRaisedId] = useState(null);
   const errors = get(useFormState({ name }).errors, name);
 
+  // An error opens a line's folded prices. They stay open, since her first key may already mend it.
+  const [opened, setOpened] = useState([]);
+  const faulted = fields.filter(
+    ({ id }, index) =>
+      !opened.includes(id) && prices.some((price) => errors?.[index]?.[price.name]),
+  );
+  if (faulted.length > 0) setOpened([...opened, ...faulted.map(({ id }) => id)]);
+
+  function togglePrices() {
+    setUnfolded(!unfolded);
+    setOpened([]);
+  }
+
   function addLine(product) {
     if (getValues(name).length >= MAX_LINES) {
       tell('Not added', TOO_MANY_LINES);
@@ -82,9 +95,7 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
             productName={productName(books, line.productId)}
             productId={line.productId}
             prices={prices}
-            pricesShown={
-              !pricesFolded || unfolded || prices.some((price) => errors?.[index]?.[price.name])
-            }
+            pricesShown={!pricesFolded || unfolded || opened.includes(line.id)}
             onRemove={remove}
           />
         )}
@@ -97,7 +108,7 @@ export default function LineEditor({ name = 'lines', title = 'Products', prices,
             fields.length > 0 && {
               label: unfolded ? 'Hide values' : 'Edit values',
               kind: 'text',
-              onPress: () => setUnfolded(!unfolded),
+              onPress: togglePrices,
             },
         ]}
       />
