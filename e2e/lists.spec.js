@@ -1,9 +1,25 @@
+import { stillness } from './support/audit.js';
 import { numbered, record, stocked } from './support/books.js';
 import * as enter from './support/enter.js';
 import { expect, test } from './support/test.js';
 
 const products = (count) =>
   stocked(Object.fromEntries(numbered(count, 'Shade').map((name) => [name, 5])));
+
+function unpaidSales(count) {
+  const books = stocked({ Red: 1000 });
+  const sale = () =>
+    record({
+      date: '2026-03-01',
+      discount: 0,
+      taxCollected: 0,
+      shippingCharged: 0,
+      paymentMethod: 'cash',
+      paid: false,
+      lines: [{ id: record().id, productId: books.products[0].id, qty: 1, unitPrice: 100 }],
+    });
+  return { ...books, sales: Array.from({ length: count }, sale) };
+}
 
 // A finger, which the browser may take for scrolling, as it does not a mouse.
 async function drag(page, target, [right, down]) {
@@ -36,21 +52,7 @@ test('a list whose rows have moved still draws only those near the screen', asyn
   app,
   page,
 }) => {
-  const sale = ({ id }) =>
-    record({
-      date: '2026-03-01',
-      discount: 0,
-      taxCollected: 0,
-      shippingCharged: 0,
-      paymentMethod: 'cash',
-      paid: false,
-      lines: [{ id: record().id, productId: id, qty: 1, unitPrice: 100 }],
-    });
-  const books = stocked({ Red: 1000 });
-  await app.restore({
-    ...books,
-    sales: Array.from({ length: 400 }, () => sale(books.products[0])),
-  });
+  await app.restore(unpaidSales(400));
   await app.go('Money');
   const rows = page.locator('[aria-label^="Sale, "]');
   await expect.poll(() => rows.count()).toBeGreaterThan(12);
@@ -77,4 +79,28 @@ test('a covered list keeps its place, and is out of the Tab key’s reach', asyn
   }
   await app.tap('Back');
   await expect.poll(() => row.boundingBox()).toEqual(place);
+});
+
+test('a list stays where it is when an edit moves its row to the top', async ({ app }) => {
+  await app.restore(products(60));
+  await app.go('Inventory');
+  for (const name of [/^Shade 15, /, /^Shade 25, /])
+    await app.button(name).evaluate((row) => row.scrollIntoView());
+  await app.tap(/^Shade 25, /, 'Edit');
+  await app.fill({ Name: 'Amber' });
+  await app.save('product');
+  await app.tap('Back');
+  await app.page.evaluate(stillness);
+  await expect(app.button(/^Shade 26, /)).toBeInViewport();
+});
+
+test('dragging a row shut by one of its actions does not press it', async ({ app, page }) => {
+  await app.restore(products(2));
+  await app.go('Inventory');
+  await (await app.swipe(/^Shade 01, /))('Edit').hover();
+  const { y, height } = await app.button(/^Shade 01, /).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(380, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(async () => (await app.button(/^Shade 01, /).boundingBox()).x).toBe(16);
 });

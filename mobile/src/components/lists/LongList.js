@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useCellLayout } from '../../services/cellLayout';
 
 // The list asks for all its rows again whenever it adds a few.
@@ -40,7 +40,11 @@ export default function LongList({ data, renderRow, view, screenful = 8, cellSty
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
+      style={styles.list}
       {...props}
     />
   );
 }
+
+// A browser would scroll after a row that an edit has moved.
+const styles = StyleSheet.create({ list: { overflowAnchor: 'none' } });

@@ -22,7 +22,7 @@ function RecordRow({ type, record, actions, swipe, ...row }) {
           offered.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
       />
-      {uncovered && <SwipeActions actions={offered} width={uncovered} onChosen={swipe.close} />}
+      {uncovered && <SwipeActions actions={offered} width={uncovered} onChoose={swipe.choose} />}
     </>
   );
 }

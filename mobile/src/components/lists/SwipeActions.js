@@ -11,7 +11,7 @@ export const widthOfActions = (actions) => actions.length * (ACTION_WIDTH + spac
 
 // The buttons behind a row, which push it aside as `width` grows. Screen readers reach the same
 // actions through the row itself.
-export default function SwipeActions({ actions, width, onChosen }) {
+export default function SwipeActions({ actions, width, onChoose }) {
   const palette = usePalette();
   return (
     <Animated.View aria-hidden style={[styles.actions, { width }]}>
@@ -20,10 +20,7 @@ export default function SwipeActions({ actions, width, onChosen }) {
           key={label}
           label={label}
           tabIndex={-1}
-          onPress={() => {
-            onChosen();
-            onPress();
-          }}
+          onPress={() => onChoose(onPress)}
           style={[styles.action, { backgroundColor: destructive ? palette.badFill : palette.band }]}
         >
           <Glyph name={icon} tone="onFill" />

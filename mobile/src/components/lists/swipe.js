@@ -52,7 +52,6 @@ export function createSwipe() {
 
   return {
     gesture,
-    close,
     // Notes the row under a finger, if any, and leaves the touch to others.
     touch(row) {
       touched = row;
@@ -62,6 +61,12 @@ export function createSwipe() {
     tap(show, onPress) {
       if (open?.show !== show) onPress();
       else if (!open.moving) close();
+    },
+    // Nor does a drag that closes a row press the action on which it began.
+    choose(onPress) {
+      if (!open?.rest) return;
+      close();
+      onPress();
     },
   };
 }
