@@ -1,4 +1,4 @@
-import { getPathFromState } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import '../services/backButton';
 import { COVER_ROUTES, TABS } from './routes';
 
@@ -26,6 +26,8 @@ export const LINKING = {
       ...pathsOf(COVER_ROUTES),
     },
   },
+  // The plain address names no screen, so starting there needs none of their patterns built.
+  getStateFromPath: (path, config) => (path === '/' ? undefined : getStateFromPath(path, config)),
   getPathFromState: (state, config) =>
     state.routes[0].name === 'Tabs' ? getPathFromState(state, config) : '/',
 };

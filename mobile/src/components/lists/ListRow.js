@@ -41,6 +41,11 @@ export default function ListRow({
         {text}
       </AppText>
     ) : null;
+  const figureText = figure ? (
+    <AppText variant="title" tone={figureTone} style={styles.right}>
+      {figure}
+    </AppText>
+  ) : null;
   return (
     <Container
       {...(onPress ? { label, onPress } : { accessible: true, role: 'group', 'aria-label': label })}
@@ -63,14 +68,10 @@ export default function ListRow({
           </AppText>
         ) : null}
       </View>
-      {badge || figure || count || note ? (
+      {badge || count || note ? (
         <View style={styles.figures}>
           {badge ? <Badge {...badge} /> : null}
-          {figure ? (
-            <AppText variant="title" tone={figureTone} style={styles.right}>
-              {figure}
-            </AppText>
-          ) : null}
+          {figureText}
           {count ? (
             <AppText variant="caption" tone="muted">
               <AppText variant="section" tone={figureTone}>
@@ -82,7 +83,9 @@ export default function ListRow({
             caption(note, styles.right)
           )}
         </View>
-      ) : null}
+      ) : (
+        figureText
+      )}
     </Container>
   );
 }
@@ -102,5 +105,5 @@ const styles = StyleSheet.create({
   // A figure too wide to leave this much room goes on a line of its own.
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
   figures: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
-  right: { textAlign: 'right' },
+  right: { textAlign: 'right', maxWidth: '100%' },
 });
